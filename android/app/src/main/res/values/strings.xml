@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Eavesline</string>
+</resources>

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import {
+  chromiumLaunchOptions,
+  phoneContextOptions,
+} from './test/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: 'build/test-results',
+  globalSetup: './test/browser/support/globalSetup.js',
+  build: { external: ['**/server/**', '**/domain/**'] },
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    ...phoneContextOptions,
+    launchOptions: chromiumLaunchOptions,
+    actionTimeout: 20000,
+    screenshot: 'only-on-failure',
+  },
+});
