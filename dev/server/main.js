@@ -1,0 +1,42 @@
+// `npm run dev`: the real server on loopback, with a local mail catcher and demo data.
+import { buildServer } from '../../server/buildServer.js';
+import { systemClock } from '../../server/clock.js';
+import { createPool } from '../../server/database/pool.js';
+import { createLogger } from '../../server/logger.js';
+import { createSmtpMailer } from '../../server/mail/smtpMailer.js';
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { MAILBOX_PATH, registerMailboxPage } from './mailboxPage.js';
+import { startMailCatcher } from './mailCatcher.js';
+import { DEV_WEB_DIRECTORY, startWebBuild } from './webBuild.js';
+
+const port = Number(process.env.PORT ?? 3000);
+const publicUrl = `http://localhost:${port}`;
+
+try {
+  await createDatabaseIfMissing(DEV_DATABASE_URL);
+} catch (error) {
+  console.error(
+    `Cannot use PostgreSQL at ${new URL(DEV_DATABASE_URL).host} (${error.message || error.code}): start it, or set DATABASE_URL.`,
+  );
+  process.exit(1);
+}
+
+const [mailCatcher] = await Promise.all([startMailCatcher(), startWebBuild()]);
+const app = await buildServer({
+  pool: createPool(DEV_DATABASE_URL),
+  mailer: createSmtpMailer({
+    url: mailCatcher.url,
+    fromAddress: 'mail@eavesline.test',
+    requireTls: false,
+  }),
+  clock: systemClock,
+  logger: createLogger('warn'),
+  config: { publicUrl, webDirectory: DEV_WEB_DIRECTORY },
+});
+app.register(registerMailboxPage, mailCatcher);
+await app.listen({ host: 'localhost', port });
+await app.worker.start();
+
+console.log(
+  `App   ${publicUrl}\nAPI   ${publicUrl}/api/v1\nMail  ${publicUrl}${MAILBOX_PATH}`,
+);

@@ -1,0 +1,119 @@
+// A lead's fields, input rules, status transitions and list order.
+import { object } from 'yup';
+import {
+  booleanField,
+  emailField,
+  enumField,
+  idField,
+  instantField,
+  integerField,
+  phoneField,
+  textField,
+} from './fields.js';
+import { matchesSearchTerms, parseSearchTerms } from './search.js';
+
+export const OPEN_LEAD_STATUSES = ['new', 'contacted', 'scheduled', 'quoted'];
+export const LEAD_STATUS_LABELS = {
+  new: 'New',
+  contacted: 'Contacted',
+  scheduled: 'Scheduled',
+  quoted: 'Quoted',
+  won: 'Won',
+  lost: 'Lost',
+};
+export const LEAD_SOURCE_LABELS = {
+  website: 'Website',
+  manual: 'Added by hand',
+  referral: 'Referral',
+  phone: 'Phone call',
+};
+export const ROOF_TYPE_LABELS = {
+  asphalt: 'Asphalt',
+  metal: 'Metal',
+  tile: 'Tile',
+  flat: 'Flat',
+  other: 'Other',
+  unknown: 'Not known',
+};
+export const URGENCY_LABELS = {
+  emergency: 'Emergency',
+  soon: 'Soon',
+  planning: 'Planning',
+};
+export const LEAD_STATUSES = Object.keys(LEAD_STATUS_LABELS);
+export const FOOTPRINT_LIMITS = { min: 100, max: 50000 };
+export const UNASSIGNED = 'none';
+
+export const contactFields = {
+  name: textField('Name', { required: true, maxLength: 200 }),
+  phone: phoneField('Phone'),
+  email: emailField('E-mail'),
+  address: textField('Address', { maxLength: 300, defaultValue: '' }),
+};
+
+export const projectFields = {
+  roofType: enumField('Roof type', Object.keys(ROOF_TYPE_LABELS), {
+    defaultValue: 'unknown',
+  }),
+  issue: textField('Issue', { maxLength: 5000, defaultValue: '' }),
+  urgency: enumField('Urgency', Object.keys(URGENCY_LABELS), {
+    defaultValue: 'planning',
+  }),
+  stormDamage: booleanField('Storm damage'),
+  insuranceClaim: booleanField('Insurance claim'),
+  footprintSqft: integerField('Footprint', FOOTPRINT_LIMITS),
+};
+
+export const leadSchema = object({
+  ...contactFields,
+  ...projectFields,
+  source: enumField('Source', Object.keys(LEAD_SOURCE_LABELS), {
+    defaultValue: 'manual',
+  }),
+  notes: textField('Notes', { maxLength: 10000, defaultValue: '' }),
+  assigneeId: idField('Assignee'),
+  customerId: idField('Customer'),
+});
+
+export const leadStatusSchema = object({
+  status: enumField('Status', LEAD_STATUSES, { required: true }),
+  lostReason: textField('Reason', { maxLength: 300 }).test(
+    'requiredWhenLost',
+    'Say why this lead was lost.',
+    (lostReason, { parent }) => parent.status !== 'lost' || lostReason !== null,
+  ),
+  at: instantField('Time'),
+});
+
+/** Automatic transitions only advance an open lead. An accepted quote also wins a lost one. */
+export const advanceLeadStatus = (currentStatus, targetStatus) => {
+  const isForward =
+    LEAD_STATUSES.indexOf(targetStatus) > LEAD_STATUSES.indexOf(currentStatus);
+  return isForward || targetStatus === 'won' ? targetStatus : currentStatus;
+};
+
+/** Without a `status` filter the list holds open leads, and a search covers every status. */
+export const resolveStatusFilter = ({ status, q }) => {
+  const filter = status ?? (q?.trim() ? 'all' : 'open');
+  return { all: LEAD_STATUSES, open: OPEN_LEAD_STATUSES }[filter] ?? [filter];
+};
+
+export const createLeadPredicate = ({
+  q,
+  status,
+  source,
+  assigneeId,
+  unread,
+}) => {
+  const statuses = resolveStatusFilter({ status, q });
+  const terms = parseSearchTerms(q ?? '');
+  return lead =>
+    statuses.includes(lead.status) &&
+    (!source || lead.source === source) &&
+    (!assigneeId || (lead.assigneeId ?? UNASSIGNED) === assigneeId) &&
+    (!unread || !lead.readAt) &&
+    matchesSearchTerms(lead, terms);
+};
+
+/** Sort keys of the lead list, all descending. */
+export const LEAD_SORT_KEYS = ['score', 'createdAt', 'id'];

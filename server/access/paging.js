@@ -1,0 +1,60 @@
+// Keyset pagination and text search for list routes.
+import sql, { join, raw } from 'sql-template-tag';
+import { object } from 'yup';
+import { integerField, textField } from '../../domain/fields.js';
+import { parseSearchTerms } from '../../domain/search.js';
+import { InputError, validateInput } from '../../domain/validation.js';
+import { toColumnName } from '../database/rows.js';
+import { decodeCursor, encodeCursor } from '../http/cursors.js';
+import { combineConditions, selectRecords } from './records.js';
+
+const pageSchema = object({
+  cursor: textField('Cursor', { maxLength: 2000 }),
+  limit: integerField('Limit', { min: 1, max: 200, defaultValue: 50 }),
+});
+
+export const whereSearchMatches = (query, searchText = sql`t.search_text`) =>
+  combineConditions(
+    parseSearchTerms(query).map(term => sql`${searchText} LIKE ${`%${term}%`}`),
+  );
+
+const whereAfterCursor = (cursor, columns, isAscending) => {
+  const values = decodeCursor(cursor);
+  if (!Array.isArray(values) || values.length !== columns.length) {
+    throw new InputError({ cursor: 'Cursor isn’t valid.' });
+  }
+  return sql`(${raw(columns.join(', '))}) ${raw(isAscending ? '>' : '<')} (${join(values)})`;
+};
+
+/**
+ * Resolves to `{ items, nextCursor }`. `sortKeys` are non-null fields that are unique together;
+ * timestamps among them must be `timestamptz(3)`. `query` supplies `cursor` and `limit`.
+ */
+export const listRecordPage = async (
+  context,
+  collection,
+  { query, conditions = [], sortKeys, isAscending = false },
+) => {
+  const { cursor, limit } = validateInput(pageSchema, query);
+  const columns = sortKeys.map(key => `t.${toColumnName(key)}`);
+  const records = await selectRecords(context, collection, {
+    where: combineConditions([
+      ...conditions,
+      cursor && whereAfterCursor(cursor, columns, isAscending),
+    ]),
+    orderBy: raw(
+      columns
+        .map(column => `${column} ${isAscending ? 'ASC' : 'DESC'}`)
+        .join(', '),
+    ),
+    limit: limit + 1,
+  });
+  const items = records.slice(0, limit);
+  const hasNextPage = records.length > limit;
+  return {
+    items,
+    nextCursor: hasNextPage
+      ? encodeCursor(sortKeys.map(key => items.at(-1)[key]))
+      : null,
+  };
+};

@@ -1,0 +1,92 @@
+// Reads a collection's records, always scoped to the company and to what the user may see.
+// docs/architecture.md describes the collection definition.
+import { randomUUID } from 'node:crypto';
+import sql, { empty, join, raw } from 'sql-template-tag';
+import { object } from 'yup';
+import { idField, isUuid } from '../../domain/fields.js';
+import { validateInput } from '../../domain/validation.js';
+import { acquireLock, toColumnName } from '../database/rows.js';
+import { createNotFoundError } from '../http/errors.js';
+import { ALL_ROWS } from './visibility.js';
+
+// Background tasks and customer pages have no user; they act for the whole company.
+const SYSTEM_VIEWER = { id: null, role: 'owner' };
+
+const getViewer = context => context.user ?? SYSTEM_VIEWER;
+
+/** Joins the truthy entries of `conditions` with AND. */
+export const combineConditions = conditions =>
+  join(
+    [
+      ALL_ROWS,
+      ...conditions.filter(Boolean).map(condition => sql`(${condition})`),
+    ],
+    ' AND ',
+  );
+
+export const whereVisible = (context, collection) =>
+  sql`t.company_id = ${context.company.id} AND (${collection.whereVisible(getViewer(context))})`;
+
+const buildSelectList = (context, { fields, computeFields }) =>
+  join([
+    raw(fields.map(field => `t.${toColumnName(field)}`).join(', ')),
+    ...Object.entries(computeFields?.(getViewer(context)) ?? {}).map(
+      ([field, expression]) =>
+        sql`(${expression}) AS ${raw(toColumnName(field))}`,
+    ),
+  ]);
+
+export const selectRecords = (
+  context,
+  collection,
+  { where = ALL_ROWS, orderBy, limit } = {},
+) =>
+  context.db.queryRows(sql`
+    SELECT ${buildSelectList(context, collection)} FROM ${raw(collection.table)} t
+    WHERE ${whereVisible(context, collection)} AND (${where})
+    ${orderBy ? sql`ORDER BY ${orderBy}` : empty}
+    ${limit ? sql`LIMIT ${limit}` : empty}`);
+
+export const findRecord = async (context, collection, id) => {
+  const records = isUuid(id)
+    ? await selectRecords(context, collection, { where: sql`t.id = ${id}` })
+    : [];
+  return records[0] ?? null;
+};
+
+/** Throws a 404 both for a missing record and for one that the user may not see. */
+export const getRecord = async (context, collection, id) => {
+  const record = await findRecord(context, collection, id);
+  if (!record) {
+    throw createNotFoundError();
+  }
+  return record;
+};
+
+/** Like getRecord, and holds the row lock until commit. */
+export const lockRecord = async (context, collection, id) => {
+  // A separate statement, so that computed fields read the state left by the previous lock holder.
+  if (isUuid(id)) {
+    await context.db.execute(
+      sql`SELECT FROM ${raw(collection.table)} WHERE company_id = ${context.company.id} AND id = ${id} FOR NO KEY UPDATE`,
+    );
+  }
+  return getRecord(context, collection, id);
+};
+
+const clientIdSchema = object({ id: idField('Id') });
+
+/** Calls `createRecord(id)`, or returns the existing record when `input.id` is a replay. */
+export const createRecordOnce = async (
+  context,
+  collection,
+  input,
+  createRecord,
+) => {
+  const { id } = validateInput(clientIdSchema, input);
+  if (!id) {
+    return createRecord(randomUUID());
+  }
+  await acquireLock(context.db, `create:${id}`);
+  return (await findRecord(context, collection, id)) ?? createRecord(id);
+};

@@ -1,0 +1,65 @@
+// Who sees what, as SQL conditions. `viewer` is `{ role, id }`, where `id` is a value or a SQL
+// expression. Conditions refer to the outer row as `t`, and access/records.js adds the company scope.
+import sql from 'sql-template-tag';
+import { isOwner } from '../../domain/access.js';
+
+export const ALL_ROWS = sql`true`;
+
+const restrictMembers = (viewer, memberCondition) =>
+  isOwner(viewer) ? ALL_ROWS : sql`(${memberCondition})`;
+
+const matchAssignee = (viewer, lead) =>
+  sql`(${lead}.assignee_id IS NULL OR ${lead}.assignee_id = ${viewer.id})`;
+
+const matchSellerOrCrew = (viewer, job) =>
+  sql`(${job}.sold_by_id = ${viewer.id} OR ${job}.crew_ids @> ARRAY[${viewer.id}]::uuid[])`;
+
+const existsLead = condition =>
+  sql`EXISTS (SELECT FROM leads access_lead WHERE access_lead.company_id = t.company_id AND ${condition})`;
+
+const existsOwnLead = (viewer, condition) =>
+  existsLead(sql`${condition} AND ${matchAssignee(viewer, sql`access_lead`)}`);
+
+const existsOwnJob = (viewer, condition) => sql`EXISTS (
+  SELECT FROM jobs access_job
+  WHERE access_job.company_id = t.company_id AND ${condition} AND ${matchSellerOrCrew(viewer, sql`access_job`)})`;
+
+export const whereOwner = viewer => restrictMembers(viewer, sql`false`);
+
+/** `t` is a lead. */
+export const whereLeadVisible = viewer =>
+  restrictMembers(viewer, matchAssignee(viewer, sql`t`));
+
+/** `t` is a job. */
+export const whereJobVisible = viewer =>
+  restrictMembers(viewer, matchSellerOrCrew(viewer, sql`t`));
+
+/** `t` belongs to a lead, as a quote does. */
+export const whereParentLeadVisible = (viewer, leadId = sql`t.lead_id`) =>
+  restrictMembers(
+    viewer,
+    existsOwnLead(viewer, sql`access_lead.id = ${leadId}`),
+  );
+
+/** `t` belongs to a job, as an invoice does. */
+export const whereParentJobVisible = (viewer, jobId = sql`t.job_id`) =>
+  restrictMembers(viewer, existsOwnJob(viewer, sql`access_job.id = ${jobId}`));
+
+/** `t` is shared by a lead and its job, as a thread or a site photo is. */
+export const whereParentLeadOrJobVisible = (viewer, leadId = sql`t.lead_id`) =>
+  restrictMembers(
+    viewer,
+    sql`${whereParentLeadVisible(viewer, leadId)} OR ${existsOwnJob(viewer, sql`access_job.lead_id = ${leadId}`)}`,
+  );
+
+/** A customer with no lead counts as unassigned. */
+export const whereCustomerVisible = (viewer, customerId = sql`t.id`) => {
+  const belongsToCustomer = sql`access_lead.customer_id = ${customerId}`;
+  return restrictMembers(
+    viewer,
+    sql`${customerId} IS NOT NULL AND (
+      NOT ${existsLead(belongsToCustomer)}
+      OR ${existsOwnLead(viewer, belongsToCustomer)}
+      OR ${existsOwnJob(viewer, sql`access_job.customer_id = ${customerId}`)})`,
+  );
+};

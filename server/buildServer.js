@@ -1,0 +1,71 @@
+// Assembles the server from the pool, mailer and clock that an entry point hands in.
+import fastifyCompress from '@fastify/compress';
+import Fastify, { LogController } from 'fastify';
+import { createWorker } from './background/worker.js';
+import { createDatabase } from './database/database.js';
+import { migrateDatabase } from './database/migrate.js';
+import { registerApi } from './http/api.js';
+import { sendErrorResponse } from './http/errorResponses.js';
+import { registerWebApp } from './http/webApp.js';
+import { logResponse } from './logger.js';
+import { registerPublicSite } from './pages/publicSite.js';
+import { createRealtime } from './realtime/realtime.js';
+import { loadSubjectModules } from './subjectModules.js';
+
+// pg emits connection failures as 'error' events, which end the process when unhandled.
+const logConnectionErrors = (pool, logger) => {
+  const logError = error =>
+    logger.warn({ err: error }, 'database connection failed');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+};
+
+/**
+ * Resolves to a migrated Fastify instance that is not yet listening.
+ * `config` is `{ publicUrl, webDirectory? }`. `app.worker.start()` starts background tasks.
+ */
+export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
+  logConnectionErrors(pool, logger);
+  await migrateDatabase(pool, logger);
+
+  const app = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: sendErrorResponse,
+  });
+  const services = {
+    pool,
+    mailer,
+    clock,
+    logger,
+    config,
+    collections: await loadSubjectModules('Collection.js'),
+    db: createDatabase(pool, {
+      onCommit: transactionId => services.realtime.publishCommit(transactionId),
+    }),
+  };
+  services.realtime = createRealtime(app.server, services);
+
+  app.decorate('services', services);
+  app.decorate('worker', await createWorker(services));
+  app.decorateRequest('account', null);
+  app.setErrorHandler(sendErrorResponse);
+  app.addHook('onResponse', logResponse);
+  app.addHook('preClose', async () => services.realtime.closeConnections());
+  app.addHook('onClose', async () => {
+    await app.worker.stop();
+    await services.realtime.close();
+  });
+
+  app.register(fastifyCompress, {
+    threshold: 64 * 1024,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  app.register(registerApi, { prefix: '/api/v1' });
+  app.register(registerPublicSite);
+  if (config.webDirectory) {
+    app.register(registerWebApp, config);
+  }
+  return app;
+};

@@ -1,0 +1,80 @@
+// Query and transaction helpers over a pg pool. Queries are `sql` templates; row keys are camelCase.
+import camelCase from 'lodash-es/camelCase.js';
+import memoize from 'lodash-es/memoize.js';
+import { apiTypeParsers } from './pool.js';
+
+const toFieldName = memoize(camelCase);
+
+const createExecutor = client => {
+  const queryRows = async ({ text, values }) => {
+    const { fields, rows } = await client.query({
+      text,
+      values,
+      rowMode: 'array',
+      types: apiTypeParsers,
+    });
+    const fieldNames = fields.map(field => toFieldName(field.name));
+    return rows.map(cells => {
+      const row = {};
+      fieldNames.forEach((fieldName, index) => {
+        row[fieldName] = cells[index];
+      });
+      return row;
+    });
+  };
+  return {
+    queryRows,
+    queryRow: async query => (await queryRows(query))[0] ?? null,
+    /** Resolves to the number of affected rows. */
+    execute: async ({ text, values }) =>
+      (await client.query(text, values)).rowCount,
+  };
+};
+
+/** `onCommit` receives the id of each committed transaction that wrote a row. */
+export const createDatabase = (pool, { onCommit } = {}) => {
+  const runWithClient = async (beginStatement, callback) => {
+    const client = await pool.connect();
+    let connectionError;
+    try {
+      await client.query(beginStatement);
+      const commitCallbacks = [];
+      const transaction = {
+        ...createExecutor(client),
+        runTransaction: nestedCallback => nestedCallback(transaction),
+        runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
+      };
+      const result = await callback(transaction);
+      const [idResult] = await client.query(
+        'SELECT pg_current_xact_id_if_assigned() AS id; COMMIT',
+      );
+      if (idResult.rows[0].id) {
+        onCommit?.(idResult.rows[0].id);
+      }
+      commitCallbacks.forEach(commitCallback => commitCallback());
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(rollbackError => {
+        connectionError = rollbackError;
+      });
+      throw error;
+    } finally {
+      client.release(connectionError);
+    }
+  };
+
+  return {
+    ...createExecutor(pool),
+    runTransaction: callback => runWithClient('BEGIN', callback),
+    /** Every query in `callback` reads the same snapshot. */
+    runSnapshot: callback =>
+      runWithClient(
+        'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+        callback,
+      ),
+  };
+};
+
+/** Calls `callback` with a copy of `context` whose `db` is a transaction. Nested calls share it. */
+export const runInTransaction = (context, callback) =>
+  context.db.runTransaction(db => callback({ ...context, db }));

@@ -1,0 +1,65 @@
+// INSERT and UPDATE from camelCase objects. Values travel as one JSON parameter and are cast by
+// column type, so arrays and jsonb need no special handling. Keys must never come from a client.
+import mapKeys from 'lodash-es/mapKeys.js';
+import memoize from 'lodash-es/memoize.js';
+import snakeCase from 'lodash-es/snakeCase.js';
+import pg from 'pg';
+import sql, { raw } from 'sql-template-tag';
+
+const toSnakeCase = memoize(snakeCase);
+
+export const toColumnName = memoize(fieldName =>
+  pg.escapeIdentifier(toSnakeCase(fieldName)),
+);
+
+const toColumnValues = row => mapKeys(row, (value, key) => toSnakeCase(key));
+
+const listColumns = row =>
+  raw(
+    Object.keys(row)
+      .filter(key => row[key] !== undefined)
+      .map(key => toColumnName(key))
+      .join(', '),
+  );
+
+const buildInsert = (table, rows) => {
+  const columns = listColumns(rows[0]);
+  return sql`
+    INSERT INTO ${raw(table)} (${columns})
+    SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(rows.map(toColumnValues))})`;
+};
+
+/** Resolves to the inserted row. */
+export const insertRow = (db, table, row) =>
+  db.queryRow(sql`${buildInsert(table, [row])} RETURNING *`);
+
+/** Every row must have the keys of the first. */
+export const insertRows = async (db, table, rows) => {
+  if (rows.length > 0) {
+    await db.execute(buildInsert(table, rows));
+  }
+};
+
+/** Updates one row of the context's company. */
+export const updateRow = async ({ db, company }, table, id, changes) => {
+  if (Object.values(changes).every(value => value === undefined)) {
+    return;
+  }
+  const columns = listColumns(changes);
+  await db.execute(sql`
+    UPDATE ${raw(table)}
+    SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::${raw(table)}, ${JSON.stringify(toColumnValues(changes))}))
+    WHERE company_id = ${company.id} AND id = ${id}`);
+};
+
+/** Reads and locks one row of the context's company, without applying the user's visibility. */
+export const lockRow = ({ db, company }, table, id) =>
+  db.queryRow(
+    sql`SELECT * FROM ${raw(table)} WHERE company_id = ${company.id} AND id = ${id} FOR NO KEY UPDATE`,
+  );
+
+/** Serializes transactions that use the same `lockName`, until commit. */
+export const acquireLock = (db, lockName) =>
+  db.execute(
+    sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`,
+  );

@@ -1,0 +1,45 @@
+// Adapts logic functions, which take a context, to Fastify handlers.
+import { createContext } from '../context.js';
+import { runInTransaction } from '../database/database.js';
+import { runIdempotently } from './idempotency.js';
+
+export const createRequestContext = request =>
+  createContext(request.server.services, request.account);
+
+/** `handler(context, request, reply)` runs outside a transaction. */
+export const handleRead = handler => (request, reply) =>
+  handler(createRequestContext(request), request, reply);
+
+/**
+ * `handler(context, request, reply)` runs in one transaction and returns the response body.
+ * Set `isReplayable: false` when that body holds a secret, so that it is never stored.
+ */
+export const handleWrite =
+  (handler, { statusCode = 200, isReplayable = true } = {}) =>
+  async (request, reply) => {
+    const key = request.headers['idempotency-key'];
+    request.body ??= {};
+    const response = await runInTransaction(
+      createRequestContext(request),
+      context => {
+        const runWrite = async () =>
+          (await handler(context, request, reply)) ?? {};
+        return key && context.user && isReplayable
+          ? runIdempotently(
+              context,
+              { key, requestLine: `${request.method} ${request.url}` },
+              runWrite,
+            )
+          : runWrite();
+      },
+    );
+    reply.code(statusCode);
+    return response;
+  };
+
+export const handleCreate = handler =>
+  handleWrite(handler, { statusCode: 201 });
+
+// Route options. A route with neither requires a signed-in user.
+export const PUBLIC = { config: { access: 'public' } };
+export const OWNER_ONLY = { config: { access: 'owner' } };

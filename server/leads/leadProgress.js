@@ -1,0 +1,60 @@
+// What other subjects do to a lead. Callers have checked access to their own record.
+import pick from 'lodash-es/pick.js';
+import { advanceLeadStatus, LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import { recordActivity } from '../activity/activity.js';
+import { insertRow, lockRow, updateRow } from '../database/rows.js';
+import { saveLeadChanges } from './leadQueries.js';
+
+/** Applies an automatic status transition, which never moves a lead backward. */
+export const advanceLead = async (context, leadId, targetStatus) => {
+  const lead = await lockRow(context, 'leads', leadId);
+  const status = advanceLeadStatus(lead.status, targetStatus);
+  if (status !== lead.status) {
+    await saveLeadChanges(context, lead, { status, lostReason: null });
+    await recordActivity(context, {
+      entityType: 'lead',
+      entityId: leadId,
+      kind: 'status_changed',
+      summary: `Moved to ${LEAD_STATUS_LABELS[status]}`,
+    });
+  }
+};
+
+/** Call for every outbound call or message. */
+export const recordLeadContact = async (context, leadId, at = context.now) => {
+  const lead = await lockRow(context, 'leads', leadId);
+  if (!lead.firstContactedAt) {
+    await updateRow(context, 'leads', leadId, { firstContactedAt: at });
+  }
+  await advanceLead(context, leadId, 'contacted');
+};
+
+/** Resolves to the id of the lead's customer, creating one (as `newCustomerId`, if given) when it has none. */
+export const ensureLeadCustomer = async (context, leadId, newCustomerId) => {
+  const lead = await lockRow(context, 'leads', leadId);
+  if (lead.customerId) {
+    return lead.customerId;
+  }
+  const customer = await insertRow(context.db, 'customers', {
+    ...pick(lead, [
+      'companyId',
+      'name',
+      'phone',
+      'email',
+      'address',
+      'lat',
+      'lng',
+      'searchText',
+    ]),
+    id: newCustomerId,
+    createdAt: context.now,
+  });
+  await saveLeadChanges(context, lead, { customerId: customer.id });
+  await recordActivity(context, {
+    entityType: 'lead',
+    entityId: leadId,
+    kind: 'converted',
+    summary: 'Became a customer',
+  });
+  return customer.id;
+};

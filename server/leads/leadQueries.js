@@ -1,0 +1,77 @@
+// SQL for leads. Every write goes through here, so the derived columns stay current.
+import pick from 'lodash-es/pick.js';
+import sql from 'sql-template-tag';
+import { object } from 'yup';
+import { booleanField, enumField, textField } from '../../domain/fields.js';
+import { hasAgePenalty, scoreLead } from '../../domain/leadScore.js';
+import {
+  LEAD_SORT_KEYS,
+  LEAD_SOURCE_LABELS,
+  LEAD_STATUSES,
+  resolveStatusFilter,
+  UNASSIGNED,
+} from '../../domain/leads.js';
+import { buildSearchText } from '../../domain/search.js';
+import { validateInput } from '../../domain/validation.js';
+import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { insertRow, updateRow } from '../database/rows.js';
+import leadCollection from './leadCollection.js';
+
+const leadFilterSchema = object({
+  q: textField('Search', { maxLength: 200 }),
+  status: enumField('Status', [...LEAD_STATUSES, 'open', 'all']),
+  source: enumField('Source', Object.keys(LEAD_SOURCE_LABELS)),
+  assigneeId: textField('Assignee', { maxLength: 36 }),
+  unread: booleanField('Unread'),
+});
+
+export const deriveLeadColumns = (lead, now) => ({
+  ...scoreLead(lead, now),
+  hasAgePenalty: hasAgePenalty(lead, now),
+  searchText: buildSearchText(lead),
+  updatedAt: now,
+});
+
+export const insertLead = async ({ db, company, now }, fields) => {
+  const lead = {
+    companyId: company.id,
+    status: 'new',
+    createdAt: now,
+    ...fields,
+  };
+  return pick(
+    await insertRow(db, 'leads', { ...lead, ...deriveLeadColumns(lead, now) }),
+    leadCollection.fields,
+  );
+};
+
+/** `lead` must be locked. Resolves to the updated lead. */
+export const saveLeadChanges = async (context, lead, changes) => {
+  const columns = {
+    ...changes,
+    ...deriveLeadColumns({ ...lead, ...changes }, context.now),
+  };
+  await updateRow(context, 'leads', lead.id, columns);
+  return pick({ ...lead, ...columns }, leadCollection.fields);
+};
+
+export const listLeads = (context, query) => {
+  const { q, status, source, assigneeId, unread } = validateInput(
+    leadFilterSchema,
+    query,
+  );
+  return listRecordPage(context, leadCollection, {
+    query,
+    sortKeys: LEAD_SORT_KEYS,
+    conditions: [
+      sql`t.status = ANY(${resolveStatusFilter({ status, q })})`,
+      q && whereSearchMatches(q),
+      source && sql`t.source = ${source}`,
+      assigneeId &&
+        (assigneeId === UNASSIGNED
+          ? sql`t.assignee_id IS NULL`
+          : sql`t.assignee_id = ${assigneeId}`),
+      unread && sql`t.read_at IS NULL`,
+    ],
+  });
+};

@@ -1,0 +1,31 @@
+// Server-rendered pages: every *Pages.js file, and the files in pages/static under /static.
+import { fileURLToPath } from 'node:url';
+import fastifyFormBody from '@fastify/formbody';
+import fastifyStatic from '@fastify/static';
+import { toHttpError } from '../http/errorResponses.js';
+import { loadSubjectModules } from '../subjectModules.js';
+import { sendPage } from './templates.js';
+
+const sendErrorPage = (error, request, reply) => {
+  const { statusCode, message } = toHttpError(error, request.log);
+  const notice =
+    statusCode === 404
+      ? {
+          title: 'This link doesn’t work',
+          message: 'Check that you have the whole link, or ask for a new one.',
+        }
+      : { title: 'That didn’t go through', message };
+  return sendPage(reply.code(statusCode), 'pages/notice', notice);
+};
+
+export const registerPublicSite = async site => {
+  site.setErrorHandler(sendErrorPage);
+  site.register(fastifyFormBody);
+  site.register(fastifyStatic, {
+    root: fileURLToPath(new URL('static', import.meta.url)),
+    prefix: '/static/',
+  });
+  for (const pages of await loadSubjectModules('Pages.js')) {
+    site.register(pages);
+  }
+};

@@ -1,0 +1,72 @@
+// The socket.io server. A `changes` event names collections; clients then read the change feed.
+import { createAdapter } from '@socket.io/postgres-adapter';
+import groupBy from 'lodash-es/groupBy.js';
+import { Server } from 'socket.io';
+import { authenticateToken } from '../auth/sessions.js';
+import { createContext } from '../context.js';
+import { toHttpError } from '../http/errorResponses.js';
+import { findAudience } from './audience.js';
+
+const getUserRoom = userId => `user:${userId}`;
+const getSessionRoom = sessionId => `session:${sessionId}`;
+
+export const createRealtime = (httpServer, services) => {
+  const logError = error =>
+    services.logger.warn({ err: error }, 'realtime delivery failed');
+  const io = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    adapter: createAdapter(services.pool, { errorHandler: logError }),
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      const { user, sessionId } = await authenticateToken(
+        createContext(services),
+        socket.handshake.auth.token,
+      );
+      socket.join([getUserRoom(user.id), getSessionRoom(sessionId)]);
+      next();
+    } catch (error) {
+      next(new Error(toHttpError(error, services.logger).code));
+    }
+  });
+
+  const emitChanges = async transactionIds => {
+    const audience = await findAudience(services, transactionIds);
+    for (const viewers of Object.values(
+      groupBy(audience, viewer => viewer.collectionNames.join()),
+    )) {
+      io.to(viewers.map(viewer => getUserRoom(viewer.userId))).emit('changes', {
+        collections: viewers[0].collectionNames,
+      });
+    }
+  };
+
+  // Commits that arrive while one batch is being published share the next batch.
+  const queuedTransactionIds = [];
+  let lastPublication = Promise.resolve();
+
+  return {
+    publishCommit: transactionId => {
+      queuedTransactionIds.push(transactionId);
+      if (queuedTransactionIds.length === 1) {
+        lastPublication = lastPublication
+          .then(() => emitChanges(queuedTransactionIds.splice(0)))
+          .catch(logError);
+      }
+    },
+    disconnectUser: userId =>
+      io.in(getUserRoom(userId)).disconnectSockets(true),
+    disconnectSession: sessionId =>
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    closeConnections: () => {
+      io.engine.close();
+    },
+    close: async () => {
+      await lastPublication;
+      await io.of('/').adapter.close();
+    },
+  };
+};

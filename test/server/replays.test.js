@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { createOwner } from '../support/accounts.js';
+import { createLead } from '../support/leads.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const createKeyHeader = () => ({ 'idempotency-key': randomUUID() });
+const runConcurrently = sendRequest =>
+  Promise.all(Array.from({ length: 6 }, sendRequest));
+
+test('concurrent requests with one Idempotency-Key create one record', async () => {
+  const owner = await createOwner(server);
+  const headers = createKeyHeader();
+  const responses = await runConcurrently(() =>
+    owner.api.post('/leads', { name: 'Ines' }, headers),
+  );
+  assert.deepEqual((await owner.api.get('/leads')).items, [responses[5]]);
+});
+
+test('concurrent requests with one id create one record', async () => {
+  const owner = await createOwner(server);
+  const id = randomUUID();
+  const responses = await runConcurrently(() => createLead(owner, { id }));
+  assert.deepEqual((await owner.api.get('/leads')).items, [responses[5]]);
+});
+
+test('a replayed edit does not undo a later edit', async () => {
+  const owner = await createOwner(server);
+  const path = `/leads/${(await createLead(owner)).id}`;
+  const headers = createKeyHeader();
+  await owner.api.patch(path, { name: 'First' }, headers);
+  await owner.api.patch(path, { name: 'Second' });
+  await owner.api.patch(path, { name: 'First' }, headers);
+  assert.equal((await owner.api.get(path)).name, 'Second');
+});
+
+test('a refused request does not use up its Idempotency-Key', async () => {
+  const owner = await createOwner(server);
+  const headers = createKeyHeader();
+  await owner.api.request('POST', '/leads', { name: '' }, headers);
+  assert.equal(
+    (await owner.api.post('/leads', { name: 'Ines' }, headers)).name,
+    'Ines',
+  );
+});
+
+test('an id from another company does not return that company’s record', async () => {
+  const { id } = await createLead(await createOwner(server), {
+    name: 'Private',
+  });
+  const lead = await createLead(await createOwner(server), { id, name: 'Own' });
+  assert.equal(lead.name, 'Own');
+});

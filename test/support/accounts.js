@@ -1,0 +1,52 @@
+// Creates signed-in users. Each is `{ api, token, user, company }`.
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { createApiClient } from '../../dev/server/apiClient.js';
+import { insertRow } from '../../server/database/rows.js';
+
+export const TEST_PASSWORD = 'ridge-cap-flashing-42';
+
+export const generateEmail = () => `${randomUUID()}@example.com`;
+
+const attachApiClient = (server, session) => ({
+  ...session,
+  api: createApiClient(server.url, session.token),
+});
+
+export const createOwner = async (server, overrides) => {
+  const session = await createApiClient(server.url).post('/auth/sign-up', {
+    name: 'Dana Reyes',
+    companyName: 'Reyes Roofing',
+    email: generateEmail(),
+    password: TEST_PASSWORD,
+    timeZone: 'America/Chicago',
+    ...overrides,
+  });
+  return attachApiClient(server, session);
+};
+
+/** Starts another session, for a second device or after the clock has passed the token's expiry. */
+export const signInAgain = async (server, { user }) =>
+  attachApiClient(
+    server,
+    await createApiClient(server.url).post('/auth/sign-in', {
+      email: user.email,
+      password: TEST_PASSWORD,
+    }),
+  );
+
+export const createMember = async (server, owner, overrides) => {
+  const row = {
+    companyId: owner.company.id,
+    name: 'Luis Ortega',
+    email: generateEmail(),
+    passwordHash: await hash(TEST_PASSWORD),
+    role: 'member',
+    createdAt: server.clock.now(),
+    ...overrides,
+  };
+  const user = await server.db.runTransaction(db =>
+    insertRow(db, 'users', row),
+  );
+  return signInAgain(server, { user });
+};

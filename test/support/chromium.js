@@ -1,0 +1,26 @@
+// Finds Chromium in CHROMIUM_PATH or on PATH.
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+    Boolean,
+  );
+if (!executablePath) {
+  throw new Error(
+    'Chromium was not found on PATH. Install it or set CHROMIUM_PATH.',
+  );
+}
+
+export const chromiumLaunchOptions = {
+  executablePath,
+  args: ['--disable-gpu', '--disable-quic'],
+};
+
+export const phoneContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'America/Chicago',
+};
