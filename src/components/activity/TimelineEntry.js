@@ -1,0 +1,37 @@
+// One timeline entry, with a blue left stripe.
+import { StyleSheet, View } from 'react-native';
+import { formatInstant } from '../../../domain/time';
+import { colors, spacing } from '../../constants/theme';
+import { useCompany } from '../../hooks/useAccount';
+import { useCachedRecord } from '../../hooks/useRecords';
+import Text from '../common/Text';
+
+const TimelineEntry = ({ activity: { summary, details, actorId, at } }) => {
+  const { timeZone } = useCompany();
+  const actor = useCachedRecord('users', actorId);
+  return (
+    <View style={styles.entry}>
+      <Text variant="label" color="title">
+        {summary}
+      </Text>
+      {details.map(({ label, value }, index) => (
+        <Text key={index} variant="secondary" color="body" selectable>
+          {label}: {value}
+        </Text>
+      ))}
+      <Text variant="secondary">
+        {[formatInstant(at, timeZone), actor?.name].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  entry: {
+    paddingLeft: spacing.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.accent,
+  },
+});
+
+export default TimelineEntry;

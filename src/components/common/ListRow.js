@@ -1,0 +1,50 @@
+// An icon, a title and a detail line. With `onPress` it is a button, with a chevron unless `trailing` is given.
+import { StyleSheet, View } from 'react-native';
+import { fonts, spacing, TOUCH_TARGET } from '../../constants/theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const ListRow = ({
+  icon,
+  leading,
+  title,
+  detail,
+  trailing,
+  isDestructive = false,
+  ...containerProps
+}) => {
+  const Container = containerProps.onPress ? Touchable : View;
+  const hasChevron =
+    trailing === undefined && Boolean(containerProps.onPress) && !isDestructive;
+  return (
+    <Container style={styles.row} {...containerProps}>
+      {icon ? (
+        <Icon name={icon} color={isDestructive ? 'danger' : 'action'} />
+      ) : (
+        leading
+      )}
+      <View style={styles.text}>
+        <Text color={isDestructive ? 'danger' : 'title'} style={styles.title}>
+          {title}
+        </Text>
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
+      </View>
+      {hasChevron ? <Icon name="chevron-right" /> : trailing}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  title: { fontFamily: fonts.medium },
+});
+
+export default ListRow;

@@ -1,0 +1,67 @@
+// Renders the result of useRecordList, with its loading, empty, error and offline states.
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import ErrorState from './ErrorState';
+import LoadingState from './LoadingState';
+import Text from './Text';
+
+// By default FlashList scrolls to keep the first row in view, which would hide a row added above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+const ListFooter = ({
+  list: { items, isLoading, isDeviceOnly, error, refresh },
+  emptyState,
+}) => {
+  const isEmpty = items.length === 0;
+  if (isDeviceOnly) {
+    return (
+      <>
+        {isEmpty && emptyState}
+        <Text variant="secondary" style={styles.offlineNote}>
+          Offline: showing what’s saved on this device.
+        </Text>
+      </>
+    );
+  }
+  if (isLoading) {
+    return <LoadingState size={isEmpty ? 'large' : 'small'} />;
+  }
+  return error ? (
+    <ErrorState error={error} onRetry={refresh} />
+  ) : (
+    isEmpty && emptyState
+  );
+};
+
+const RecordList = ({ list, renderRecord, emptyState, ...listProps }) => {
+  const [refresh, isRefreshing] = useAction(list.refresh);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashList
+      data={list.items}
+      keyExtractor={record => record.id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>{renderRecord(item)}</View>
+      )}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={refresh}
+      refreshing={isRefreshing}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={{ paddingBottom: bottom }}
+      ListFooterComponent={<ListFooter list={list} emptyState={emptyState} />}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  offlineNote: { padding: spacing.md, textAlign: 'center' },
+});
+
+export default RecordList;

@@ -1,0 +1,17 @@
+// Lays children out horizontally, centered on the cross axis. `gap` is a spacing token.
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+const Row = ({ gap = 'sm', wraps = false, style, ...viewProps }) => (
+  <View
+    style={[styles.row, { gap: spacing[gap] }, wraps && styles.wrapping, style]}
+    {...viewProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});
+
+export default Row;

@@ -1,0 +1,87 @@
+// The frame of a pushed screen: white bar with Back, offline bar, content, and a fixed `footer`
+// that stays above the keyboard.
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants/theme';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import Text from '../common/Text';
+import SlowCallSpinner from '../sync/SlowCallSpinner';
+import SyncStatusBar from '../sync/SyncStatusBar';
+import ScrollBody from './ScrollBody';
+
+const StackScreen = ({
+  title,
+  subtitle,
+  actions,
+  footer,
+  isScrollable = true,
+  children,
+}) => {
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  const bottomInset = useKeyboardVisible() ? 0 : bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
+        <IconButton
+          icon="arrow-left"
+          label="Back"
+          onPress={navigation.goBack}
+        />
+        <View style={styles.fill}>
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <SlowCallSpinner color="action" />
+        {actions}
+      </Row>
+      <SyncStatusBar />
+      {isScrollable ? (
+        <ScrollBody bottomInset={footer ? 0 : bottomInset}>
+          {children}
+        </ScrollBody>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});
+
+export default StackScreen;

@@ -1,0 +1,55 @@
+// Formik bound to a domain schema. `onSubmit` receives normalized values; an error that it
+// throws is shown beside its field when the form has that field, and as a toast otherwise.
+import { getIn, setIn, setNestedObjectValues, useFormik } from 'formik';
+import { InputError, validateInput } from '../../domain/validation';
+import { showError } from '../services/feedback';
+import { useAction } from './useAction';
+
+const toFormikErrors = fields =>
+  Object.entries(fields).reduce(
+    (errors, [path, message]) => setIn(errors, path, message),
+    {},
+  );
+
+/** Returns the Formik bag plus `submit(...args)`, which passes `args` on to `onSubmit` after the values. */
+export const useForm = ({ schema, initialValues, onSubmit }) => {
+  const formik = useFormik({
+    initialValues,
+    validate: values => {
+      try {
+        validateInput(schema, values);
+        return {};
+      } catch (error) {
+        if (error instanceof InputError) {
+          return toFormikErrors(error.fields);
+        }
+        throw error;
+      }
+    },
+  });
+
+  const showSubmitError = error => {
+    const fieldPaths = Object.keys(error.fields ?? {});
+    if (!fieldPaths.some(path => getIn(formik.values, path) !== undefined)) {
+      showError(error);
+      return;
+    }
+    const errors = toFormikErrors(error.fields);
+    formik.setFormikState(state => ({
+      ...state,
+      errors,
+      touched: setNestedObjectValues(errors, true),
+      submitCount: state.submitCount + 1,
+    }));
+  };
+
+  const [submit, isSubmitting] = useAction(async (...args) => {
+    try {
+      await onSubmit(validateInput(schema, formik.values), ...args);
+    } catch (error) {
+      showSubmitError(error);
+    }
+  });
+
+  return { ...formik, submit, isSubmitting };
+};

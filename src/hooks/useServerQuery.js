@@ -1,0 +1,52 @@
+// Reads data that lies outside the working set. A query refetches when the change feed
+// reports a change in one of its `dependsOn` collections.
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { fetchPage } from '../services/recordService';
+import { useAccount } from './useAccount';
+
+export const useServerQuery = ({ fetchData, dependsOn = [], ...options }) => {
+  const { api, queryClient } = useAccount();
+  return useQuery(
+    {
+      ...options,
+      queryFn: () => fetchData(api),
+      meta: { dependsOn },
+    },
+    queryClient,
+  );
+};
+
+/** Pages through a list route. `onPage` receives each page's items. */
+export const usePagedQuery = ({
+  path,
+  params,
+  dependsOn = [],
+  onPage,
+  ...options
+}) => {
+  const { api, queryClient } = useAccount();
+  const query = useInfiniteQuery(
+    {
+      ...options,
+      queryKey: ['pages', path, params],
+      queryFn: async ({ pageParam }) => {
+        const page = await fetchPage(api, path, {
+          ...params,
+          cursor: pageParam,
+        });
+        onPage?.(page.items);
+        return page;
+      },
+      initialPageParam: null,
+      getNextPageParam: page => page.nextCursor,
+      meta: { dependsOn },
+    },
+    queryClient,
+  );
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
+  return { query, items };
+};

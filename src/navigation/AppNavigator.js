@@ -1,0 +1,73 @@
+// The root stack: the tabs and the screens pushed over them, or the signed-out screens.
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { isOwner } from '../../domain/access';
+import { isDarkScheme } from '../constants/theme';
+import { useDevice } from '../hooks/useDevice';
+import { createLinking } from './linking';
+import { navigationTheme } from './navigationTheme';
+import { signedInScreens } from './screens';
+import { signedOutScreens } from './screens/signedOutScreens';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const emptyRecordStore = createStore(() => ({}));
+
+const TABS_SCREEN = {
+  name: 'Tabs',
+  component: TabNavigator,
+  options: { statusBarStyle: 'light' },
+};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  statusBarStyle: isDarkScheme ? 'light' : 'dark',
+};
+const DOCUMENT_TITLE = { enabled: false };
+
+const listScreensForUser = user =>
+  user
+    ? [
+        TABS_SCREEN,
+        ...signedInScreens.filter(
+          screen => isOwner(user) || !screen.isOwnerOnly,
+        ),
+      ]
+    : signedOutScreens;
+
+/** With `shouldResumeLink`, a link that was opened while signed out is followed after sign-in. */
+const AppNavigator = ({ account, shouldResumeLink }) => {
+  const { serverUrl } = useDevice();
+  const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
+  const user = useStore(
+    account?.recordStore ?? emptyRecordStore,
+    records => records.users?.[account.userId],
+  );
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+      linking={linking}
+    >
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        UNSTABLE_routeNamesChangeBehavior={
+          shouldResumeLink ? 'lastUnhandled' : 'firstMatch'
+        }
+      >
+        {listScreensForUser(user).map(({ name, component, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

@@ -1,0 +1,50 @@
+// The bottom tab bar.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/common/Icon';
+import { colors, fonts, spacing } from '../constants/theme';
+import { tabs } from './tabs';
+
+const Tab = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 64;
+
+const createIconRenderer =
+  ({ icon, activeIcon }) =>
+  ({ focused, color }) => (
+    <Icon name={focused ? activeIcon : icon} size={24} color={color} />
+  );
+
+const TabNavigator = () => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.action,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
+      }}
+    >
+      {tabs.map(tab => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={{ tabBarIcon: createIconRenderer(tab) }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.xs },
+  label: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+});
+
+export default TabNavigator;

@@ -1,0 +1,40 @@
+// Every pushed screen, as `{ name, path, component, isOwnerOnly?, options? }`. `path` is its link.
+import { leadScreens } from './leadScreens';
+import { customerScreens } from './customerScreens';
+import { followUpScreens } from './followUpScreens';
+import { websiteScreens } from './websiteScreens';
+import { quoteScreens } from './quoteScreens';
+import { photoScreens } from './photoScreens';
+import { scheduleScreens } from './scheduleScreens';
+import { notificationScreens } from './notificationScreens';
+import { teamScreens } from './teamScreens';
+import { messageScreens } from './messageScreens';
+import { jobScreens } from './jobScreens';
+import { billingScreens } from './billingScreens';
+import { materialScreens } from './materialScreens';
+import { settingsScreens } from './settingsScreens';
+import { syncScreens } from './syncScreens';
+import { importScreens } from './importScreens';
+import { reportScreens } from './reportScreens';
+import { searchScreens } from './searchScreens';
+
+export const signedInScreens = [
+  ...leadScreens,
+  ...customerScreens,
+  ...followUpScreens,
+  ...websiteScreens,
+  ...quoteScreens,
+  ...photoScreens,
+  ...scheduleScreens,
+  ...notificationScreens,
+  ...teamScreens,
+  ...messageScreens,
+  ...jobScreens,
+  ...billingScreens,
+  ...materialScreens,
+  ...settingsScreens,
+  ...syncScreens,
+  ...importScreens,
+  ...reportScreens,
+  ...searchScreens,
+];

@@ -1,0 +1,6 @@
+// The Schedule tab.
+import TabScreen from '../../components/layout/TabScreen';
+
+const ScheduleScreen = () => <TabScreen title="Schedule" />;
+
+export default ScheduleScreen;

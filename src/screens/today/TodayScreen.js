@@ -1,0 +1,6 @@
+// The Today tab.
+import TabScreen from '../../components/layout/TabScreen';
+
+const TodayScreen = () => <TabScreen title="Today" />;
+
+export default TodayScreen;

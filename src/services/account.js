@@ -1,0 +1,94 @@
+// Everything that belongs to one signed-in user: API client, working set, outbox and synchronizer.
+import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import { createAccountStorage } from './accountStorage';
+import { createApiClient } from './apiClient';
+import { createOutbox } from './outbox/outbox';
+import { applyOutboxEntries } from './outbox/overlay';
+import { createSynchronizer } from './sync/synchronizer';
+import { startSyncTriggers } from './sync/syncTriggers';
+import { createWorkingSet } from './sync/workingSet';
+import { writeTypes } from './writes';
+
+// The synchronizer refetches queries, so react-query's own connectivity handling is off.
+const QUERY_DEFAULTS = {
+  networkMode: 'always',
+  retry: false,
+  refetchOnWindowFocus: false,
+};
+
+export const openAccount = async ({ device, credentials, onUnauthorized }) => {
+  const { token, userId, companyId } = credentials;
+  const api = createApiClient({ ...device, token, onUnauthorized });
+  const storage = createAccountStorage(device.storage, userId);
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: QUERY_DEFAULTS },
+  });
+
+  // What screens read: `{ [collectionName]: { [id]: record } }`, with the outbox laid over it.
+  const recordStore = createStore(() => ({}));
+  let lastInputs = {};
+  const refreshRecordStore = () => {
+    const { records } = workingSet.getState();
+    const { entries } = outbox.store.getState();
+    if (records !== lastInputs.records || entries !== lastInputs.entries) {
+      lastInputs = { records, entries };
+      recordStore.setState(
+        applyOutboxEntries(records, entries, { writeTypes, userId }),
+        true,
+      );
+    }
+  };
+
+  const [workingSet, outbox] = await Promise.all([
+    createWorkingSet({
+      queryClient,
+      accountStorage: storage,
+      onChange: refreshRecordStore,
+      onSaveError: error => synchronizer.store.setState({ error }),
+    }),
+    createOutbox({
+      api,
+      device,
+      accountStorage: storage,
+      writeTypes,
+      onSent: () => synchronizer.sync(),
+    }),
+  ]);
+  const synchronizer = createSynchronizer({
+    api,
+    queryClient,
+    workingSet,
+    outbox,
+  });
+  outbox.store.subscribe(refreshRecordStore);
+  refreshRecordStore();
+  let stopSyncTriggers;
+
+  return {
+    userId,
+    companyId,
+    api,
+    storage,
+    queryClient,
+    recordStore,
+    workingSet,
+    outbox,
+    synchronizer,
+    start: () => {
+      stopSyncTriggers = startSyncTriggers({
+        device,
+        token,
+        api,
+        outbox,
+        synchronizer,
+      });
+    },
+    stop: async () => {
+      stopSyncTriggers?.();
+      outbox.stop();
+      synchronizer.stop();
+      await workingSet.stop();
+    },
+  };
+};

@@ -1,0 +1,66 @@
+// JSON storage for one user on top of async-storage. Values are split into chunks, because
+// Android cannot read a row over about 2 MB.
+import range from 'lodash-es/range.js';
+
+const CHUNK_LENGTH = 250000;
+const ACCOUNT_PREFIX = 'account/';
+const STORAGE_FORMAT_VERSION = 1;
+
+// Escaped, so that a chunk boundary cannot split a surrogate pair.
+const serializeValue = value =>
+  JSON.stringify(value).replace(
+    /[\ud800-\udfff]/g,
+    unit => `\\u${unit.charCodeAt(0).toString(16)}`,
+  );
+
+export const createAccountStorage = (storage, userId) => {
+  const userPrefix = `${ACCOUNT_PREFIX}${userId}/`;
+  const keyPrefix = `${userPrefix}v${STORAGE_FORMAT_VERSION}/`;
+  // `<name>#count` holds the number of chunks, and `<name>#<index>` each chunk.
+  const getKey = (name, suffix) => `${keyPrefix}${name}#${suffix}`;
+
+  const listKeys = async prefix =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+  return {
+    /** Writes all of `valuesByName` in one storage transaction. */
+    writeValues: valuesByName => {
+      const entries = {};
+      for (const [name, value] of Object.entries(valuesByName)) {
+        const text = serializeValue(value);
+        const offsets = range(0, text.length, CHUNK_LENGTH);
+        entries[getKey(name, 'count')] = String(offsets.length);
+        offsets.forEach((offset, index) => {
+          entries[getKey(name, index)] = text.slice(
+            offset,
+            offset + CHUNK_LENGTH,
+          );
+        });
+      }
+      return storage.setMany(entries);
+    },
+
+    /** Resolves to `{ [name]: value }` for every name that starts with `namePrefix`. */
+    readValues: async namePrefix => {
+      const keys = await listKeys(keyPrefix + namePrefix);
+      const entries = await storage.getMany(keys);
+      const names = keys
+        .filter(key => key.endsWith('#count'))
+        .map(key => key.slice(keyPrefix.length, key.lastIndexOf('#')));
+      return Object.fromEntries(
+        names.map(name => {
+          const chunks = range(Number(entries[getKey(name, 'count')])).map(
+            index => entries[getKey(name, index)],
+          );
+          return [name, JSON.parse(chunks.join(''))];
+        }),
+      );
+    },
+
+    removeValue: async name =>
+      storage.removeMany(await listKeys(getKey(name, ''))),
+    removeValues: async namePrefix =>
+      storage.removeMany(await listKeys(keyPrefix + namePrefix)),
+    clear: async () => storage.removeMany(await listKeys(userPrefix)),
+  };
+};

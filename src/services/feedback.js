@@ -1,0 +1,50 @@
+// App-wide confirmation dialogs, option sheets and toasts. FeedbackHost renders them.
+import { createStore } from 'zustand/vanilla';
+
+export const feedbackStore = createStore(() => ({
+  confirmation: null,
+  optionSheet: null,
+  toast: null,
+}));
+
+const openPrompt = (slotName, options) =>
+  new Promise(resolve => {
+    const prompt = {
+      ...options,
+      respond: answer => {
+        if (feedbackStore.getState()[slotName] === prompt) {
+          feedbackStore.setState({ [slotName]: null });
+        }
+        resolve(answer);
+      },
+    };
+    feedbackStore.getState()[slotName]?.respond(undefined);
+    feedbackStore.setState({ [slotName]: prompt });
+  });
+
+/** `options` is `{ title, message, confirmLabel, cancelLabel?, isDestructive? }`. Resolves to true on confirmation. */
+export const confirmAction = options => openPrompt('confirmation', options);
+
+/**
+ * `sheet` is `{ title, selectedValue?, options: [{ value, label, detail?, icon?, isDestructive? }] }`.
+ * Resolves to the chosen value, or to undefined when the sheet is dismissed.
+ */
+export const chooseOption = sheet => openPrompt('optionSheet', sheet);
+
+/** Shows `actions` (`[{ label, icon?, onPress }]`, falsy entries skipped) and runs the chosen one. */
+export const showActionMenu = async (title, actions) => {
+  const options = actions
+    .filter(Boolean)
+    .map((action, index) => ({ ...action, value: index }));
+  const index = await chooseOption({ title, options });
+  await options[index]?.onPress();
+};
+
+/** `action` is an optional `{ label, onPress }`. */
+export const showToast = (message, action) =>
+  feedbackStore.setState({ toast: { message, action } });
+
+export const showError = error =>
+  feedbackStore.setState({ toast: { message: error.message, isError: true } });
+
+export const dismissToast = () => feedbackStore.setState({ toast: null });

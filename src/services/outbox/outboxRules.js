@@ -1,0 +1,76 @@
+// Ordering and retry rules for outbox entries. An entry's `state` is 'pending', 'failed', or
+// 'sent' (acknowledged, and kept until the change feed has delivered its result).
+const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAYS_MS = [2000, 8000];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+export const isRefusal = ({ status }) =>
+  status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+
+const dependsOnAny = (entry, recordIds) =>
+  [entry.recordId, ...entry.dependencyIds].some(id => recordIds.has(id));
+
+/** Returns the pending entries that no earlier unsent entry blocks, oldest first. */
+export const listUnblockedEntries = entries => {
+  const blockedRecordIds = new Set();
+  const unblockedEntries = [];
+  for (const entry of entries.filter(({ state }) => state !== 'sent')) {
+    if (entry.state === 'pending' && !dependsOnAny(entry, blockedRecordIds)) {
+      unblockedEntries.push(entry);
+    }
+    blockedRecordIds.add(entry.recordId);
+  }
+  return unblockedEntries;
+};
+
+/** Returns `discardedEntry` and the later entries that need a record which would never be created. */
+export const listEntriesToDiscard = (entries, discardedEntry) => {
+  const uncreatedRecordIds = new Set();
+  const discardedEntries = [];
+  for (const entry of entries) {
+    if (
+      entry.id === discardedEntry.id ||
+      dependsOnAny(entry, uncreatedRecordIds)
+    ) {
+      discardedEntries.push(entry);
+      if (entry.isCreate) {
+        uncreatedRecordIds.add(entry.recordId);
+      }
+    }
+  }
+  return discardedEntries;
+};
+
+/** Later edits of a record expected the version that the discarded edit would have produced. */
+export const rebaseAfterDiscard = (entries, discardedEntry) =>
+  entries
+    .filter(
+      entry =>
+        discardedEntry.payload.version &&
+        entry.recordId === discardedEntry.recordId &&
+        entry.sequence > discardedEntry.sequence &&
+        entry.payload.version > discardedEntry.payload.version,
+    )
+    .map(entry => ({
+      ...entry,
+      payload: { ...entry.payload, version: entry.payload.version - 1 },
+    }));
+
+/** Returns the entry after a failure with the server in reach. */
+export const recordFailedAttempt = (entry, error, nowMs) => {
+  const attemptCount = entry.attemptCount + 1;
+  if (isRefusal(error) || attemptCount >= MAX_ATTEMPT_COUNT) {
+    const { status, code, message, body } = error;
+    return {
+      ...entry,
+      attemptCount,
+      state: 'failed',
+      error: { status, code, message, body },
+    };
+  }
+  return {
+    ...entry,
+    attemptCount,
+    retryAtMs: nowMs + RETRY_DELAYS_MS[attemptCount - 1],
+  };
+};

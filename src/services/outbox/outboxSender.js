@@ -1,0 +1,80 @@
+// Sends outbox entries in order, one at a time, each under its id as the Idempotency-Key.
+import { createSerialRunner } from '../../utils/createSerialRunner';
+import { listUnblockedEntries, recordFailedAttempt } from './outboxRules';
+
+export const createOutboxSender = ({
+  api,
+  device,
+  writeTypes,
+  listEntries,
+  updateEntry,
+  onSent,
+}) => {
+  let retryTimer;
+  let isStopped = false;
+
+  const checkServerReachable = () =>
+    api.request({ url: '/health', isBackground: true }).then(
+      () => true,
+      () => false,
+    );
+
+  /** Resolves to the entry's next state, or to null when the failure must not count as an attempt. */
+  const attemptEntry = async entry => {
+    try {
+      const config = await writeTypes[entry.type].buildRequest(entry.payload, {
+        device,
+      });
+      await api.request({
+        ...config,
+        headers: { ...config.headers, 'Idempotency-Key': entry.id },
+        isBackground: true,
+      });
+      return { ...entry, state: 'sent' };
+    } catch (error) {
+      const isOffline =
+        error.code === 'unreachable' && !(await checkServerReachable());
+      return isOffline || error.status === 401
+        ? null
+        : recordFailedAttempt(entry, error, Date.now());
+    }
+  };
+
+  const findDueEntry = () =>
+    listUnblockedEntries(listEntries()).find(
+      entry => entry.retryAtMs <= Date.now(),
+    );
+
+  const runner = createSerialRunner(async () => {
+    clearTimeout(retryTimer);
+    for (
+      let entry = findDueEntry();
+      entry && !isStopped;
+      entry = findDueEntry()
+    ) {
+      const attemptedEntry = await attemptEntry(entry);
+      if (!attemptedEntry || isStopped) {
+        return;
+      }
+      await updateEntry(attemptedEntry);
+      if (attemptedEntry.state === 'sent') {
+        onSent();
+      }
+    }
+    const retryTimes = listUnblockedEntries(listEntries()).map(
+      entry => entry.retryAtMs,
+    );
+    if (retryTimes.length > 0 && !isStopped) {
+      retryTimer = setTimeout(runner.run, Math.min(...retryTimes) - Date.now());
+    }
+  });
+
+  return {
+    flush: runner.run,
+    stop: () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      runner.stop();
+    },
+  };
+};

@@ -1,0 +1,10 @@
+// Keeps the session token in IndexedDB.
+import { del, get, set } from 'idb-keyval';
+
+const TOKEN_KEY = 'sessionToken';
+
+export const tokenStore = {
+  readToken: async () => (await get(TOKEN_KEY)) ?? null,
+  saveToken: token => set(TOKEN_KEY, token),
+  clearToken: () => del(TOKEN_KEY),
+};

@@ -1,0 +1,5 @@
+// Browser entry point.
+import { browserDevice } from './device';
+import { renderApp } from './renderApp';
+
+renderApp(browserDevice);
