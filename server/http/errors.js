@@ -26,6 +26,7 @@ export const assertVersion = (record, expectedVersion) => {
       409,
       'stale_version',
       'Changed by someone else — reload',
+      { currentVersion: record.version },
     );
   }
 };

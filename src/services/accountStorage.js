@@ -6,6 +6,16 @@ const CHUNK_LENGTH = 250000;
 const ACCOUNT_PREFIX = 'account/';
 const STORAGE_FORMAT_VERSION = 1;
 
+export class StorageError extends Error {
+  constructor(cause) {
+    super(
+      'This wasn’t saved: the device’s storage is full. Free some space and try again.',
+      { cause },
+    );
+    this.name = 'StorageError';
+  }
+}
+
 // Escaped, so that a chunk boundary cannot split a surrogate pair.
 const serializeValue = value =>
   JSON.stringify(value).replace(
@@ -37,7 +47,9 @@ export const createAccountStorage = (storage, userId) => {
           );
         });
       }
-      return storage.setMany(entries);
+      return storage.setMany(entries).catch(cause => {
+        throw new StorageError(cause);
+      });
     },
 
     /** Resolves to `{ [name]: value }` for every name that starts with `namePrefix`. */

@@ -1,1 +1,5 @@
-export const syncScreens = [];
+import UnsentChangesScreen from '../../screens/sync/UnsentChangesScreen';
+
+export const syncScreens = [
+  { name: 'UnsentChanges', path: 'unsent', component: UnsentChangesScreen },
+];

@@ -5,13 +5,11 @@ import { loadOutboxEntries } from './outboxEntries';
 import {
   isRefusal,
   listEntriesToDiscard,
-  rebaseAfterDiscard,
+  shiftLaterVersions,
 } from './outboxRules';
 import { createOutboxSender } from './outboxSender';
 
 const SERVER_RESULT_TIMEOUT_MS = 5000;
-export const STORAGE_FULL_MESSAGE =
-  'This wasn’t saved: the device’s storage is full. Free some space and try again.';
 
 export const createOutbox = async ({
   api,
@@ -110,8 +108,6 @@ export const createOutbox = async ({
         attemptCount: 0,
         retryAtMs: 0,
         error: null,
-      }).catch(cause => {
-        throw new Error(STORAGE_FULL_MESSAGE, { cause });
       });
       flush();
       if (waitForServer) {
@@ -139,6 +135,13 @@ export const createOutbox = async ({
     retry: async (entryId, payloadChanges) => {
       const entry = findEntry(entryId);
       const payload = { ...entry.payload, ...payloadChanges };
+      await Promise.all(
+        shiftLaterVersions(
+          listEntries(),
+          entry,
+          payload.version - entry.payload.version,
+        ).map(updateEntry),
+      );
       await updateEntry({
         ...entry,
         payload,
@@ -152,8 +155,11 @@ export const createOutbox = async ({
 
     discard: async entryId => {
       const entry = findEntry(entryId);
+      if (!entry || entry.state === 'sent') {
+        throw new Error('That change has already been sent.');
+      }
       await Promise.all(
-        rebaseAfterDiscard(listEntries(), entry).map(updateEntry),
+        shiftLaterVersions(listEntries(), entry, -1).map(updateEntry),
       );
       await removeEntries(listEntriesToDiscard(listEntries(), entry));
       flush();

@@ -41,19 +41,18 @@ export const listEntriesToDiscard = (entries, discardedEntry) => {
   return discardedEntries;
 };
 
-/** Later edits of a record expected the version that the discarded edit would have produced. */
-export const rebaseAfterDiscard = (entries, discardedEntry) =>
+/** Later writes to a record count on the version that `editEntry` produces. Returns them shifted by `offset`. */
+export const shiftLaterVersions = (entries, editEntry, offset) =>
   entries
     .filter(
       entry =>
-        discardedEntry.payload.version &&
-        entry.recordId === discardedEntry.recordId &&
-        entry.sequence > discardedEntry.sequence &&
-        entry.payload.version > discardedEntry.payload.version,
+        entry.recordId === editEntry.recordId &&
+        entry.sequence > editEntry.sequence &&
+        entry.payload.version > editEntry.payload.version,
     )
     .map(entry => ({
       ...entry,
-      payload: { ...entry.payload, version: entry.payload.version - 1 },
+      payload: { ...entry.payload, version: entry.payload.version + offset },
     }));
 
 /** Returns the entry after a failure with the server in reach. */

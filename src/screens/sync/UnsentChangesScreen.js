@@ -1,0 +1,44 @@
+// Every change that is waiting or has failed, failed ones first.
+import { FlashList } from '@shopify/flash-list';
+import sortBy from 'lodash-es/sortBy.js';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../../components/common/EmptyState';
+import StackScreen from '../../components/layout/StackScreen';
+import UnsentChangeCard from '../../components/sync/UnsentChangeCard';
+import { spacing } from '../../constants/theme';
+import { useUnsentEntries } from '../../hooks/useUnsentEntries';
+
+const UnsentChangesScreen = ({ navigation }) => {
+  const entries = sortBy(useUnsentEntries(), entry => entry.state !== 'failed');
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <StackScreen
+      title="Unsent changes"
+      subtitle="Saved on this device until they’re sent"
+      isScrollable={false}
+    >
+      <FlashList
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item }) => <UnsentChangeCard entry={item} />}
+        contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-check-outline"
+            title="Everything is sent"
+            message="Work you do with no signal waits here."
+            actionLabel="Done"
+            onAction={navigation.goBack}
+          />
+        }
+      />
+    </StackScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { padding: spacing.lg },
+});
+
+export default UnsentChangesScreen;
