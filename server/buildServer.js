@@ -6,6 +6,7 @@ import { createDatabase } from './database/database.js';
 import { migrateDatabase } from './database/migrate.js';
 import { registerApi } from './http/api.js';
 import { sendErrorResponse } from './http/errorResponses.js';
+import { addSecurityHeaders } from './http/securityHeaders.js';
 import { registerWebApp } from './http/webApp.js';
 import { logResponse } from './logger.js';
 import { registerPublicSite } from './pages/publicSite.js';
@@ -50,6 +51,7 @@ export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
   app.decorate('worker', await createWorker(services));
   app.decorateRequest('account', null);
   app.setErrorHandler(sendErrorResponse);
+  addSecurityHeaders(app);
   app.addHook('onResponse', logResponse);
   app.addHook('preClose', async () => services.realtime.closeConnections());
   app.addHook('onClose', async () => {

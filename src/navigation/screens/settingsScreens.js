@@ -1,1 +1,5 @@
-export const settingsScreens = [];
+import SettingsScreen from '../../screens/settings/SettingsScreen';
+
+export const settingsScreens = [
+  { name: 'Settings', path: 'settings', component: SettingsScreen },
+];
