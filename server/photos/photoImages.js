@@ -1,0 +1,100 @@
+// Decodes, resizes and draws on images. sharp works on libuv's thread pool and writes no metadata.
+import sharp from 'sharp';
+import { listAnnotationLayers } from '../../domain/photoAnnotations.js';
+import { HttpError } from '../http/errors.js';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+const MAX_MEGAPIXELS = 120;
+const FULL_SIZE = { maxEdge: 2048, quality: 82 };
+const PRINT_SIZE = { maxEdge: 900, quality: 74 };
+const THUMBNAIL_SIZE = { maxEdge: 480, quality: 70 };
+
+// No image is decoded twice, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
+const createUnreadableError = message =>
+  new HttpError(400, 'invalid_photo', message);
+
+const assertSupportedImage = async content => {
+  const metadata =
+    content.length > 0
+      ? await sharp(content, { limitInputPixels: false })
+          .metadata()
+          .catch(() => null)
+      : null;
+  if (!ACCEPTED_FORMATS.includes(metadata?.format)) {
+    throw createUnreadableError(
+      'That file isn’t a picture. Send a JPEG, PNG or WebP photo.',
+    );
+  }
+  if (metadata.compression === 'hevc') {
+    throw createUnreadableError(
+      'That photo is in HEIC format, which can’t be read here. Save it as a JPEG and send it again.',
+    );
+  }
+  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
+    throw new HttpError(
+      413,
+      'too_large',
+      `That photo is too big. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+    );
+  }
+};
+
+const encodeJpeg = (content, { maxEdge, quality }) =>
+  // Some phones write JPEGs that raise harmless decoder warnings, which sharp rejects by default.
+  sharp(content, { failOn: 'error', autoOrient: true })
+    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality })
+    .toBuffer({ resolveWithObject: true });
+
+/**
+ * Resolves to `{ width, height, full, print, thumbnail }`: upright JPEGs with no metadata.
+ * Throws an HttpError unless `content` is a picture. Call it before opening a transaction.
+ */
+export const processPhoto = async content => {
+  await assertSupportedImage(content);
+  const { data: full, info } = await encodeJpeg(content, FULL_SIZE).catch(
+    () => {
+      throw createUnreadableError(
+        'That photo is damaged or incomplete. Take it again or choose another.',
+      );
+    },
+  );
+  const [print, thumbnail] = await Promise.all([
+    encodeJpeg(full, PRINT_SIZE),
+    encodeJpeg(full, THUMBNAIL_SIZE),
+  ]);
+  return {
+    width: info.width,
+    height: info.height,
+    full,
+    print: print.data,
+    thumbnail: thumbnail.data,
+  };
+};
+
+/** `photo` is `{ annotations, width, height }`. */
+export const buildAnnotationSvg = photo => {
+  const paths = listAnnotationLayers(photo).map(
+    ({ path, color, strokeWidth }) =>
+      `<path d="${path}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`,
+  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${photo.width}" height="${photo.height}">${paths.join('')}</svg>`;
+};
+
+export const drawAnnotations = async (jpeg, annotations) => {
+  if (annotations.length === 0) {
+    return jpeg;
+  }
+  const { width, height } = await sharp(jpeg).metadata();
+  return sharp(jpeg)
+    .composite([
+      {
+        input: Buffer.from(buildAnnotationSvg({ annotations, width, height })),
+      },
+    ])
+    .jpeg({ quality: FULL_SIZE.quality })
+    .toBuffer();
+};
