@@ -35,3 +35,6 @@ export const refundRateLimit = ({ db }, { key }) =>
   db.execute(sql`
     UPDATE rate_limits SET request_count = greatest(request_count - 1, 0)
     WHERE key_hash = ${hashToken(key)}`);
+
+export const resetRateLimit = ({ db }, { key }) =>
+  db.execute(sql`DELETE FROM rate_limits WHERE key_hash = ${hashToken(key)}`);

@@ -24,7 +24,8 @@ export const startTestServer = async ({
     fromAddress: 'mail@eavesline.test',
     requireTls: false,
   });
-  const config = { ...configOverrides };
+  // Every test signs up from 127.0.0.1.
+  const config = { rateLimits: { signUpsPerIp: Infinity }, ...configOverrides };
   const app = await buildServer({ pool, mailer, clock, logger, config });
   if (onRoute) {
     app.addHook('onRoute', onRoute);

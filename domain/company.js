@@ -1,0 +1,19 @@
+// The company profile that customers see on pages, mail and documents.
+import { object } from 'yup';
+import { timeZoneField } from './accounts.js';
+import { phoneField, textField } from './fields.js';
+
+export const companyProfileSchema = object({
+  name: textField('Company name', { required: true, maxLength: 120 }),
+  phone: phoneField('Phone'),
+  address: textField('Address', { maxLength: 300, defaultValue: '' }),
+  licenseNumber: textField('License number', {
+    maxLength: 60,
+    defaultValue: '',
+  }),
+  timeZone: timeZoneField({ required: true }),
+});
+
+/** Returns the public path of the company's logo, a PNG, or null when it has none. */
+export const getLogoPath = ({ id, logoFileId }) =>
+  logoFileId ? `/logos/${id}/${logoFileId}` : null;
