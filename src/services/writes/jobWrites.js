@@ -1,1 +1,114 @@
-export const jobWrites = {};
+// Outbox write types for jobs. A job that was sold offline is created by its quote's
+// acceptance, so payloads carry `quoteId` as a dependency.
+import { calculateJobTotals, planCreditNotes } from '../../../domain/jobLedger';
+import {
+  buildCancellationChanges,
+  buildStatusChanges,
+  JOB_STATUS_LABELS,
+} from '../../../domain/jobs';
+
+/** Mirrors createJobFromQuote. Insert the customer first. */
+export const insertJobLocally = (draft, fields, at) => {
+  const contact =
+    draft.get('customers', fields.customerId) ??
+    draft.get('leads', fields.leadId);
+  const job = {
+    ...buildStatusChanges('pending', null),
+    customerName: contact?.name,
+    customerPhone: contact?.phone,
+    customerEmail: contact?.email,
+    crewIds: [],
+    notes: '',
+    signedChanges: [],
+    invoices: [],
+    payments: [],
+    createdAt: at,
+    updatedAt: at,
+    ...fields,
+  };
+  draft.insert('jobs', { ...job, ...calculateJobTotals(job) });
+  draft.insert('jobCosts', { id: job.id, items: [] });
+};
+
+export const markJobScheduledLocally = (draft, jobId) => {
+  if (draft.get('jobs', jobId)?.status === 'pending') {
+    draft.update('jobs', jobId, { status: 'scheduled' });
+  }
+};
+
+/** Applies `buildChanges(job)`, then mirrors the server's credit notes and totals. */
+export const reconcileJobLocally = (draft, jobId, buildChanges) =>
+  draft.update('jobs', jobId, storedJob => {
+    const job = { ...storedJob, ...buildChanges(storedJob) };
+    const creditNotes = planCreditNotes(job).map((creditNote, index) => ({
+      ...creditNote,
+      id: `queued-${job.invoices.length + index}`,
+      isQueued: true,
+    }));
+    job.invoices = [...job.invoices, ...creditNotes];
+    return { ...job, ...calculateJobTotals(job) };
+  });
+
+export const describeJob = (jobId, records) => {
+  const customerName = records.jobs?.[jobId]?.customerName;
+  return customerName ? `${customerName}’s job` : 'a job';
+};
+
+const JOB_WRITE = {
+  getLinkPath: ({ id }) => `/jobs/${id}`,
+  listDependencyIds: ({ quoteId }) => [quoteId],
+};
+
+export const jobWrites = {
+  'job.update': {
+    ...JOB_WRITE,
+    describe: ({ id }, records) => `Crew for ${describeJob(id, records)}`,
+    buildRequest: ({ id, changes }) => ({
+      method: 'PATCH',
+      url: `/jobs/${id}`,
+      data: changes,
+    }),
+    applyLocally: (draft, { id, changes }) => draft.update('jobs', id, changes),
+  },
+
+  'job.changeStatus': {
+    ...JOB_WRITE,
+    describe: ({ id, status }, records) =>
+      `${JOB_STATUS_LABELS[status]}: ${describeJob(id, records)}`,
+    buildRequest: ({ id, status, at }) => ({
+      method: 'POST',
+      url: `/jobs/${id}/status`,
+      data: { status, at },
+    }),
+    applyLocally: (draft, { id, status, at }) =>
+      draft.update('jobs', id, job =>
+        job.status === 'cancelled' ? {} : buildStatusChanges(status, at),
+      ),
+  },
+
+  'job.cancel': {
+    ...JOB_WRITE,
+    describe: ({ id }, records) => `Cancel ${describeJob(id, records)}`,
+    buildRequest: ({ id, reason, charge }) => ({
+      method: 'POST',
+      url: `/jobs/${id}/cancel`,
+      data: { reason, charge },
+    }),
+    applyLocally: (draft, payload, { at }) =>
+      reconcileJobLocally(draft, payload.id, () =>
+        buildCancellationChanges(payload, at),
+      ),
+  },
+
+  'job.reopen': {
+    ...JOB_WRITE,
+    describe: ({ id }, records) => `Reopen ${describeJob(id, records)}`,
+    buildRequest: ({ id }) => ({
+      method: 'POST',
+      url: `/jobs/${id}/reopen`,
+      data: {},
+    }),
+    applyLocally: (draft, { id }) =>
+      reconcileJobLocally(draft, id, () => buildStatusChanges('pending', null)),
+  },
+};

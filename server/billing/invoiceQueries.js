@@ -1,0 +1,39 @@
+// SQL for invoices and credit notes, which share a table.
+import sql from 'sql-template-tag';
+import { describeInvoice } from '../../domain/invoices.js';
+import { isCreditNote } from '../../domain/jobLedger.js';
+import { formatMoney } from '../../domain/numbers.js';
+import { toLocalDate } from '../../domain/time.js';
+import { allocateDocumentNumber } from '../database/documentNumbers.js';
+import { insertRow } from '../database/rows.js';
+import { recordJobActivity } from '../jobs/jobEvents.js';
+
+export const insertInvoice = async (context, job, fields) => {
+  const { db, company, now } = context;
+  const billTo = await db.queryRow(
+    sql`SELECT name, address FROM customers WHERE company_id = ${company.id} AND id = ${job.customerId}`,
+  );
+  const invoice = await insertRow(db, 'invoices', {
+    ...fields,
+    companyId: company.id,
+    jobId: job.id,
+    number: await allocateDocumentNumber(
+      context,
+      isCreditNote(fields) ? 'CN' : 'INV',
+    ),
+    billTo,
+    issueDate: toLocalDate(now, company.timeZone),
+    createdAt: now,
+  });
+  await recordJobActivity(context, job.id, {
+    kind: 'invoice_issued',
+    summary: `${describeInvoice(invoice)} issued for ${formatMoney(invoice.amount)}`,
+  });
+};
+
+export const readBillTo = async ({ db, company }, invoiceId) => {
+  const { billTo } = await db.queryRow(
+    sql`SELECT bill_to FROM invoices WHERE company_id = ${company.id} AND id = ${invoiceId}`,
+  );
+  return billTo;
+};

@@ -1,0 +1,45 @@
+// Turns an accepted quote into a job.
+import sql from 'sql-template-tag';
+import { buildSiteSearchText } from '../../domain/jobs.js';
+import { formatMoney } from '../../domain/numbers.js';
+import { insertRow } from '../database/rows.js';
+import { recordJobActivity } from './jobEvents.js';
+import { reloadJob } from './jobQueries.js';
+
+/** Resolves to the quote's job, creating it on the first call. The caller holds the quote's lock. */
+export const createJobFromQuote = async (
+  context,
+  { id, quoteId, leadId, customerId, soldById, address, scope, contractTotal },
+) => {
+  const { db, company, now } = context;
+  const existingJob = await db.queryRow(
+    sql`SELECT id FROM jobs WHERE company_id = ${company.id} AND quote_id = ${quoteId}`,
+  );
+  if (existingJob) {
+    return reloadJob(context, existingJob.id);
+  }
+  const customer = await db.queryRow(
+    sql`SELECT search_text FROM customers WHERE company_id = ${company.id} AND id = ${customerId}`,
+  );
+  const siteSearchText = buildSiteSearchText({ address, scope });
+  const job = await insertRow(db, 'jobs', {
+    id: id ?? undefined,
+    companyId: company.id,
+    quoteId,
+    leadId,
+    customerId,
+    soldById,
+    address,
+    scope,
+    contractTotal,
+    siteSearchText,
+    searchText: customer.searchText + siteSearchText,
+    createdAt: now,
+    updatedAt: now,
+  });
+  await recordJobActivity(context, job.id, {
+    kind: 'created',
+    summary: `Sold on quote ${scope.quoteNumber} for ${formatMoney(contractTotal)}`,
+  });
+  return reloadJob(context, job.id);
+};

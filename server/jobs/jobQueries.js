@@ -1,0 +1,90 @@
+// Reading and locking jobs.
+import sql from 'sql-template-tag';
+import { object } from 'yup';
+import { enumField, idField, textField } from '../../domain/fields.js';
+import {
+  JOB_SORT_KEYS,
+  JOB_STATUSES,
+  resolveJobStatusFilter,
+} from '../../domain/jobs.js';
+import { OWED_FILTERS } from '../../domain/receivables.js';
+import { validateInput } from '../../domain/validation.js';
+import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { getRecord, lockRecord } from '../access/records.js';
+import { lockRow } from '../database/rows.js';
+import { HttpError } from '../http/errors.js';
+import jobCollection, {
+  WHERE_JOB_OPEN,
+  WHERE_JOB_UNSETTLED,
+} from './jobCollection.js';
+
+const jobFilterSchema = object({
+  q: textField('Search', { maxLength: 200 }),
+  status: enumField('Status', [...JOB_STATUSES, 'open', 'all']),
+  owed: enumField('Owed', Object.keys(OWED_FILTERS)),
+  leadId: idField('Lead'),
+  customerId: idField('Customer'),
+});
+
+const OWED_CONDITIONS = {
+  invoiced: sql`t.due_now > 0`,
+  uninvoiced: sql`${WHERE_JOB_UNSETTLED} AND t.balance > greatest(t.due_now, 0)`,
+  refund: sql`t.balance < 0`,
+};
+
+export const getJob = (context, jobId) =>
+  getRecord(context, jobCollection, jobId);
+
+/** Reads a job whose access was checked earlier, even if the user has since left its crew. */
+export const reloadJob = (context, jobId) =>
+  getJob({ ...context, user: null }, jobId);
+
+export const lockJob = (context, jobId) =>
+  lockRecord(context, jobCollection, jobId);
+
+/** For a write that messages the customer, which updates the lead: leads are locked before jobs. */
+export const lockLeadAndJob = async (context, jobId) => {
+  const { leadId } = await getJob(context, jobId);
+  await lockRow(context, 'leads', leadId);
+  return lockJob(context, jobId);
+};
+
+export const assertNotCancelled = job => {
+  if (job.status === 'cancelled') {
+    throw new HttpError(
+      409,
+      'job_cancelled',
+      'This job was cancelled. Reopen it first.',
+    );
+  }
+};
+
+const whereStatusMatches = status => {
+  if (status === 'open') {
+    return WHERE_JOB_OPEN;
+  }
+  return status !== 'all' && sql`t.status = ${status}`;
+};
+
+export const listJobs = (context, query) => {
+  const { q, status, owed, leadId, customerId } = validateInput(
+    jobFilterSchema,
+    query,
+  );
+  const statusFilter =
+    owed || leadId || customerId
+      ? (status ?? 'all')
+      : resolveJobStatusFilter({ status, q });
+  return listRecordPage(context, jobCollection, {
+    query,
+    sortKeys: owed ? OWED_FILTERS[owed].sortKeys : JOB_SORT_KEYS,
+    isAscending: Boolean(owed),
+    conditions: [
+      whereStatusMatches(statusFilter),
+      q && whereSearchMatches(q),
+      owed && OWED_CONDITIONS[owed],
+      leadId && sql`t.lead_id = ${leadId}`,
+      customerId && sql`t.customer_id = ${customerId}`,
+    ],
+  });
+};

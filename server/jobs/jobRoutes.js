@@ -1,0 +1,31 @@
+import { listActivity } from '../activity/activity.js';
+import { handleRead, handleWrite } from '../http/handlers.js';
+import { updateJob } from './jobEdits.js';
+import { cancelJob, changeJobStatus, reopenJob } from './jobProgress.js';
+import { getJob, listJobs } from './jobQueries.js';
+
+const handleJobWrite = writeJob =>
+  handleWrite((context, { params, body }) =>
+    writeJob(context, params.id, body),
+  );
+
+export default async api => {
+  api.get(
+    '/jobs',
+    handleRead((context, { query }) => listJobs(context, query)),
+  );
+  api.get(
+    '/jobs/:id',
+    handleRead((context, { params }) => getJob(context, params.id)),
+  );
+  api.patch('/jobs/:id', handleJobWrite(updateJob));
+  api.post('/jobs/:id/status', handleJobWrite(changeJobStatus));
+  api.post('/jobs/:id/cancel', handleJobWrite(cancelJob));
+  api.post('/jobs/:id/reopen', handleJobWrite(reopenJob));
+  api.get(
+    '/jobs/:id/activity',
+    handleRead(async (context, { params, query }) =>
+      listActivity(context, 'job', await getJob(context, params.id), query),
+    ),
+  );
+};

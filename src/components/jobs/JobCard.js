@@ -1,0 +1,48 @@
+// A row of a job list: customer, amount, address and badges. It opens the job unless `onPress` is given.
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../domain/numbers';
+import { spacing } from '../../constants/theme';
+import BalanceBadge from '../billing/BalanceBadge';
+import Card from '../common/Card';
+import Row from '../common/Row';
+import Text from '../common/Text';
+import SyncBadge from '../sync/SyncBadge';
+import JobStatusBadge from './JobStatusBadge';
+
+const JobCard = ({
+  job,
+  amount = job.contractTotal,
+  badge = <BalanceBadge job={job} />,
+  onPress,
+}) => {
+  const navigation = useNavigation();
+  const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
+  return (
+    <Card onPress={onPress ?? openJob} style={styles.card}>
+      <Row>
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
+          {job.customerName}
+        </Text>
+        <Text variant="strong">{formatMoney(amount)}</Text>
+      </Row>
+      <Text variant="secondary" numberOfLines={1}>
+        {job.address || 'No address'}
+      </Text>
+      <Row wraps gap="xs" style={styles.badges}>
+        <JobStatusBadge status={job.status} />
+        {badge}
+        <SyncBadge record={job} />
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.md },
+  name: { flex: 1 },
+  badges: { marginTop: spacing.sm },
+});
+
+export default memo(JobCard);
