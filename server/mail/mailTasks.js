@@ -34,13 +34,15 @@ const composeMessage = async (context, { id, content }) => {
   };
 };
 
-const finishDelivery = (taskContext, { id, resultTask }, isDelivered) =>
+const finishDelivery = (taskContext, { id, resultTask }, failureReason) =>
   runInTransaction(taskContext, async context => {
     await context.db.execute(sql`DELETE FROM outgoing_mails WHERE id = ${id}`);
     if (resultTask) {
       await queueTask(context, resultTask.name, {
         ...resultTask.payload,
-        isDelivered,
+        mailId: id,
+        isDelivered: failureReason === null,
+        failureReason,
       });
     }
   });
@@ -63,10 +65,14 @@ const deliverMail = async (context, { mailId }, job) => {
       { mailId, code: error.code, responseCode: error.responseCode },
       'mail delivery abandoned',
     );
-    await finishDelivery(context, mail, false);
+    await finishDelivery(
+      context,
+      mail,
+      isPermanent ? 'refused' : 'unreachable',
+    );
     return;
   }
-  await finishDelivery(context, mail, true);
+  await finishDelivery(context, mail, null);
 };
 
 export default { deliverMail: { run: deliverMail } };

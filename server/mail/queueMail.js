@@ -7,8 +7,9 @@ const MAX_DELIVERY_ATTEMPTS = 8;
 
 /**
  * `content` is `{ to, subject, paragraphs, action?: { label, url }, fromName?, replyTo?,
- * attachments?: [{ filename, fileId }] }`, all plain text.
- * `resultTask` (`{ name, payload }`) is queued with `isDelivered` once delivery succeeds or is abandoned.
+ * footer?, attachments?: [{ filename, fileId }] }`, all plain text. Resolves to the mail's id.
+ * `resultTask` (`{ name, payload }`) is queued with `{ mailId, isDelivered, failureReason }` added
+ * to its payload once delivery succeeds or is abandoned.
  */
 export const queueMail = async (context, content, { resultTask } = {}) => {
   const { db, company, now } = context;
@@ -24,4 +25,5 @@ export const queueMail = async (context, content, { resultTask } = {}) => {
     { mailId: mail.id },
     { maxAttempts: MAX_DELIVERY_ATTEMPTS },
   );
+  return mail.id;
 };

@@ -6,8 +6,15 @@ import { toHttpError } from '../http/errorResponses.js';
 import { loadSubjectModules } from '../subjectModules.js';
 import { sendPage } from './templates.js';
 
+/** An HttpError whose `details` name a `template` is rendered with that template and those details. */
 const sendErrorPage = (error, request, reply) => {
-  const { statusCode, message } = toHttpError(error, request.log);
+  const { statusCode, message, details } = toHttpError(error, request.log);
+  if (details.template) {
+    return sendPage(reply.code(statusCode), details.template, {
+      title: message,
+      ...details,
+    });
+  }
   const notice =
     statusCode === 404
       ? {

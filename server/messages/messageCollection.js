@@ -1,0 +1,41 @@
+import sql from 'sql-template-tag';
+import {
+  buildWorkingSetThreadIds,
+  whereThreadVisible,
+} from './threadAccess.js';
+
+const RECENT_MESSAGE_COUNT = 20;
+
+const whereThreadIdIn = ids => sql`t.thread_id = ANY(${ids})`;
+
+export default {
+  name: 'messages',
+  table: 'messages',
+  fields: [
+    'id',
+    'threadId',
+    'sequence',
+    'sender',
+    'userId',
+    'body',
+    'photoIds',
+    'internal',
+    'attachment',
+    'deliveryState',
+    'failureReason',
+    'createdAt',
+  ],
+  computeFields: () => ({
+    isMailed: sql`t.mail_id IS NOT NULL`,
+  }),
+  whereVisible: viewer => sql`EXISTS (
+    SELECT FROM threads thread
+    WHERE thread.company_id = t.company_id AND thread.id = t.thread_id AND ${whereThreadVisible(viewer, sql`thread`)})`,
+  accessFollows: { leads: whereThreadIdIn, customers: whereThreadIdIn },
+  defineWorkingSet: context => ({
+    where: sql`t.id = ANY(ARRAY(
+      SELECT recent.id FROM unnest(${buildWorkingSetThreadIds(context)}) AS kept (thread_id), LATERAL (
+        SELECT id FROM messages WHERE company_id = ${context.company.id} AND thread_id = kept.thread_id
+        ORDER BY sequence DESC LIMIT ${RECENT_MESSAGE_COUNT}) recent))`,
+  }),
+};

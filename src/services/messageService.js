@@ -1,0 +1,18 @@
+// Online-only calls for threads, messages and quick replies.
+export const createThreadLink = async (api, threadId) =>
+  (await api.post(`/threads/${threadId}/links`)).url;
+
+/** The link opens the message's quote, invoice or change order, or else the conversation. */
+export const createMessageLink = async (api, messageId) =>
+  (await api.post(`/messages/${messageId}/links`)).url;
+
+export const revokeThreadLinks = (api, threadId) =>
+  api.delete(`/threads/${threadId}/links`);
+
+export const retryMessageMail = (api, messageId) =>
+  api.post(`/messages/${messageId}/retry`);
+
+export const markAllThreadsRead = api => api.post('/threads/read');
+
+export const saveMessageSettings = (api, settings) =>
+  api.patch('/message-settings', settings);
