@@ -1,5 +1,5 @@
 // A lead's fields, input rules, status transitions and list order.
-import { object } from 'yup';
+import { array, object } from 'yup';
 import {
   booleanField,
   emailField,
@@ -43,6 +43,20 @@ export const URGENCY_LABELS = {
 export const LEAD_STATUSES = Object.keys(LEAD_STATUS_LABELS);
 export const FOOTPRINT_LIMITS = { min: 100, max: 50000 };
 export const UNASSIGNED = 'none';
+export const WORKING_SET_LEAD_COUNT = 2000;
+export const MAX_ASSIGNMENT_LEAD_COUNT = 500;
+export const COMMON_LOST_REASONS = [
+  'Price too high',
+  'Went with another roofer',
+  'Couldn’t reach them',
+  'Insurance claim denied',
+  'Put off for now',
+  'No work needed',
+  'Outside our area',
+  'Duplicate or spam',
+];
+
+export const isLeadOpen = lead => OPEN_LEAD_STATUSES.includes(lead.status);
 
 export const contactFields = {
   name: textField('Name', { required: true, maxLength: 200 }),
@@ -64,13 +78,18 @@ export const projectFields = {
   footprintSqft: integerField('Footprint', FOOTPRINT_LIMITS),
 };
 
+export const notesField = textField('Notes', {
+  maxLength: 10000,
+  defaultValue: '',
+});
+
 export const leadSchema = object({
   ...contactFields,
   ...projectFields,
   source: enumField('Source', Object.keys(LEAD_SOURCE_LABELS), {
     defaultValue: 'manual',
   }),
-  notes: textField('Notes', { maxLength: 10000, defaultValue: '' }),
+  notes: notesField,
   assigneeId: idField('Assignee'),
   customerId: idField('Customer'),
 });
@@ -85,6 +104,31 @@ export const leadStatusSchema = object({
   at: instantField('Time'),
 });
 
+export const callSchema = object({ at: instantField('Time') });
+
+export const leadAssignmentSchema = object({
+  leadIds: array(idField('Lead', { required: true }))
+    .typeError('Choose at least one lead.')
+    .required('Choose at least one lead.')
+    .min(1, 'Choose at least one lead.')
+    .max(
+      MAX_ASSIGNMENT_LEAD_COUNT,
+      `Assign up to ${MAX_ASSIGNMENT_LEAD_COUNT} leads at a time.`,
+    ),
+  assigneeId: idField('Assignee'),
+});
+
+/** Returns the fields that a status command sets. */
+export const buildStatusChanges = (lead, { status, lostReason }) =>
+  status === 'lost'
+    ? {
+        status,
+        lostReason,
+        statusBeforeLost:
+          lead.status === 'lost' ? lead.statusBeforeLost : lead.status,
+      }
+    : { status, lostReason: null, statusBeforeLost: null };
+
 /** Automatic transitions only advance an open lead. An accepted quote also wins a lost one. */
 export const advanceLeadStatus = (currentStatus, targetStatus) => {
   const isForward =
@@ -93,8 +137,10 @@ export const advanceLeadStatus = (currentStatus, targetStatus) => {
 };
 
 /** Without a `status` filter the list holds open leads, and a search covers every status. */
+export const getDefaultStatusFilter = q => (q?.trim() ? 'all' : 'open');
+
 export const resolveStatusFilter = ({ status, q }) => {
-  const filter = status ?? (q?.trim() ? 'all' : 'open');
+  const filter = status ?? getDefaultStatusFilter(q);
   return { all: LEAD_STATUSES, open: OPEN_LEAD_STATUSES }[filter] ?? [filter];
 };
 
@@ -103,6 +149,7 @@ export const createLeadPredicate = ({
   status,
   source,
   assigneeId,
+  customerId,
   unread,
 }) => {
   const statuses = resolveStatusFilter({ status, q });
@@ -111,6 +158,7 @@ export const createLeadPredicate = ({
     statuses.includes(lead.status) &&
     (!source || lead.source === source) &&
     (!assigneeId || (lead.assigneeId ?? UNASSIGNED) === assigneeId) &&
+    (!customerId || lead.customerId === customerId) &&
     (!unread || !lead.readAt) &&
     matchesSearchTerms(lead, terms);
 };

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import { OPEN_LEAD_STATUSES } from '../../domain/leads.js';
 import { whereLeadVisible } from '../access/visibility.js';
+import { selectWorkingSetLeadIds } from './leadWorkingSet.js';
 
 export default {
   name: 'leads',
@@ -23,20 +23,21 @@ export default {
     'insuranceClaim',
     'footprintSqft',
     'notes',
+    'otherAnswers',
     'score',
     'scoreReasons',
     'status',
     'lostReason',
+    'statusBeforeLost',
     'assigneeId',
     'readAt',
+    'repeatedAt',
     'createdAt',
     'updatedAt',
   ],
   whereVisible: whereLeadVisible,
   accessFollows: { leads: leadIds => sql`t.id = ANY(${leadIds})` },
-  defineWorkingSet: () => ({
-    where: sql`t.status = ANY(${OPEN_LEAD_STATUSES})`,
-    orderBy: sql`t.score DESC, t.created_at DESC, t.id DESC`,
-    limit: 2000,
+  defineWorkingSet: context => ({
+    where: sql`t.id = ANY(${selectWorkingSetLeadIds(context)})`,
   }),
 };

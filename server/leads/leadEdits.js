@@ -1,26 +1,30 @@
 // Creating and editing leads.
+import sql from 'sql-template-tag';
 import { leadSchema } from '../../domain/leads.js';
-import { validateInput, validatePatch } from '../../domain/validation.js';
+import {
+  InputError,
+  validateInput,
+  validatePatch,
+} from '../../domain/validation.js';
 import { createRecordOnce, getRecord, lockRecord } from '../access/records.js';
 import { recordActivity } from '../activity/activity.js';
+import {
+  correctCustomerOfLead,
+  saveLeadEdit,
+} from '../customers/contactEdits.js';
 import customerCollection from '../customers/customerCollection.js';
-import { getActiveUser } from '../team/userQueries.js';
+import { announceAssignment, getAssignee } from './leadAssignment.js';
 import leadCollection from './leadCollection.js';
-import { insertLead, saveLeadChanges } from './leadQueries.js';
-
-const assertReferences = async (context, { assigneeId, customerId }) => {
-  if (assigneeId) {
-    await getActiveUser(context, assigneeId, 'assigneeId');
-  }
-  if (customerId) {
-    await getRecord(context, customerCollection, customerId);
-  }
-};
+import { insertLead } from './leadQueries.js';
+import { setLeadStatus } from './leadStatus.js';
 
 export const createLead = (context, input) =>
   createRecordOnce(context, leadCollection, input, async id => {
     const fields = validateInput(leadSchema, input);
-    await assertReferences(context, fields);
+    const assignee = await getAssignee(context, fields.assigneeId);
+    if (fields.customerId) {
+      await getRecord(context, customerCollection, fields.customerId);
+    }
     const lead = await insertLead(context, {
       ...fields,
       id,
@@ -32,21 +36,46 @@ export const createLead = (context, input) =>
       kind: 'created',
       summary: 'Lead added',
     });
+    if (assignee && assignee.id !== context.user.id) {
+      await announceAssignment(context, [lead], assignee);
+    }
     return lead;
   });
 
-export const updateLead = async (context, leadId, input) => {
-  const lead = await lockRecord(context, leadCollection, leadId);
-  const changes = validatePatch(leadSchema, lead, input);
-  if (Object.keys(changes).length === 0) {
-    return lead;
+const recordCustomerLink = async (context, lead, customerId) => {
+  const job = await context.db.queryRow(
+    sql`SELECT id FROM jobs WHERE company_id = ${context.company.id} AND lead_id = ${lead.id} LIMIT 1`,
+  );
+  if (job) {
+    throw new InputError({
+      customerId: 'This lead has a job, so its customer can’t be changed.',
+    });
   }
-  await assertReferences(context, changes);
+  const customer =
+    customerId && (await getRecord(context, customerCollection, customerId));
   await recordActivity(context, {
     entityType: 'lead',
     entityId: lead.id,
-    kind: 'edited',
-    summary: 'Details edited',
+    kind: 'linked',
+    summary: customer
+      ? `Linked to customer ${customer.name}`
+      : 'Unlinked from its customer',
   });
-  return saveLeadChanges(context, lead, changes);
+};
+
+export const updateLead = async (context, leadId, input) => {
+  const lead = input.status
+    ? await setLeadStatus(context, leadId, input)
+    : await lockRecord(context, leadCollection, leadId);
+  const changes = validatePatch(leadSchema, lead, input);
+  if ('customerId' in changes) {
+    await recordCustomerLink(context, lead, changes.customerId);
+  } else if (lead.customerId) {
+    await correctCustomerOfLead(context, lead, changes);
+  }
+  if ('assigneeId' in changes) {
+    const assignee = await getAssignee(context, changes.assigneeId);
+    await announceAssignment(context, [{ ...lead, ...changes }], assignee);
+  }
+  return saveLeadEdit(context, lead, changes);
 };

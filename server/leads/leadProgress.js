@@ -1,6 +1,11 @@
 // What other subjects do to a lead. Callers have checked access to their own record.
+import min from 'lodash-es/min.js';
 import pick from 'lodash-es/pick.js';
-import { advanceLeadStatus, LEAD_STATUS_LABELS } from '../../domain/leads.js';
+import {
+  advanceLeadStatus,
+  buildStatusChanges,
+  LEAD_STATUS_LABELS,
+} from '../../domain/leads.js';
 import { recordActivity } from '../activity/activity.js';
 import { insertRow, lockRow, updateRow } from '../database/rows.js';
 import { saveLeadChanges } from './leadQueries.js';
@@ -10,7 +15,10 @@ export const advanceLead = async (context, leadId, targetStatus) => {
   const lead = await lockRow(context, 'leads', leadId);
   const status = advanceLeadStatus(lead.status, targetStatus);
   if (status !== lead.status) {
-    await saveLeadChanges(context, lead, { status, lostReason: null });
+    await saveLeadChanges(context, lead, {
+      ...buildStatusChanges(lead, { status }),
+      ...(status === 'won' && { statusDecidedAt: context.now }),
+    });
     await recordActivity(context, {
       entityType: 'lead',
       entityId: leadId,
@@ -23,9 +31,10 @@ export const advanceLead = async (context, leadId, targetStatus) => {
 /** Call for every outbound call or message. */
 export const recordLeadContact = async (context, leadId, at = context.now) => {
   const lead = await lockRow(context, 'leads', leadId);
-  if (!lead.firstContactedAt) {
-    await updateRow(context, 'leads', leadId, { firstContactedAt: at });
-  }
+  await updateRow(context, 'leads', leadId, {
+    firstContactedAt: min([lead.firstContactedAt, at]),
+    updatedAt: context.now,
+  });
   await advanceLead(context, leadId, 'contacted');
 };
 
@@ -50,11 +59,16 @@ export const ensureLeadCustomer = async (context, leadId, newCustomerId) => {
     createdAt: context.now,
   });
   await saveLeadChanges(context, lead, { customerId: customer.id });
-  await recordActivity(context, {
-    entityType: 'lead',
-    entityId: leadId,
-    kind: 'converted',
-    summary: 'Became a customer',
-  });
+  for (const [entityType, entityId] of [
+    ['lead', leadId],
+    ['customer', customer.id],
+  ]) {
+    await recordActivity(context, {
+      entityType,
+      entityId,
+      kind: 'converted',
+      summary: 'Became a customer',
+    });
+  }
   return customer.id;
 };

@@ -1,19 +1,26 @@
-// SQL for leads. Every write goes through here, so the derived columns stay current.
+// SQL for leads. Writes to scored or searched fields go through here, so the derived columns stay current.
 import pick from 'lodash-es/pick.js';
 import sql from 'sql-template-tag';
 import { object } from 'yup';
-import { booleanField, enumField, textField } from '../../domain/fields.js';
+import {
+  booleanField,
+  enumField,
+  idField,
+  textField,
+} from '../../domain/fields.js';
 import { hasAgePenalty, scoreLead } from '../../domain/leadScore.js';
 import {
   LEAD_SORT_KEYS,
   LEAD_SOURCE_LABELS,
   LEAD_STATUSES,
+  OPEN_LEAD_STATUSES,
   resolveStatusFilter,
   UNASSIGNED,
 } from '../../domain/leads.js';
 import { buildSearchText } from '../../domain/search.js';
 import { validateInput } from '../../domain/validation.js';
 import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { whereVisible } from '../access/records.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import leadCollection from './leadCollection.js';
 
@@ -22,6 +29,7 @@ const leadFilterSchema = object({
   status: enumField('Status', [...LEAD_STATUSES, 'open', 'all']),
   source: enumField('Source', Object.keys(LEAD_SOURCE_LABELS)),
   assigneeId: textField('Assignee', { maxLength: 36 }),
+  customerId: idField('Customer'),
   unread: booleanField('Unread'),
 });
 
@@ -56,7 +64,7 @@ export const saveLeadChanges = async (context, lead, changes) => {
 };
 
 export const listLeads = (context, query) => {
-  const { q, status, source, assigneeId, unread } = validateInput(
+  const { q, status, source, assigneeId, customerId, unread } = validateInput(
     leadFilterSchema,
     query,
   );
@@ -71,7 +79,13 @@ export const listLeads = (context, query) => {
         (assigneeId === UNASSIGNED
           ? sql`t.assignee_id IS NULL`
           : sql`t.assignee_id = ${assigneeId}`),
+      customerId && sql`t.customer_id = ${customerId}`,
       unread && sql`t.read_at IS NULL`,
     ],
   });
 };
+
+export const countOpenLeads = context =>
+  context.db.queryRow(sql`
+    SELECT count(*)::integer AS open_count FROM leads t
+    WHERE ${whereVisible(context, leadCollection)} AND t.status = ANY(${OPEN_LEAD_STATUSES})`);

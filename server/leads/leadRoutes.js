@@ -1,12 +1,20 @@
 import { getRecord } from '../access/records.js';
 import { listActivity } from '../activity/activity.js';
 import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
+import { recordLeadCall } from './calls.js';
+import { assignLeads } from './leadAssignment.js';
 import leadCollection from './leadCollection.js';
 import { createLead, updateLead } from './leadEdits.js';
-import { listLeads } from './leadQueries.js';
+import { countOpenLeads, listLeads } from './leadQueries.js';
+import { markLeadRead, setLeadStatus } from './leadStatus.js';
 
 const getLead = (context, { params }) =>
   getRecord(context, leadCollection, params.id);
+
+const handleLeadWrite = writeLead =>
+  handleWrite((context, { params, body }) =>
+    writeLead(context, params.id, body),
+  );
 
 export default async api => {
   api.get(
@@ -17,13 +25,16 @@ export default async api => {
     '/leads',
     handleCreate((context, { body }) => createLead(context, body)),
   );
-  api.get('/leads/:id', handleRead(getLead));
-  api.patch(
-    '/leads/:id',
-    handleWrite((context, { params, body }) =>
-      updateLead(context, params.id, body),
-    ),
+  api.get('/leads/count', handleRead(countOpenLeads));
+  api.post(
+    '/leads/assign',
+    handleWrite((context, { body }) => assignLeads(context, body)),
   );
+  api.get('/leads/:id', handleRead(getLead));
+  api.patch('/leads/:id', handleLeadWrite(updateLead));
+  api.post('/leads/:id/status', handleLeadWrite(setLeadStatus));
+  api.post('/leads/:id/read', handleLeadWrite(markLeadRead));
+  api.post('/leads/:id/calls', handleLeadWrite(recordLeadCall));
   api.get(
     '/leads/:id/activity',
     handleRead(async (context, request) =>

@@ -9,9 +9,15 @@ CREATE TABLE customers (
   lng double precision,
   notes text NOT NULL DEFAULT '',
   search_text text NOT NULL,
+  -- Byte order on normalized text, so that the device sorts exactly as the server pages.
+  sort_name text COLLATE "C" GENERATED ALWAYS AS (left(search_text, 40)) STORED,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (company_id, id)
 );
+CREATE INDEX ON customers (company_id, sort_name, id);
+CREATE INDEX ON customers (company_id, created_at DESC);
+CREATE INDEX ON customers (company_id, phone) WHERE phone IS NOT NULL;
+CREATE INDEX ON customers (company_id, email) WHERE email IS NOT NULL;
 CREATE INDEX ON customers USING gin (company_id, search_text gin_trgm_ops);
 CALL track_changes('customers');
 
@@ -39,6 +45,12 @@ CREATE TABLE leads (
   status text NOT NULL DEFAULT 'new'
     CHECK (status IN ('new', 'contacted', 'scheduled', 'quoted', 'won', 'lost')),
   lost_reason text,
+  status_before_lost text,
+  -- When a person last decided the status. An older command from an offline device is refused.
+  status_decided_at timestamptz,
+  -- Website answers that match no field: [{ label, value }].
+  other_answers jsonb NOT NULL DEFAULT '[]',
+  repeated_at timestamptz,
   assignee_id uuid,
   first_contacted_at timestamptz,
   read_at timestamptz,
@@ -50,6 +62,13 @@ CREATE TABLE leads (
   FOREIGN KEY (company_id, assignee_id) REFERENCES users (company_id, id) DEFERRABLE
 );
 CREATE INDEX ON leads (company_id, score DESC, created_at DESC, id DESC);
+CREATE INDEX ON leads (company_id, status, score DESC, created_at DESC, id DESC) INCLUDE (assignee_id);
+CREATE INDEX ON leads (company_id, score DESC, created_at DESC, id DESC)
+  WHERE status IN ('new', 'contacted', 'scheduled', 'quoted');
+CREATE INDEX ON leads (company_id, assignee_id);
+CREATE INDEX ON leads (company_id, updated_at DESC) WHERE read_at IS NULL;
+CREATE INDEX ON leads (company_id, phone) WHERE phone IS NOT NULL;
+CREATE INDEX ON leads (company_id, email) WHERE email IS NOT NULL;
 CREATE INDEX ON leads USING gin (company_id, search_text gin_trgm_ops);
 CREATE INDEX ON leads (company_id, customer_id) WHERE customer_id IS NOT NULL;
 CREATE INDEX ON leads (created_at) WHERE status = 'new' AND NOT has_age_penalty;

@@ -1,6 +1,24 @@
 // Outbox write types for leads.
 import { scoreLead } from '../../../domain/leadScore';
-import { advanceLeadStatus } from '../../../domain/leads';
+import {
+  advanceLeadStatus,
+  buildStatusChanges,
+  LEAD_STATUS_LABELS,
+} from '../../../domain/leads';
+import { formatCount } from '../../utils/formatCount';
+
+const getLeadName = (records, leadId) =>
+  records.leads?.[leadId]?.name ?? 'a lead';
+
+const getLeadPath = ({ id }) => `/leads/${id}`;
+
+const buildCommandRequest =
+  command =>
+  ({ id, ...data }) => ({
+    method: 'POST',
+    url: `/leads/${id}/${command}`,
+    data,
+  });
 
 const updateLeadLocally = (draft, leadId, changes, at) =>
   draft.update('leads', leadId, lead => ({
@@ -20,13 +38,14 @@ export const leadWrites = {
   'lead.create': {
     isCreate: true,
     describe: ({ name }) => `New lead: ${name}`,
-    getLinkPath: ({ id }) => `/leads/${id}`,
+    getLinkPath: getLeadPath,
     listDependencyIds: ({ customerId }) => [customerId],
     buildRequest: lead => ({ method: 'POST', url: '/leads', data: lead }),
     applyLocally: (draft, fields, { at }) => {
       const lead = {
         ...fields,
         status: 'new',
+        otherAnswers: [],
         readAt: at,
         createdAt: at,
         updatedAt: at,
@@ -36,9 +55,8 @@ export const leadWrites = {
   },
 
   'lead.update': {
-    describe: ({ id }, records) =>
-      `Changes to ${records.leads?.[id]?.name ?? 'a lead'}`,
-    getLinkPath: ({ id }) => `/leads/${id}`,
+    describe: ({ id }, records) => `Changes to ${getLeadName(records, id)}`,
+    getLinkPath: getLeadPath,
     listDependencyIds: ({ changes }) => [changes.customerId],
     buildRequest: ({ id, changes }) => ({
       method: 'PATCH',
@@ -47,5 +65,60 @@ export const leadWrites = {
     }),
     applyLocally: (draft, { id, changes }, { at }) =>
       updateLeadLocally(draft, id, changes, at),
+  },
+
+  'lead.setStatus': {
+    describe: ({ id, status }, records) =>
+      `Move ${getLeadName(records, id)} to ${LEAD_STATUS_LABELS[status]}`,
+    getLinkPath: getLeadPath,
+    buildRequest: buildCommandRequest('status'),
+    applyLocally: (draft, command, { at }) => {
+      const lead = draft.get('leads', command.id);
+      if (lead) {
+        updateLeadLocally(
+          draft,
+          lead.id,
+          buildStatusChanges(lead, command),
+          at,
+        );
+      }
+    },
+  },
+
+  'lead.markRead': {
+    describe: ({ id }, records) => `Mark ${getLeadName(records, id)} as read`,
+    getLinkPath: getLeadPath,
+    buildRequest: payload => ({
+      ...buildCommandRequest('read')(payload),
+      // The lead may have gone to a colleague since. No work is lost, so that is no failure.
+      validateStatus: status => status === 200 || status === 404,
+    }),
+    applyLocally: (draft, { id, requestedAt }, { at }) =>
+      draft.update('leads', id, lead =>
+        lead.repeatedAt > requestedAt ? {} : { readAt: at },
+      ),
+  },
+
+  'lead.call': {
+    describe: ({ id, name }, records) =>
+      `Call to ${name ?? getLeadName(records, id)}`,
+    getLinkPath: getLeadPath,
+    buildRequest: buildCommandRequest('calls'),
+    applyLocally: (draft, { id }, { at }) =>
+      advanceLeadLocally(draft, id, 'contacted', at),
+  },
+
+  'lead.assignMany': {
+    describe: ({ leadIds, assigneeId }, records) =>
+      `Assign ${formatCount(leadIds.length, 'lead')} to ${records.users[assigneeId]?.name ?? 'nobody'}`,
+    getLinkPath: () => '/leads',
+    listDependencyIds: ({ leadIds }) => leadIds,
+    buildRequest: ({ leadIds, assigneeId }) => ({
+      method: 'POST',
+      url: '/leads/assign',
+      data: { leadIds, assigneeId },
+    }),
+    applyLocally: (draft, { leadIds, assigneeId }) =>
+      leadIds.forEach(leadId => draft.update('leads', leadId, { assigneeId })),
   },
 };

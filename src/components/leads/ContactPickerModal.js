@@ -1,0 +1,113 @@
+// Picks a lead or a customer by search, from the device when there is no signal.
+import { useMemo, useState } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants/theme';
+import { useCustomerList } from '../../hooks/useCustomerList';
+import { useLeadList } from '../../hooks/useLeadList';
+import { toOptions } from '../../utils/toOptions';
+import EmptyState from '../common/EmptyState';
+import IconButton from '../common/IconButton';
+import ListToolbar from '../common/ListToolbar';
+import RecordList from '../common/RecordList';
+import Row from '../common/Row';
+import SegmentedControl from '../common/SegmentedControl';
+import Text from '../common/Text';
+import CustomerCard from '../customers/CustomerCard';
+import SearchInput from '../forms/SearchInput';
+import LeadCard from './LeadCard';
+
+const TITLE = 'Choose a lead or customer';
+const KIND_OPTIONS = toOptions({ leads: 'Leads', customers: 'Customers' });
+
+/** Mount it to show it. `onPick` receives `{ lead }` or `{ customer }`, and the caller unmounts it. */
+const ContactPickerModal = ({ onPick, onClose }) => {
+  const { top } = useSafeAreaInsets();
+  const [q, setQuery] = useState('');
+  const [chosenKind, setChosenKind] = useState(null);
+  const leadList = useLeadList(useMemo(() => ({ q }), [q]));
+  const customerList = useCustomerList(q);
+  const matchesOnlyCustomers =
+    leadList.matchCount === 0 && customerList.matchCount > 0;
+  const kind = chosenKind ?? (matchesOnlyCustomers ? 'customers' : 'leads');
+
+  const renderRecord = record =>
+    kind === 'leads' ? (
+      <LeadCard
+        lead={record}
+        now={leadList.now}
+        onOpen={lead => onPick({ lead })}
+      />
+    ) : (
+      <CustomerCard
+        customer={record}
+        onOpen={customer => onPick({ customer })}
+      />
+    );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={TITLE}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+          <Text role="heading" variant="heading" style={styles.title}>
+            {TITLE}
+          </Text>
+        </Row>
+        <ListToolbar
+          search={
+            <>
+              <SearchInput
+                label="Search leads and customers"
+                placeholder="Name, phone or address"
+                value={q}
+                onChangeText={setQuery}
+              />
+              <SegmentedControl
+                label="Show"
+                value={kind}
+                options={KIND_OPTIONS}
+                onChange={setChosenKind}
+              />
+            </>
+          }
+        />
+        <RecordList
+          key={kind}
+          list={kind === 'leads' ? leadList : customerList}
+          renderRecord={renderRecord}
+          emptyState={
+            <EmptyState
+              icon="magnify"
+              title={q ? `No ${kind} match` : `No ${kind} yet`}
+              message={
+                q
+                  ? 'Try another name, phone or address.'
+                  : 'Add them on the Leads tab first.'
+              }
+            />
+          }
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1 },
+});
+
+export default ContactPickerModal;
