@@ -37,3 +37,9 @@ export const readBillTo = async ({ db, company }, invoiceId) => {
   );
   return billTo;
 };
+
+/** Voids `invoice` and the credit notes against it. */
+export const voidInvoiceRows = ({ db, company, now }, invoice, reason) =>
+  db.execute(sql`
+    UPDATE invoices SET voided_at = ${now}, void_reason = ${reason}
+    WHERE company_id = ${company.id} AND job_id = ${invoice.jobId} AND ${invoice.id} IN (id, credited_invoice_id)`);

@@ -1,0 +1,27 @@
+// A claim has its lead's id, and is shared by the lead and its job.
+import sql from 'sql-template-tag';
+import { whereParentLeadOrJobVisible } from '../access/visibility.js';
+
+export default {
+  name: 'insuranceClaims',
+  table: 'insurance_claims',
+  fields: [
+    'id',
+    'carrier',
+    'claimNumber',
+    'dateOfLoss',
+    'adjusterName',
+    'adjusterPhone',
+    'adjusterEmail',
+    'replacementCost',
+    'depreciation',
+    'isDepreciationRecoverable',
+    'deductible',
+    'supplements',
+    'checks',
+    'updatedAt',
+  ],
+  whereVisible: viewer => whereParentLeadOrJobVisible(viewer, sql`t.id`),
+  accessFollows: { leads: leadIds => sql`t.id = ANY(${leadIds})` },
+  defineWorkingSet: () => ({ orderBy: sql`t.updated_at DESC`, limit: 1000 }),
+};
