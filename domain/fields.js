@@ -1,7 +1,8 @@
 // Schema builders for typed input. A blank value becomes `defaultValue`, or null.
 import Big from 'big.js';
 import moment from 'moment';
-import { mixed, string } from 'yup';
+import { mixed } from 'yup';
+import { normalizeEmail } from './emails.js';
 import { parseTypedNumber } from './numbers.js';
 import { normalizePhone } from './phones.js';
 
@@ -152,16 +153,13 @@ export const phoneField = (label, options = {}) =>
       new ParseFailure('Enter a phone number with its area code.'),
   );
 
-const emailSchema = string()
-  .email()
-  .max(254)
-  .matches(/\.[^.@]{2,}$/);
-
 export const emailField = (label, options = {}) =>
-  createField(label, options, text =>
-    emailSchema.isValidSync(text)
-      ? text.toLowerCase()
-      : new ParseFailure('Enter an e-mail like name@example.com.'),
+  createField(
+    label,
+    options,
+    text =>
+      normalizeEmail(text) ??
+      new ParseFailure('Enter an e-mail like name@example.com.'),
   );
 
 const isSupportedMoment = value =>

@@ -28,3 +28,6 @@ body,
 #root {
   display: flex;
 }
+textarea {
+  field-sizing: content;
+}

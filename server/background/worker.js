@@ -33,9 +33,10 @@ export const createWorker = async services => {
       return tasks[name].run(context, payload, job);
     }
     const companyContext = await scopeToCompany(context, payload.companyId);
-    return (
-      companyContext.company && tasks[name].run(companyContext, payload, job)
-    );
+    const { company } = companyContext;
+    return company && !company.deletionRequestedAt
+      ? tasks[name].run(companyContext, payload, job)
+      : undefined;
   };
 
   const options = {

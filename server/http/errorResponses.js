@@ -58,6 +58,9 @@ export const sendErrorResponse = (error, request, reply) => {
     error,
     request.log,
   );
+  if (details.retryAfterSeconds) {
+    reply.header('retry-after', details.retryAfterSeconds);
+  }
   return reply
     .code(statusCode)
     .type('application/json')

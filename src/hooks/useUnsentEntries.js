@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from './useAccount';
 
 const selectUnsentEntries = ({ entries }) =>
-  entries.filter(entry => entry.state !== 'sent');
+  entries.filter(entry => entry.state !== 'sent' && !entry.isSilent);
 
 export const useUnsentEntries = () =>
   useStore(useAccount().outbox.store, useShallow(selectUnsentEntries));

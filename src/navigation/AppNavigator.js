@@ -38,7 +38,7 @@ const listScreensForUser = user =>
     : signedOutScreens;
 
 /** With `shouldResumeLink`, a link that was opened while signed out is followed after sign-in. */
-const AppNavigator = ({ account, shouldResumeLink }) => {
+const AppNavigator = ({ account, shouldResumeLink, children }) => {
   const { serverUrl } = useDevice();
   const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
   const user = useStore(
@@ -60,12 +60,14 @@ const AppNavigator = ({ account, shouldResumeLink }) => {
         {listScreensForUser(user).map(({ name, component, options }) => (
           <Stack.Screen
             key={name}
+            navigationKey={user ? 'signedIn' : 'signedOut'}
             name={name}
             component={component}
             options={options}
           />
         ))}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 };

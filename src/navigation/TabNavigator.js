@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { colors, fonts, spacing } from '../constants/theme';
+import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { tabs } from './tabs';
 
 const Tab = createBottomTabNavigator();
@@ -15,8 +16,17 @@ const createIconRenderer =
     <Icon name={focused ? activeIcon : icon} size={24} color={color} />
   );
 
+const buildTabOptions = (tab, unreadCount) => ({
+  tabBarIcon: createIconRenderer(tab),
+  ...(unreadCount > 0 && {
+    tabBarBadge: unreadCount > 99 ? '99+' : unreadCount,
+    tabBarAccessibilityLabel: `${tab.name}, ${unreadCount} unread`,
+  }),
+});
+
 const TabNavigator = () => {
   const { bottom } = useSafeAreaInsets();
+  const badgeCounts = { Inbox: useUnreadMessageCount() };
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -35,7 +45,7 @@ const TabNavigator = () => {
           key={tab.name}
           name={tab.name}
           component={tab.component}
-          options={{ tabBarIcon: createIconRenderer(tab) }}
+          options={buildTabOptions(tab, badgeCounts[tab.name])}
         />
       ))}
     </Tab.Navigator>

@@ -26,10 +26,16 @@ export const createSession = device => {
     try {
       await account.stop();
       await device.storage.removeItem(ACTIVE_ACCOUNT_KEY);
-      await (shouldKeepUnsentWork
-        ? removePersistedRecords(account.storage)
-        : account.storage.clear());
-      await device.tokenStore.clearToken();
+      await Promise.all([
+        device.tokenStore.clearToken(),
+        device.fileCache.clear(),
+        ...(shouldKeepUnsentWork
+          ? [removePersistedRecords(account.storage)]
+          : [
+              account.storage.clear(),
+              device.photoFiles.removeAll(account.userId),
+            ]),
+      ]);
     } finally {
       store.setState({ status: 'signedOut', hasSignedOut: true, notice });
     }
@@ -86,11 +92,11 @@ export const createSession = device => {
       await activateAccount(token, { user, company });
     },
 
-    signOut: async () => {
+    signOut: async ({ shouldKeepUnsentWork = false } = {}) => {
       const { account } = store.getState();
       // Signing out works offline: the token is erased here and expires on the server.
       account.api.post('/auth/sign-out').catch(() => {});
-      await closeAccount(account, { shouldKeepUnsentWork: false });
+      await closeAccount(account, { shouldKeepUnsentWork });
     },
   };
 };

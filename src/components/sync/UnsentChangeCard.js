@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { formatInstant } from '../../../domain/time';
 import { spacing } from '../../constants/theme';
-import { useAccount, useCompany } from '../../hooks/useAccount';
+import { useAccount, useCompany, useIsOnline } from '../../hooks/useAccount';
 import { useUnsentEntryActions } from '../../hooks/useUnsentEntryActions';
 import { writeTypes } from '../../services/writes';
 import Button from '../common/Button';
@@ -26,6 +26,8 @@ const UnsentChangeCard = ({ entry }) => {
   );
   const linkPath = getLinkPath?.(entry.payload);
   const { retryLabel, retryEntry, discardEntry } = useUnsentEntryActions(entry);
+  // While online, a pending entry may already be in flight.
+  const isDiscardable = !useIsOnline() || entry.state === 'failed';
   const isStaleEdit =
     entry.error?.code === 'stale_version' && entry.payload.changes;
 
@@ -49,7 +51,9 @@ const UnsentChangeCard = ({ entry }) => {
         ) : (
           <SyncBadge record={{ syncState: entry.state }} />
         )}
-        <Button variant="dangerText" label="Discard" onPress={discardEntry} />
+        {isDiscardable && (
+          <Button variant="dangerText" label="Discard" onPress={discardEntry} />
+        )}
       </Row>
     </Card>
   );

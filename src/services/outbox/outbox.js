@@ -95,12 +95,19 @@ export const createOutbox = async ({
      * SERVER_RESULT_TIMEOUT_MS is thrown as an ApiError and the write is withdrawn.
      */
     submit: async (type, payload, { waitForServer = false } = {}) => {
-      const { isCreate = false, listDependencyIds } = writeTypes[type];
+      const {
+        isCreate = false,
+        isSilent = false,
+        listDependencyIds,
+        getOrderKey,
+      } = writeTypes[type];
       const entry = await appendEntry({
         id: createId(),
         type,
         payload,
         isCreate,
+        isSilent,
+        orderKey: getOrderKey?.(payload) ?? null,
         recordId: payload.id,
         dependencyIds: listDependencyIds?.(payload).filter(Boolean) ?? [],
         createdAt: new Date().toISOString(),

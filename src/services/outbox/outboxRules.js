@@ -10,15 +10,26 @@ export const isRefusal = ({ status }) =>
 const dependsOnAny = (entry, recordIds) =>
   [entry.recordId, ...entry.dependencyIds].some(id => recordIds.has(id));
 
-/** Returns the pending entries that no earlier unsent entry blocks, oldest first. */
+/**
+ * Returns the pending entries that no earlier unsent entry blocks, oldest first. Entries that share
+ * an `orderKey` keep their order, except that a failure does not hold up the rest.
+ */
 export const listUnblockedEntries = entries => {
-  const blockedRecordIds = new Set();
+  const failedRecordIds = new Set();
+  const pendingRecordIds = new Set();
+  const pendingOrderKeys = new Set();
   const unblockedEntries = [];
   for (const entry of entries.filter(({ state }) => state !== 'sent')) {
-    if (entry.state === 'pending' && !dependsOnAny(entry, blockedRecordIds)) {
+    if (entry.state === 'failed' || dependsOnAny(entry, failedRecordIds)) {
+      failedRecordIds.add(entry.recordId);
+      continue;
+    }
+    const isOutOfOrder = entry.orderKey && pendingOrderKeys.has(entry.orderKey);
+    if (!isOutOfOrder && !dependsOnAny(entry, pendingRecordIds)) {
       unblockedEntries.push(entry);
     }
-    blockedRecordIds.add(entry.recordId);
+    pendingRecordIds.add(entry.recordId);
+    pendingOrderKeys.add(entry.orderKey);
   }
   return unblockedEntries;
 };
@@ -59,6 +70,10 @@ export const shiftLaterVersions = (entries, editEntry, offset) =>
 export const recordFailedAttempt = (entry, error, nowMs) => {
   const attemptCount = entry.attemptCount + 1;
   if (isRefusal(error) || attemptCount >= MAX_ATTEMPT_COUNT) {
+    // A silent write holds no user input, so it is abandoned instead of blocking its record.
+    if (entry.isSilent) {
+      return { ...entry, state: 'sent' };
+    }
     const { status, code, message, body } = error;
     return {
       ...entry,
