@@ -50,5 +50,8 @@ export const photoUploadSchema = photoDetailsSchema
     takenAt: instantField('Time taken'),
   });
 
-export const formatPhotoCount = count =>
-  `${count} ${count === 1 ? 'photo' : 'photos'}`;
+const STAGES_BY_JOB_STATUS = { in_progress: 'during', completed: 'after' };
+
+/** The stage that a photo taken now most likely shows. `job` is undefined until the lead is won. */
+export const suggestPhotoStage = job =>
+  job ? (STAGES_BY_JOB_STATUS[job.status] ?? 'before') : 'inspection';

@@ -2,11 +2,30 @@
 // integers on the pad. With no strokes, the typed name is the signature.
 import { mixed, object } from 'yup';
 import { booleanField, instantField, textField } from './fields.js';
+import { formatInstant } from './time.js';
 
 export const SIGNATURE_PAD = { width: 600, height: 300, strokeWidth: 4 };
 export const MAX_SIGNATURE_POINT_COUNT = 6000;
+// server/signatures/signatureFields.eta repeats the pad's size and this text; a test keeps them equal.
 export const SIGNATURE_CONSENT_TEXT =
   'I have read this document and agree to sign it electronically. My electronic signature is as binding as one on paper.';
+
+const MIN_SIGNATURE_EXTENT = 10;
+const MIN_VIEW_SIZE = { width: 360, height: 120 };
+
+const measureStrokes = strokes => {
+  const values = strokes.flat();
+  const xs = values.filter((value, index) => index % 2 === 0);
+  const ys = values.filter((value, index) => index % 2 === 1);
+  const left = Math.min(...xs);
+  const bottom = Math.max(...ys);
+  return {
+    left,
+    bottom,
+    width: Math.max(...xs) - left,
+    height: bottom - Math.min(...ys),
+  };
+};
 
 const isStroke = stroke =>
   Array.isArray(stroke) &&
@@ -31,22 +50,33 @@ const parseStrokes = value => {
   }
 };
 
+const findStrokesProblem = strokes => {
+  if (!Array.isArray(strokes) || !strokes.every(isStroke)) {
+    return 'The signature couldn’t be read.';
+  }
+  if (strokes.length === 0) {
+    return null;
+  }
+  if (strokes.flat().length > 2 * MAX_SIGNATURE_POINT_COUNT) {
+    return 'That signature is too long.';
+  }
+  const { width, height } = measureStrokes(strokes);
+  return Math.max(width, height) < MIN_SIGNATURE_EXTENT
+    ? 'That’s only a dot.'
+    : null;
+};
+
 const strokesField = mixed()
   .nullable()
   .default(() => [])
   .transform(parseStrokes)
-  .test(
-    'shape',
-    'The signature couldn’t be read. Clear it and sign again.',
-    strokes => Array.isArray(strokes) && strokes.every(isStroke),
-  )
-  .test(
-    'size',
-    'That signature is too long. Clear it and sign again.',
-    strokes =>
-      !Array.isArray(strokes) ||
-      strokes.flat().length <= 2 * MAX_SIGNATURE_POINT_COUNT,
-  );
+  .test((strokes, { createError }) => {
+    const problem = findStrokesProblem(strokes);
+    return (
+      !problem ||
+      createError({ message: `${problem} Clear it and sign again.` })
+    );
+  });
 
 export const signatureSchema = object({
   signerName: textField('Full name', { maxLength: 200, required: true }),
@@ -74,3 +104,29 @@ const buildStrokePath = stroke => {
 /** Returns an SVG path in SIGNATURE_PAD coordinates. */
 export const buildSignaturePath = strokes =>
   strokes.map(buildStrokePath).join(' ');
+
+/** Crops to the ink, so that it sits on a signature line wherever on the pad it was drawn. */
+const buildViewBox = strokes => {
+  const { left, bottom, width, height } = measureStrokes(strokes);
+  const margin = SIGNATURE_PAD.strokeWidth;
+  const viewWidth = Math.max(width + 2 * margin, MIN_VIEW_SIZE.width);
+  const viewHeight = Math.max(height + 2 * margin, MIN_VIEW_SIZE.height);
+  return `${left - margin} ${bottom + margin - viewHeight} ${viewWidth} ${viewHeight}`;
+};
+
+/** What a screen, page or PDF shows for a signature. `drawing` is null for a typed name. */
+export const describeSignature = (
+  { signerName, strokes, signedAt },
+  timeZone,
+) => ({
+  signerName,
+  drawing:
+    strokes.length > 0
+      ? {
+          path: buildSignaturePath(strokes),
+          viewBox: buildViewBox(strokes),
+          strokeWidth: SIGNATURE_PAD.strokeWidth,
+        }
+      : null,
+  summary: `Signed by ${signerName} on ${formatInstant(signedAt, timeZone, 'MMM D, YYYY [at] h:mm A z')}`,
+});

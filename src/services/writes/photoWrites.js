@@ -1,1 +1,76 @@
-export const photoWrites = {};
+// Outbox write types for photos.
+// A 2,048 px photo is about 1 MB, which takes this long at 50 kbit/s.
+const UPLOAD_TIMEOUT_MS = 180000;
+
+const describeSite = ({ leadId }, records) => {
+  const name = records.leads?.[leadId]?.name;
+  return name ? ` for ${name}` : '';
+};
+
+const getSitePhotosPath = ({ leadId }) => `/leads/${leadId}/photos`;
+
+const buildUploadRequest = async (
+  { fileKey, width, height, ...fields },
+  { device },
+) => {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    form.append(name, value ?? '');
+  }
+  form.append('file', await device.photoFiles.getUploadPart(fileKey));
+  return {
+    method: 'POST',
+    url: '/photos',
+    data: form,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+};
+
+export const photoWrites = {
+  // Not `isCreate`: discarding a refused photo must keep the message or change order that lists it.
+  'photo.upload': {
+    isBulk: true,
+    describe: (payload, records) => `Photo${describeSite(payload, records)}`,
+    getLinkPath: payload =>
+      payload.purpose === 'site' ? getSitePhotosPath(payload) : null,
+    listDependencyIds: ({ leadId, customerId }) => [leadId ?? customerId],
+    buildRequest: buildUploadRequest,
+    applyLocally: (draft, payload, { userId }) =>
+      draft.insert('photos', {
+        caption: '',
+        stage: 'inspection',
+        annotations: [],
+        isShared: false,
+        uploadedById: userId,
+        ...payload,
+      }),
+    cleanUp: ({ fileKey }, { device }) => device.photoFiles.remove(fileKey),
+  },
+
+  'photo.update': {
+    describe: (payload, records) =>
+      `Changes to a photo${describeSite(payload, records)}`,
+    getLinkPath: getSitePhotosPath,
+    buildRequest: ({ id, changes }) => ({
+      method: 'PATCH',
+      url: `/photos/${id}`,
+      data: changes,
+    }),
+    applyLocally: (draft, { id, changes }) =>
+      draft.update('photos', id, changes),
+  },
+
+  'photo.delete': {
+    describe: (payload, records) =>
+      `Delete a photo${describeSite(payload, records)}`,
+    getLinkPath: getSitePhotosPath,
+    buildRequest: ({ id }) => ({
+      method: 'DELETE',
+      url: `/photos/${id}`,
+      // 404: the upload was withdrawn before it arrived, or a teammate deleted the photo first.
+      validateStatus: status => status === 200 || status === 404,
+    }),
+    applyLocally: (draft, { id }) => draft.remove('photos', id),
+  },
+};
