@@ -32,10 +32,12 @@ export const sharesPhoneOrEmail = (contact, { phone, email }) =>
     (phone && contact.phone === phone) || (email && contact.email === email),
   );
 
-/** Returns the part of `changes` to `edited` that also corrects `linked`, because it held the same value. */
+/** Returns the part of `changes` to `edited` that also corrects `linked`, which held the same value or none. */
 export const pickSharedCorrections = (edited, changes, linked) =>
   pickBy(
     changes,
     (value, field) =>
-      PERSONAL_FIELDS.includes(field) && linked[field] === edited[field],
+      PERSONAL_FIELDS.includes(field) &&
+      (!linked[field] || linked[field] === edited[field]) &&
+      linked[field] !== value,
   );

@@ -42,6 +42,7 @@ export const URGENCY_LABELS = {
 };
 export const LEAD_STATUSES = Object.keys(LEAD_STATUS_LABELS);
 export const FOOTPRINT_LIMITS = { min: 100, max: 50000 };
+export const TEXT_LIMITS = { name: 200, address: 300, issue: 5000 };
 export const UNASSIGNED = 'none';
 export const WORKING_SET_LEAD_COUNT = 2000;
 export const MAX_ASSIGNMENT_LEAD_COUNT = 500;
@@ -59,17 +60,20 @@ export const COMMON_LOST_REASONS = [
 export const isLeadOpen = lead => OPEN_LEAD_STATUSES.includes(lead.status);
 
 export const contactFields = {
-  name: textField('Name', { required: true, maxLength: 200 }),
+  name: textField('Name', { required: true, maxLength: TEXT_LIMITS.name }),
   phone: phoneField('Phone'),
   email: emailField('E-mail'),
-  address: textField('Address', { maxLength: 300, defaultValue: '' }),
+  address: textField('Address', {
+    maxLength: TEXT_LIMITS.address,
+    defaultValue: '',
+  }),
 };
 
 export const projectFields = {
   roofType: enumField('Roof type', Object.keys(ROOF_TYPE_LABELS), {
     defaultValue: 'unknown',
   }),
-  issue: textField('Issue', { maxLength: 5000, defaultValue: '' }),
+  issue: textField('Issue', { maxLength: TEXT_LIMITS.issue, defaultValue: '' }),
   urgency: enumField('Urgency', Object.keys(URGENCY_LABELS), {
     defaultValue: 'planning',
   }),

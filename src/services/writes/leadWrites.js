@@ -86,13 +86,8 @@ export const leadWrites = {
   },
 
   'lead.markRead': {
-    describe: ({ id }, records) => `Mark ${getLeadName(records, id)} as read`,
-    getLinkPath: getLeadPath,
-    buildRequest: payload => ({
-      ...buildCommandRequest('read')(payload),
-      // The lead may have gone to a colleague since. No work is lost, so that is no failure.
-      validateStatus: status => status === 200 || status === 404,
-    }),
+    isSilent: true,
+    buildRequest: buildCommandRequest('read'),
     applyLocally: (draft, { id, requestedAt }, { at }) =>
       draft.update('leads', id, lead =>
         lead.repeatedAt > requestedAt ? {} : { readAt: at },

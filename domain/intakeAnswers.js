@@ -1,0 +1,106 @@
+// Flattens a website form's body, whatever its nesting, into a list of answers.
+import sumBy from 'lodash-es/sumBy.js';
+import upperFirst from 'lodash-es/upperFirst.js';
+import {
+  findIntakeField,
+  isTechnicalName,
+  isWrapperName,
+} from './intakeFieldNames.js';
+import { InputError } from './validation.js';
+
+const MAX_ANSWER_COUNT = 200;
+const MAX_TOTAL_LENGTH = 100000;
+const MAX_NESTING_DEPTH = 10;
+const MAX_LABEL_LENGTH = 200;
+// PostgreSQL rejects NUL and unpaired surrogates.
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+
+const isObject = value => value !== null && typeof value === 'object';
+
+const cleanText = value =>
+  String(value ?? '')
+    .replace(UNSTORABLE_PATTERN, '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
+
+/** Returns the question of a list item such as `{ label, value }` or `{ name, values }`. */
+const findQuestion = item =>
+  isObject(item) && ('value' in item || 'values' in item)
+    ? [item.label, item.title, item.name, item.key].find(
+        text => text && typeof text === 'string',
+      )
+    : undefined;
+
+const listLeaves = (node, keys) => {
+  if (keys.length > MAX_NESTING_DEPTH) {
+    throw new InputError({
+      body: `Answers can be nested up to ${MAX_NESTING_DEPTH} levels deep.`,
+    });
+  }
+  if (!isObject(node)) {
+    return [{ keys, value: cleanText(node) }];
+  }
+  if (!Array.isArray(node)) {
+    return Object.entries(node).flatMap(([key, child]) =>
+      listLeaves(child, [...keys, key]),
+    );
+  }
+  return node.flatMap(item => {
+    const question = findQuestion(item);
+    return question
+      ? listLeaves(item.value ?? item.values, [...keys, question])
+      : listLeaves(item, [...keys, '']);
+  });
+};
+
+const resolveField = (name, value) => {
+  const field = findIntakeField(name);
+  if (field === 'phoneOrEmail') {
+    return value.includes('@') ? 'email' : 'phone';
+  }
+  return field;
+};
+
+const toAnswer = ({ keys, value }) => {
+  const segments = keys
+    .flatMap(key => cleanText(key.slice(0, MAX_LABEL_LENGTH)).split(/[[\]]/))
+    .filter(Boolean);
+  const name = segments
+    .filter(
+      (segment, index) =>
+        index === segments.length - 1 || !isWrapperName(segment),
+    )
+    .join(' ');
+  return {
+    name,
+    field: resolveField(name, value),
+    depth: segments.length,
+    label:
+      upperFirst(
+        name.replace(name.includes(' ') ? /_+/g : /[_-]+/g, ' ').trim(),
+      ) || 'Answer',
+    value,
+  };
+};
+
+/** Returns the non-blank answers as `{ field, depth, label, value }`. `field` is undefined for an unknown name. */
+export const listIntakeAnswers = body => {
+  if (
+    !isObject(body) ||
+    (Array.isArray(body) && body.length > 1 && !body.every(findQuestion))
+  ) {
+    throw new InputError({
+      body: 'Send one request at a time, as named fields.',
+    });
+  }
+  const leaves = listLeaves(body, []).filter(leaf => leaf.value);
+  if (
+    leaves.length > MAX_ANSWER_COUNT ||
+    sumBy(leaves, 'value.length') > MAX_TOTAL_LENGTH
+  ) {
+    throw new InputError({
+      body: `A request can hold up to ${MAX_ANSWER_COUNT} answers and ${MAX_TOTAL_LENGTH.toLocaleString('en-US')} characters.`,
+    });
+  }
+  return leaves.map(toAnswer).filter(answer => !isTechnicalName(answer.name));
+};
