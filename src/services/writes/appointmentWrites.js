@@ -1,1 +1,139 @@
-export const appointmentWrites = {};
+// Outbox write types for appointments and installs. A job that was sold offline is created by its
+// quote's acceptance, and an install's appointments by the install, so payloads carry `quoteId`
+// and `installId` as dependencies.
+import union from 'lodash-es/union.js';
+import { APPOINTMENT_STATUS_LABELS } from '../../../domain/appointments';
+import { planInstallAppointments } from '../../../domain/installs';
+import { findLocalContact } from '../localContacts';
+import { describeJob, markJobScheduledLocally } from './jobWrites';
+import { advanceLeadLocally } from './leadWrites';
+
+const describeAppointment = (id, records) => {
+  const contactName = records.appointments?.[id]?.contactName;
+  return contactName ? `appointment with ${contactName}` : 'appointment';
+};
+
+const insertAppointmentLocally = (draft, fields) =>
+  draft.insert('appointments', {
+    contactName: '',
+    address: '',
+    ...fields,
+    ...findLocalContact(draft.get, fields),
+    status: 'scheduled',
+    version: 1,
+    canMessage: true,
+    canOpenLead: Boolean(fields.leadId),
+    canOpenJob: Boolean(fields.jobId),
+  });
+
+const APPOINTMENT_WRITE = {
+  getLinkPath: ({ id }) => `/appointments/${id}`,
+  listDependencyIds: ({ installId }) => [installId],
+};
+
+export const appointmentWrites = {
+  'appointment.create': {
+    ...APPOINTMENT_WRITE,
+    isCreate: true,
+    describe: ({ id }, records) => `New ${describeAppointment(id, records)}`,
+    listDependencyIds: ({ leadId, customerId, jobId, quoteId }) => [
+      leadId,
+      customerId,
+      jobId,
+      quoteId,
+    ],
+    buildRequest: data => ({ method: 'POST', url: '/appointments', data }),
+    applyLocally: (draft, { quoteId, confirmOverlap, ...fields }, { at }) => {
+      insertAppointmentLocally(draft, fields);
+      advanceLeadLocally(draft, fields.leadId, 'scheduled', at);
+      if (fields.type === 'install') {
+        markJobScheduledLocally(draft, fields.jobId);
+      }
+    },
+  },
+
+  'appointment.update': {
+    ...APPOINTMENT_WRITE,
+    describe: ({ id }, records) =>
+      `Changes to the ${describeAppointment(id, records)}`,
+    buildRequest: ({ id, version, changes, confirmOverlap }) => ({
+      method: 'PATCH',
+      url: `/appointments/${id}`,
+      data: { ...changes, version, confirmOverlap },
+    }),
+    applyLocally: (draft, { id, version, changes }) =>
+      draft.update('appointments', id, { ...changes, version: version + 1 }),
+  },
+
+  'appointment.changeStatus': {
+    ...APPOINTMENT_WRITE,
+    describe: ({ id, status }, records) =>
+      `${APPOINTMENT_STATUS_LABELS[status]}: ${describeAppointment(id, records)}`,
+    buildRequest: ({ id, status, at, confirmOverlap }) => ({
+      method: 'POST',
+      url: `/appointments/${id}/status`,
+      data: { status, at, confirmOverlap },
+    }),
+    applyLocally: (draft, { id, status }) =>
+      draft.update('appointments', id, { status }),
+  },
+
+  'appointment.placePin': {
+    ...APPOINTMENT_WRITE,
+    describe: ({ id }, records) =>
+      `Map pin for the ${describeAppointment(id, records)}`,
+    buildRequest: ({ id, pin }) => ({
+      method: 'POST',
+      url: `/appointments/${id}/pin`,
+      data: pin,
+    }),
+    applyLocally: (draft, { id, pin }) => draft.update('appointments', id, pin),
+  },
+
+  'install.book': {
+    isCreate: true,
+    describe: ({ jobId }, records) =>
+      `Install days for ${describeJob(jobId, records)}`,
+    getLinkPath: ({ jobId }) => `/jobs/${jobId}`,
+    listDependencyIds: ({ jobId, quoteId }) => [jobId, quoteId],
+    buildRequest: data => ({
+      method: 'POST',
+      url: `/jobs/${data.jobId}/installs`,
+      data,
+    }),
+    applyLocally: (draft, install) => {
+      planInstallAppointments(install, install.timeZone).forEach(fields =>
+        insertAppointmentLocally(draft, fields),
+      );
+      draft.update('jobs', install.jobId, job => ({
+        crewIds: union(job.crewIds, install.crewIds),
+      }));
+      markJobScheduledLocally(draft, install.jobId);
+    },
+  },
+
+  'install.delay': {
+    describe: ({ jobId }, records) =>
+      `Rain delay for ${describeJob(jobId, records)}`,
+    getLinkPath: ({ jobId }) => `/jobs/${jobId}`,
+    listDependencyIds: ({ moves }) => moves.map(move => move.id),
+    buildRequest: ({ id, jobId, ...data }) => ({
+      method: 'POST',
+      url: `/jobs/${jobId}/installs/${id}/delay`,
+      data,
+    }),
+    applyLocally: (draft, { moves }) =>
+      moves.forEach(({ id, previousStartAt, startAt, endAt }) =>
+        draft.update('appointments', id, appointment =>
+          appointment.startAt === previousStartAt
+            ? {
+                startAt,
+                endAt,
+                status: 'scheduled',
+                version: appointment.version + 1,
+              }
+            : {},
+        ),
+      ),
+  },
+};

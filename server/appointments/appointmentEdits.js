@@ -1,0 +1,93 @@
+// Booking and editing one appointment.
+import { object } from 'yup';
+import {
+  appointmentSchema,
+  needsOverlapCheck,
+} from '../../domain/appointments.js';
+import { versionField } from '../../domain/fields.js';
+import {
+  InputError,
+  validateInput,
+  validatePatch,
+} from '../../domain/validation.js';
+import { createRecordOnce, getRecord } from '../access/records.js';
+import { insertRow, updateRow } from '../database/rows.js';
+import { assertVersion } from '../http/errors.js';
+import { markJobScheduled } from '../jobs/jobProgress.js';
+import { advanceLead } from '../leads/leadProgress.js';
+import { getActiveUser } from '../team/userQueries.js';
+import appointmentCollection from './appointmentCollection.js';
+import { publishBooking, publishEdit } from './appointmentEvents.js';
+import { lockParent } from './appointmentParents.js';
+import { lockEditableAppointment } from './appointmentQueries.js';
+import { applyStatusCommand } from './appointmentStatus.js';
+import { assertNoOverlap } from './overlapCheck.js';
+
+const PARENT_KEYS = ['leadId', 'customerId', 'jobId'];
+const versionSchema = object({ version: versionField() });
+
+export const createAppointment = (context, input) =>
+  createRecordOnce(context, appointmentCollection, input, async id => {
+    const { leadId, customerId, jobId, ...fields } = validateInput(
+      appointmentSchema,
+      input,
+    );
+    const parent = await lockParent(context, { leadId, customerId, jobId });
+    const assignee = await getActiveUser(
+      context,
+      fields.assigneeId,
+      'assigneeId',
+    );
+    await assertNoOverlap(context, [fields], input);
+    const row = await insertRow(context.db, 'appointments', {
+      ...fields,
+      ...parent,
+      id,
+      companyId: context.company.id,
+      createdAt: context.now,
+    });
+    await publishBooking(context, row, assignee);
+    if (parent.leadId) {
+      await advanceLead(context, leadId, 'scheduled');
+    }
+    if (jobId && fields.type === 'install') {
+      await markJobScheduled(context, jobId);
+    }
+    return getRecord(context, appointmentCollection, id);
+  });
+
+const assertParentUnchanged = changes => {
+  const changedKey = PARENT_KEYS.find(key => key in changes);
+  if (changedKey) {
+    throw new InputError({
+      [changedKey]:
+        'An appointment can’t move to another customer. Cancel it and book a new one.',
+    });
+  }
+};
+
+export const updateAppointment = async (context, id, input) => {
+  const appointment = await lockEditableAppointment(context, id);
+  assertVersion(appointment, validateInput(versionSchema, input).version);
+  const changes = validatePatch(appointmentSchema, appointment, input);
+  assertParentUnchanged(changes);
+  const edited = { ...appointment, ...changes };
+  if (changes.assigneeId) {
+    await getActiveUser(context, changes.assigneeId, 'assigneeId');
+  }
+  if (appointment.jobId && changes.type === 'install') {
+    await markJobScheduled(context, appointment.jobId);
+  }
+  if (needsOverlapCheck(changes)) {
+    await assertNoOverlap(context, [edited], input);
+  }
+  await updateRow(context, 'appointments', appointment.id, {
+    ...changes,
+    version: appointment.version + 1,
+  });
+  await publishEdit(context, appointment, changes);
+  if (input.status !== undefined) {
+    await applyStatusCommand(context, edited, input);
+  }
+  return getRecord(context, appointmentCollection, id);
+};

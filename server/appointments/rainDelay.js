@@ -1,0 +1,84 @@
+// Moves the remaining days of an install together, and tells each person once.
+import keyBy from 'lodash-es/keyBy.js';
+import sortBy from 'lodash-es/sortBy.js';
+import uniqBy from 'lodash-es/uniqBy.js';
+import sql from 'sql-template-tag';
+import { isAppointmentOpen } from '../../domain/appointments.js';
+import { isUuid } from '../../domain/fields.js';
+import { rainDelaySchema } from '../../domain/installs.js';
+import { clampToPast, formatInstant } from '../../domain/time.js';
+import { validateInput } from '../../domain/validation.js';
+import { createNotFoundError, HttpError } from '../http/errors.js';
+import { recordJobActivity } from '../jobs/jobEvents.js';
+import { lockLeadAndJob } from '../jobs/jobQueries.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { selectInstall } from './installBooking.js';
+import { assertNoOverlap } from './overlapCheck.js';
+
+const lockInstallRows = async ({ db, company }, jobId, installId) => {
+  const rows = isUuid(installId)
+    ? await db.queryRows(sql`
+        SELECT id, assignee_id, status, start_at FROM appointments
+        WHERE company_id = ${company.id} AND job_id = ${jobId} AND install_id = ${installId}
+        ORDER BY id FOR NO KEY UPDATE`)
+    : [];
+  if (rows.length === 0) {
+    throw createNotFoundError();
+  }
+  return keyBy(rows, 'id');
+};
+
+// `previousStartAt` stops two people who report the same rain from moving the install twice.
+const resolveMove = (move, row) => {
+  if (row?.startAt !== move.previousStartAt || !isAppointmentOpen(row)) {
+    throw new HttpError(
+      409,
+      'install_changed',
+      'Someone else has changed these install days. Check the new dates first.',
+    );
+  }
+  return { ...move, assigneeId: row.assigneeId };
+};
+
+const saveMoves = ({ db, company }, moves, at) =>
+  db.execute(sql`
+    UPDATE appointments t
+    SET start_at = move."startAt", end_at = move."endAt", version = version + 1,
+      status = 'scheduled', status_changed_at = ${at}
+    FROM jsonb_to_recordset(${JSON.stringify(moves)}) AS move (id uuid, "startAt" timestamptz, "endAt" timestamptz)
+    WHERE t.company_id = ${company.id} AND t.id = move.id`);
+
+const publishRainDelay = async (context, job, moves) => {
+  const formatTime = instant =>
+    formatInstant(instant, context.company.timeZone);
+  await recordJobActivity(context, job.id, {
+    kind: 'rain_delay',
+    summary: 'Rain delay',
+    details: [
+      { label: 'From', value: formatTime(moves[0].previousStartAt) },
+      { label: 'To', value: formatTime(moves[0].startAt) },
+    ],
+  });
+  for (const firstMove of uniqBy(moves, 'assigneeId')) {
+    await notifyUsers(context, {
+      userIds: [firstMove.assigneeId],
+      kind: 'appointment_changed',
+      title: 'Rain delay',
+      body: `${job.customerName} · Back to work ${formatTime(firstMove.startAt)}`,
+      path: `/appointments/${firstMove.id}`,
+    });
+  }
+};
+
+export const delayInstall = async (context, { jobId, installId }, input) => {
+  const job = await lockLeadAndJob(context, jobId);
+  const rowsById = await lockInstallRows(context, job.id, installId);
+  const delay = validateInput(rainDelaySchema, input);
+  const moves = sortBy(delay.moves, 'startAt').map(move =>
+    resolveMove(move, rowsById[move.id]),
+  );
+  await assertNoOverlap(context, moves, input);
+  await saveMoves(context, moves, clampToPast(delay.at, context.now));
+  await publishRainDelay(context, job, moves);
+  return selectInstall(context, job.id, installId);
+};

@@ -1,0 +1,15 @@
+import { handleRead, handleWrite } from '../http/handlers.js';
+import {
+  createCalendarFeed,
+  getCalendarFeedStatus,
+  revokeCalendarFeed,
+} from './calendarFeeds.js';
+
+export default async api => {
+  api.get('/calendar-feed', handleRead(getCalendarFeedStatus));
+  api.post(
+    '/calendar-feed',
+    handleWrite(createCalendarFeed, { statusCode: 201, isReplayable: false }),
+  );
+  api.delete('/calendar-feed', handleWrite(revokeCalendarFeed));
+};

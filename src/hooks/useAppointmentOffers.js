@@ -1,0 +1,77 @@
+// The questions that follow a schedule change: tell the customer, and give the assignee access.
+import { canSeeJob, canSeeLead } from '../../domain/access';
+import {
+  composeCustomerUpdate,
+  getFirstName,
+} from '../../domain/appointmentText';
+import { confirmAction } from '../services/feedback';
+import { useAccount, useCompany } from './useAccount';
+import { useOfferCustomerUpdate } from './useOfferCustomerUpdate';
+
+/** Returns `offerVisitUpdate(event, appointment)`; composeCustomerUpdate lists the events. */
+export const useOfferVisitUpdate = () => {
+  const { timeZone } = useCompany();
+  const offerCustomerUpdate = useOfferCustomerUpdate();
+  return async (event, appointment) => {
+    const { leadId, customerId, contactName, phone, email } = appointment;
+    const isBackdated =
+      event !== 'enRoute' && appointment.endAt < new Date().toISOString();
+    if (appointment.canMessage && !isBackdated) {
+      await offerCustomerUpdate({
+        leadId,
+        customerId,
+        contactName,
+        phone,
+        email,
+        body: composeCustomerUpdate(event, appointment, timeZone),
+      });
+    }
+  };
+};
+
+/** Returns `offerAccess(assigneeId, { lead, job })`, which asks only when the assignee cannot see that record. */
+export const useOfferAccess = () => {
+  const { outbox, recordStore } = useAccount();
+
+  const offerLead = async (assignee, lead) => {
+    const firstName = getFirstName(assignee.name);
+    const isConfirmed = await confirmAction({
+      title: `Hand this lead to ${firstName}?`,
+      message: `${firstName} has the appointment, but can’t open, message or quote ${lead.name} while the lead is someone else’s.`,
+      confirmLabel: 'Hand over lead',
+      cancelLabel: 'Just the appointment',
+    });
+    if (isConfirmed) {
+      await outbox.submit('lead.update', {
+        id: lead.id,
+        changes: { assigneeId: assignee.id },
+      });
+    }
+  };
+
+  const offerCrewMembership = async (assignee, job) => {
+    const firstName = getFirstName(assignee.name);
+    const isConfirmed = await confirmAction({
+      title: `Add ${firstName} to the crew?`,
+      message: `${firstName} has the appointment, but only the crew can open the job, with its messages and prices.`,
+      confirmLabel: 'Add to crew',
+      cancelLabel: 'Just the appointment',
+    });
+    if (isConfirmed) {
+      await outbox.submit('job.update', {
+        id: job.id,
+        quoteId: job.quoteId,
+        changes: { crewIds: [...job.crewIds, assignee.id] },
+      });
+    }
+  };
+
+  return async (assigneeId, { lead, job }) => {
+    const assignee = recordStore.getState().users[assigneeId];
+    if (job && !canSeeJob(assignee, job)) {
+      await offerCrewMembership(assignee, job);
+    } else if (lead && !canSeeLead(assignee, lead)) {
+      await offerLead(assignee, lead);
+    }
+  };
+};

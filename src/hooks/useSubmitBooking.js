@@ -1,0 +1,50 @@
+// Queues a write that takes up someone's time, asking first when it would double-book them.
+import { findOverlaps } from '../../domain/appointments';
+import { describeOverlaps } from '../../domain/appointmentText';
+import { confirmAction } from '../services/feedback';
+import { useAccount, useCompany } from './useAccount';
+
+/** Returns `submitBooking(type, payload, candidates)`, which resolves to false when the user backs out. */
+export const useSubmitBooking = () => {
+  const { outbox, recordStore } = useAccount();
+  const { timeZone } = useCompany();
+
+  const findLocalWarning = candidates => {
+    const { appointments = {}, users } = recordStore.getState();
+    const overlaps = findOverlaps(Object.values(appointments), candidates);
+    return overlaps.length > 0
+      ? describeOverlaps(overlaps, users, timeZone)
+      : null;
+  };
+
+  /** Resolves to the server's overlap warning, or to null once the write is queued. */
+  const submitWrite = async (type, payload) => {
+    try {
+      await outbox.submit(type, payload, { waitForServer: true });
+      return null;
+    } catch (error) {
+      if (error.code !== 'overlap') {
+        throw error;
+      }
+      return error.message;
+    }
+  };
+
+  return async (type, payload, candidates) => {
+    const warning =
+      findLocalWarning(candidates) ?? (await submitWrite(type, payload));
+    if (!warning) {
+      return true;
+    }
+    const isConfirmed = await confirmAction({
+      title: 'This overlaps another appointment',
+      message: warning,
+      confirmLabel: 'Book anyway',
+      cancelLabel: 'Go back',
+    });
+    if (isConfirmed) {
+      await submitWrite(type, { ...payload, confirmOverlap: true });
+    }
+    return Boolean(isConfirmed);
+  };
+};
