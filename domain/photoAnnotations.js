@@ -73,3 +73,12 @@ export const listAnnotationLayers = ({ annotations, width, height }) => {
     { path, color: '#facc15', strokeWidth },
   ];
 };
+
+/** `photo` is `{ annotations, width, height }`. */
+export const buildAnnotationSvg = photo => {
+  const paths = listAnnotationLayers(photo).map(
+    ({ path, color, strokeWidth }) =>
+      `<path d="${path}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`,
+  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${photo.width}" height="${photo.height}">${paths.join('')}</svg>`;
+};

@@ -116,7 +116,7 @@ const buildViewBox = strokes => {
 
 /** What a screen, page or PDF shows for a signature. `drawing` is null for a typed name. */
 export const describeSignature = (
-  { signerName, strokes, signedAt },
+  { signerName, strokes, signedAt, consentText = SIGNATURE_CONSENT_TEXT },
   timeZone,
 ) => ({
   signerName,
@@ -128,5 +128,6 @@ export const describeSignature = (
           strokeWidth: SIGNATURE_PAD.strokeWidth,
         }
       : null,
+  consentText,
   summary: `Signed by ${signerName} on ${formatInstant(signedAt, timeZone, 'MMM D, YYYY [at] h:mm A z')}`,
 });

@@ -1,6 +1,6 @@
 // Decodes, resizes and draws on images. sharp works on libuv's thread pool and writes no metadata.
 import sharp from 'sharp';
-import { listAnnotationLayers } from '../../domain/photoAnnotations.js';
+import { buildAnnotationSvg } from '../../domain/photoAnnotations.js';
 import { HttpError } from '../http/errors.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
@@ -73,15 +73,6 @@ export const processPhoto = async content => {
     print: print.data,
     thumbnail: thumbnail.data,
   };
-};
-
-/** `photo` is `{ annotations, width, height }`. */
-export const buildAnnotationSvg = photo => {
-  const paths = listAnnotationLayers(photo).map(
-    ({ path, color, strokeWidth }) =>
-      `<path d="${path}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`,
-  );
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${photo.width}" height="${photo.height}">${paths.join('')}</svg>`;
 };
 
 export const drawAnnotations = async (jpeg, annotations) => {

@@ -1,0 +1,30 @@
+// Runs on a worker thread, so that laying out a PDF never delays other requests.
+import { fileURLToPath } from 'node:url';
+import cloneDeepWith from 'lodash-es/cloneDeepWith.js';
+import pdfmake from 'pdfmake';
+import { layOutDocument } from './documentLayout.js';
+
+const getFontPath = name =>
+  fileURLToPath(new URL(`../../src/assets/fonts/${name}.ttf`, import.meta.url));
+const FONT_PATHS = {
+  normal: getFontPath('Inter-Regular'),
+  bold: getFontPath('Inter-Bold'),
+};
+
+pdfmake.setFonts({ Inter: FONT_PATHS });
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy(path => Object.values(FONT_PATHS).includes(path));
+
+const prepareValue = value => {
+  if (typeof value === 'string') {
+    // Text pasted from a Mac can hold accents as separate characters.
+    return value.normalize('NFC');
+  }
+  // A Buffer arrives from the main thread as a plain Uint8Array.
+  return value instanceof Uint8Array ? Buffer.from(value) : undefined;
+};
+
+export default description =>
+  pdfmake
+    .createPdf(layOutDocument(cloneDeepWith(description, prepareValue)))
+    .getBuffer();

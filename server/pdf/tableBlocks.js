@@ -1,0 +1,161 @@
+// Lays out the tabular blocks of a PDF description as pdfmake nodes.
+import chunk from 'lodash-es/chunk.js';
+import range from 'lodash-es/range.js';
+import { COLORS, CONTENT_WIDTH, createTableLayout } from './pdfTheme.js';
+
+const CELL_PADDING = 8;
+const PANEL_PADDING = 12;
+const NUMERIC_COLUMN_WIDTH = 76;
+const TOTALS_WIDTH = 290;
+const PANEL_GAP = 8;
+
+// Widths are explicit, because pdfmake widens a `*` column past the page to fit one long word.
+const divideWidth = (width, columnCount, padding) =>
+  width / columnCount - 2 * padding;
+
+export const layOutFacts = ({ facts }) => {
+  const cells = facts
+    .filter(fact => fact?.value)
+    .map(({ label, value, detail }) => [
+      { text: label, style: 'label' },
+      { text: value, color: COLORS.title },
+      ...(detail ? [{ text: detail, style: 'secondary' }] : []),
+    ]);
+  if (cells.length === 0) {
+    return [];
+  }
+  const columnIndexes = range(
+    cells.length === 4 ? 2 : Math.min(cells.length, 3),
+  );
+  const rows = chunk(cells, columnIndexes.length);
+  return [
+    {
+      unbreakable: true,
+      table: {
+        widths: columnIndexes.map(() =>
+          divideWidth(CONTENT_WIDTH, columnIndexes.length, PANEL_PADDING),
+        ),
+        body: rows.map(row => columnIndexes.map(index => row[index] ?? '')),
+      },
+      layout: createTableLayout({
+        paddingX: PANEL_PADDING,
+        paddingY: 9,
+        paddingTop: rowIndex => (rowIndex === 0 ? 10 : 0),
+        fillColor: COLORS.tint,
+      }),
+    },
+  ];
+};
+
+const layOutCell = (cell, { isNumeric }) => {
+  const { text, detail } = typeof cell === 'string' ? { text: cell } : cell;
+  return {
+    stack: [text, ...(detail ? [{ text: detail, style: 'secondary' }] : [])],
+    alignment: isNumeric ? 'right' : 'left',
+  };
+};
+
+export const layOutTable = ({ columns, rows }) => {
+  const bodyRows = rows
+    .filter(Boolean)
+    .map(row => row.map((cell, index) => layOutCell(cell, columns[index])));
+  if (bodyRows.length === 0) {
+    return [];
+  }
+  const numericCount = columns.filter(column => column.isNumeric).length;
+  const textWidth = divideWidth(
+    CONTENT_WIDTH - numericCount * (NUMERIC_COLUMN_WIDTH + 2 * CELL_PADDING),
+    columns.length - numericCount,
+    CELL_PADDING,
+  );
+  return [
+    {
+      table: {
+        headerRows: 1,
+        keepWithHeaderRows: 1,
+        dontBreakRows: true,
+        widths: columns.map(column =>
+          column.isNumeric ? NUMERIC_COLUMN_WIDTH : textWidth,
+        ),
+        body: [
+          columns.map(column => ({
+            ...layOutCell(column.label, column),
+            style: 'label',
+          })),
+          ...bodyRows,
+        ],
+      },
+      layout: createTableLayout({
+        paddingX: CELL_PADDING,
+        paddingY: 5,
+        hLineWidth: lineIndex => (lineIndex > 1 ? 0.5 : 0),
+        fillColor: rowIndex => (rowIndex === 0 ? COLORS.tint : null),
+      }),
+    },
+  ];
+};
+
+export const layOutTotals = ({ rows }) => {
+  const visibleRows = rows.filter(Boolean);
+  return [
+    {
+      unbreakable: true,
+      marginLeft: CONTENT_WIDTH - TOTALS_WIDTH,
+      table: {
+        widths: ['*', 'auto'],
+        body: visibleRows.map(({ label, value, isTotal }) => {
+          const style = isTotal ? ['total'] : [];
+          return [
+            { text: label, style },
+            { text: value, style: [...style, 'numeric'] },
+          ];
+        }),
+      },
+      layout: createTableLayout({
+        paddingX: CELL_PADDING,
+        paddingY: 3,
+        paddingTop: rowIndex => (visibleRows[rowIndex].isTotal ? 6 : 3),
+        fillColor: rowIndex =>
+          visibleRows[rowIndex].isTotal ? COLORS.tint : null,
+      }),
+    },
+  ];
+};
+
+/** `options` (`[{ name, price, lines, badge? }]`) stand side by side. The one with a badge is filled. */
+export const layOutOptions = ({ options }) => {
+  const width = divideWidth(
+    CONTENT_WIDTH - PANEL_GAP * (options.length - 1),
+    options.length,
+    PANEL_PADDING,
+  );
+  const panels = options.map(({ name, price, lines, badge }) => ({
+    fillColor: badge ? COLORS.brand : COLORS.tint,
+    color: badge ? 'white' : COLORS.title,
+    stack: [
+      {
+        text: [
+          { text: name, bold: true, fontSize: 12 },
+          { text: badge ? `  ·  ${badge}` : '', fontSize: 9 },
+        ],
+      },
+      { text: price, bold: true, fontSize: 16, marginTop: 2, marginBottom: 2 },
+      ...lines
+        .filter(Boolean)
+        .map(text => ({ text, fontSize: 9, marginTop: 3 })),
+    ],
+  }));
+  return [
+    {
+      table: { widths: options.map(() => width), body: [panels] },
+      layout: createTableLayout({
+        paddingX: PANEL_PADDING,
+        paddingY: PANEL_PADDING,
+        vLineWidth: lineIndex =>
+          lineIndex > 0 && lineIndex < options.length ? PANEL_GAP : 0,
+        vLineColor: () => 'white',
+      }),
+      unbreakable: true,
+    },
+  ];
+};
