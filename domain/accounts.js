@@ -1,13 +1,24 @@
-// Input rules for signing up and signing in.
+// Input rules for accounts and their credentials.
 import { object, string } from 'yup';
-import { createField, emailField, ParseFailure, textField } from './fields.js';
+import {
+  createField,
+  emailField,
+  enumField,
+  ParseFailure,
+  phoneField,
+  textField,
+} from './fields.js';
 import { findTimeZone } from './time.js';
 
 const DEFAULT_TIME_ZONE = 'America/Chicago';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
+export const MAILED_CODE_LENGTH = 8;
+export const MAILED_CODE_LIFETIME_MINUTES = 10;
+export const AUTHENTICATOR_CODE_LENGTH = 6;
+export const PURGE_DELAY_DAYS = 28;
 
-export const passwordField = () =>
+const passwordField = () =>
   string()
     .strict()
     .typeError('Password must be text.')
@@ -17,7 +28,7 @@ export const passwordField = () =>
       `Password can be up to ${MAX_PASSWORD_LENGTH} characters.`,
     );
 
-export const newPasswordField = () =>
+const newPasswordField = () =>
   passwordField().min(
     MIN_PASSWORD_LENGTH,
     `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
@@ -32,15 +43,75 @@ export const timeZoneField = (options = {}) =>
       new ParseFailure('Choose a time zone like America/Chicago.'),
   );
 
+/** Removes the spaces and dashes that people type or paste inside a code. */
+const normalizeCode = text => text.replace(/[\s-]/g, '').toUpperCase();
+
+const digitCodeField = digitCount =>
+  createField('Code', { required: true }, text => {
+    const code = normalizeCode(text);
+    return code.length === digitCount && /^\d+$/.test(code)
+      ? code
+      : new ParseFailure(`The code has ${digitCount} digits.`);
+  });
+
+const name = textField('Your name', { required: true, maxLength: 120 });
+const email = emailField('E-mail', { required: true });
+const mailedCode = digitCodeField(MAILED_CODE_LENGTH);
+const twoStepCode = createField('Code', {}, normalizeCode);
+const deviceName = textField('Device name', {
+  maxLength: 200,
+  defaultValue: 'Unknown device',
+});
+
 export const signInSchema = object({
-  email: emailField('E-mail', { required: true }),
+  email,
   password: passwordField(),
+  twoStepCode,
+  deviceName,
 });
 
 export const signUpSchema = object({
-  name: textField('Your name', { required: true, maxLength: 120 }),
+  name,
   companyName: textField('Company name', { required: true, maxLength: 120 }),
-  email: emailField('E-mail', { required: true }),
+  email,
   password: newPasswordField(),
   timeZone: timeZoneField({ defaultValue: DEFAULT_TIME_ZONE }),
+  deviceName,
+});
+
+export const joinSchema = object({
+  inviteToken: textField('Invite', { required: true, maxLength: 200 }),
+  name,
+  password: newPasswordField(),
+  deviceName,
+});
+
+export const profileSchema = object({ name, phone: phoneField('Phone') });
+export const emailSchema = object({ email });
+export const passwordSchema = object({ password: passwordField() });
+export const mailedCodeSchema = object({ code: mailedCode });
+export const authenticatorCodeSchema = object({
+  code: digitCodeField(AUTHENTICATOR_CODE_LENGTH),
+});
+export const emailChangeSchema = object({ email, password: passwordField() });
+export const deletionByMailSchema = object({
+  email,
+  code: mailedCode,
+  twoStepCode,
+});
+
+export const passwordResetSchema = object({
+  email,
+  code: mailedCode,
+  newPassword: newPasswordField(),
+});
+
+export const passwordChangeSchema = object({
+  password: passwordField(),
+  newPassword: newPasswordField(),
+});
+
+export const deletionRequestSchema = object({
+  password: passwordField(),
+  scope: enumField('Scope', ['account', 'company']),
 });

@@ -2,6 +2,7 @@
 import { object } from 'yup';
 import { timeZoneField } from './accounts.js';
 import { phoneField, textField } from './fields.js';
+import { toLocalDate } from './time.js';
 
 export const companyProfileSchema = object({
   name: textField('Company name', { required: true, maxLength: 120 }),
@@ -17,3 +18,6 @@ export const companyProfileSchema = object({
 /** Returns the public path of the company's logo, a PNG, or null when it has none. */
 export const getLogoPath = ({ id, logoFileId }) =>
   logoFileId ? `/logos/${id}/${logoFileId}` : null;
+
+export const buildExportFilename = (company, now) =>
+  `eavesline-export-${toLocalDate(now, company.timeZone)}.zip`;

@@ -1,17 +1,22 @@
 // Assembles the server from the pool, mailer and clock that an entry point hands in.
 import fastifyCompress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
+import { MINUTE_MS } from '../domain/time.js';
 import { createWorker } from './background/worker.js';
 import { createDatabase } from './database/database.js';
 import { migrateDatabase } from './database/migrate.js';
 import { registerApi } from './http/api.js';
 import { sendErrorResponse } from './http/errorResponses.js';
 import { addSecurityHeaders } from './http/securityHeaders.js';
+import { refusePlainHttp } from './http/securityProxy.js';
 import { registerWebApp } from './http/webApp.js';
 import { logResponse } from './logger.js';
 import { registerPublicSite } from './pages/publicSite.js';
 import { createRealtime } from './realtime/realtime.js';
 import { loadSubjectModules } from './subjectModules.js';
+
+// Bounds the time to receive a request, and still fits a photo sent over a weak signal.
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
 // pg emits connection failures as 'error' events, which end the process when unhandled.
 const logConnectionErrors = (pool, logger) => {
@@ -23,7 +28,8 @@ const logConnectionErrors = (pool, logger) => {
 
 /**
  * Resolves to a migrated Fastify instance that is not yet listening.
- * `config` is `{ publicUrl, webDirectory? }`. `app.worker.start()` starts background tasks.
+ * `config` needs `publicUrl` and `supportEmail`; config.js and limits/limitPolicies.js describe the rest.
+ * `app.worker.start()` starts background tasks.
  */
 export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
   logConnectionErrors(pool, logger);
@@ -33,6 +39,9 @@ export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendErrorResponse,
+    https: config.tls,
+    trustProxy: config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
   });
   const services = {
     pool,
@@ -52,6 +61,9 @@ export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
   app.decorateRequest('account', null);
   app.setErrorHandler(sendErrorResponse);
   addSecurityHeaders(app);
+  if (config.trustedProxies) {
+    app.addHook('onRequest', refusePlainHttp);
+  }
   app.addHook('onResponse', logResponse);
   app.addHook('preClose', async () => services.realtime.closeConnections());
   app.addHook('onClose', async () => {

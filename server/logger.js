@@ -11,6 +11,8 @@ const serializeError = ({ name, code, message, stack }) => ({
 const serializeRequest = request => ({
   method: request.method,
   route: request.routeOptions?.url,
+  ip: request.ip,
+  userId: request.account?.user.id,
 });
 
 export const createLogger = (level, destination) =>

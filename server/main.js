@@ -1,4 +1,6 @@
 // Production entry point.
+import { existsSync } from 'node:fs';
+import closeWithGrace from 'close-with-grace';
 import { buildServer } from './buildServer.js';
 import { systemClock } from './clock.js';
 import { readConfig } from './config.js';
@@ -6,16 +8,39 @@ import { createPool } from './database/pool.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 
-const config = readConfig(process.env);
-const app = await buildServer({
-  pool: createPool(config.databaseUrl),
-  mailer: createSmtpMailer({
-    url: config.smtpUrl,
-    fromAddress: config.mailFrom,
-  }),
-  clock: systemClock,
-  logger: createLogger('info'),
-  config,
-});
-await app.listen({ host: config.host, port: config.port });
-await app.worker.start();
+const SHUTDOWN_TIMEOUT_MS = 25000;
+
+const startServer = async () => {
+  const config = readConfig(process.env);
+  if (!existsSync(config.webDirectory)) {
+    throw new Error('build/web is missing: run `npm run build` first');
+  }
+  const logger = createLogger(config.logLevel);
+  const pool = createPool(config.databaseUrl, { max: config.databasePoolSize });
+  const mailer = createSmtpMailer(config.smtp);
+  const app = await buildServer({
+    pool,
+    mailer,
+    clock: systemClock,
+    logger,
+    config,
+  });
+  await app.worker.start();
+
+  closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger },
+    async ({ err, signal }) => {
+      logger[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
+      await app.close();
+      await pool.end();
+    },
+  );
+  await app.listen({ host: config.host, port: config.port });
+};
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(`Eavesline cannot start: ${error.message || error.code}`);
+  process.exit(1);
+}

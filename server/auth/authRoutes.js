@@ -1,20 +1,25 @@
-import { handleCreate, handleWrite, PUBLIC } from '../http/handlers.js';
-import { signIn, signUp } from './accounts.js';
-import { endSession } from './sessions.js';
+import { handleWrite, PUBLIC } from '../http/handlers.js';
+import { handleCredentials } from './credentialHandler.js';
+import { requestPasswordReset, resetPassword } from './passwordChanges.js';
+import { endSession } from './signedInDevices.js';
+import { signIn } from './signIn.js';
+import { signUp } from './signUp.js';
 
 export default async api => {
-  api.post(
-    '/auth/sign-up',
-    PUBLIC,
-    handleCreate((context, { body }) => signUp(context, body)),
-  );
-  api.post(
-    '/auth/sign-in',
-    PUBLIC,
-    handleWrite((context, { body }) => signIn(context, body)),
-  );
+  api.post('/auth/sign-up', PUBLIC, handleCredentials(signUp, 201));
+  api.post('/auth/sign-in', PUBLIC, handleCredentials(signIn));
   api.post(
     '/auth/sign-out',
     handleWrite(context => endSession(context, context.sessionId)),
+  );
+  api.post(
+    '/auth/password-reset',
+    PUBLIC,
+    handleCredentials(requestPasswordReset),
+  );
+  api.post(
+    '/auth/password-reset/confirm',
+    PUBLIC,
+    handleCredentials(resetPassword),
   );
 };

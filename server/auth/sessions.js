@@ -1,28 +1,44 @@
-// Bearer-token sessions.
+// Bearer-token sessions. Use extends a session, up to a fixed maximum age.
 import sql from 'sql-template-tag';
-import { addMilliseconds, DAY_MS } from '../../domain/time.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { insertRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const SESSION_LIFETIME_MS = 30 * DAY_MS;
+const IDLE_TIMEOUT_MS = 30 * DAY_MS;
+const MAX_AGE_DAYS = 365;
+// Keeps almost every request free of a write.
+const RENEWAL_INTERVAL_MS = HOUR_MS;
+
+const createSignedOutError = () =>
+  new HttpError(401, 'signed_out', 'Please sign in again.');
+
+/** Its code tells a device to erase its data. */
+export const createAccountClosedError = () =>
+  new HttpError(401, 'account_closed', 'This account is no longer active.');
 
 /** Resolves to the new session's token. */
-export const createSession = async ({ db, now }, user) => {
+export const createSession = async (
+  { db, logger, user, clientIp, now },
+  deviceName,
+) => {
   const token = generateToken();
   await insertRow(db, 'sessions', {
     companyId: user.companyId,
     userId: user.id,
     tokenHash: hashToken(token),
+    deviceName,
     createdAt: now,
-    expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+    lastUsedAt: now,
+    expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
   });
+  logger.info({ userId: user.id, ip: clientIp }, 'session started');
   return token;
 };
 
 const selectAccount = (db, token) =>
   db.queryRow(sql`
-    SELECT companies.*, sessions.id AS session_id, sessions.expires_at AS session_expires_at,
+    SELECT companies.*, sessions.id AS session_id, sessions.is_revoked, sessions.last_used_at, sessions.expires_at,
       json_build_object(
         'id', users.id, 'companyId', users.company_id, 'name', users.name, 'email', users.email,
         'role', users.role, 'active', users.active, 'accessVersion', users.access_version
@@ -32,34 +48,29 @@ const selectAccount = (db, token) =>
     JOIN companies ON companies.id = sessions.company_id
     WHERE sessions.token_hash = ${hashToken(token)}`);
 
-const createSignedOutError = () =>
-  new HttpError(401, 'signed_out', 'Please sign in again.');
+const renewSession = ({ db, now }, sessionId) =>
+  db.execute(sql`
+    UPDATE sessions SET last_used_at = ${now},
+      expires_at = least(${addMilliseconds(now, IDLE_TIMEOUT_MS)}, created_at + make_interval(days => ${MAX_AGE_DAYS}))
+    WHERE id = ${sessionId}`);
 
-/** Resolves to `{ user, company, sessionId }`. The `account_closed` code tells a device to wipe its data. */
-export const authenticateToken = async ({ db, now }, token) => {
+/** Resolves to `{ user, company, sessionId }`. */
+export const authenticateToken = async (context, token) => {
+  const { db, now } = context;
   const account = typeof token === 'string' && (await selectAccount(db, token));
   if (!account) {
     throw createSignedOutError();
   }
-  const { user, sessionId, sessionExpiresAt, ...company } = account;
+  const { user, sessionId, isRevoked, lastUsedAt, expiresAt, ...company } =
+    account;
   if (!user.active || company.deletionRequestedAt) {
-    throw new HttpError(
-      401,
-      'account_closed',
-      'This account is no longer active.',
-    );
+    throw createAccountClosedError();
   }
-  if (sessionExpiresAt <= now) {
+  if (isRevoked || expiresAt <= now) {
     throw createSignedOutError();
   }
-  return { user, company, sessionId };
-};
-
-export const endSession = async ({ db, realtime, user }, sessionId) => {
-  const deletedCount = await db.execute(
-    sql`DELETE FROM sessions WHERE id = ${sessionId} AND user_id = ${user.id}`,
-  );
-  if (deletedCount > 0) {
-    db.runAfterCommit(() => realtime.disconnectSession(sessionId));
+  if (addMilliseconds(lastUsedAt, RENEWAL_INTERVAL_MS) <= now) {
+    await renewSession(context, sessionId);
   }
+  return { user, company, sessionId };
 };

@@ -21,6 +21,7 @@ const POLICIES = {
   signUpsPerIp: { limit: 30, ...LONG_WINDOW },
   codesPerEmail: { limit: 5, ...LONG_WINDOW },
   codesPerIp: { limit: 60, ...LONG_WINDOW },
+  codeFailuresPerIp: { limit: 100, ...SHORT_WINDOW },
   invitesPerCompany: { limit: 100, ...LONG_WINDOW },
   exportsPerCompany: { limit: 10, ...LONG_WINDOW },
   mailsPerCompany: { limit: 500, ...LONG_WINDOW },

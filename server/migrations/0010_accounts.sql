@@ -24,7 +24,7 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,
   name text NOT NULL,
-  email text UNIQUE,
+  email text,
   phone text,
   password_hash text,
   role text NOT NULL CHECK (role IN ('owner', 'member')),
@@ -37,6 +37,9 @@ CREATE TABLE users (
   deletion_requested_at timestamptz,
   UNIQUE (company_id, id)
 );
+-- Someone who has left one company can use the same e-mail at the next.
+CREATE UNIQUE INDEX ON users (email) WHERE active;
+CREATE INDEX ON users (email);
 
 CREATE FUNCTION increment_access_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -54,7 +57,11 @@ CREATE TABLE sessions (
   company_id uuid NOT NULL,
   user_id uuid NOT NULL,
   token_hash text NOT NULL UNIQUE,
+  device_name text NOT NULL,
+  -- A deactivated user's sessions are kept, so that their devices can be told to erase their data.
+  is_revoked boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
+  last_used_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL,
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
 );

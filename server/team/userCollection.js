@@ -13,6 +13,7 @@ export default {
     'active',
     'pushEnabled',
     'notifyLeadMinutes',
+    'deletionRequestedAt',
   ],
   whereVisible: () => ALL_ROWS,
   defineWorkingSet: () => ({ where: ALL_ROWS }),

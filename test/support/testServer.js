@@ -24,8 +24,12 @@ export const startTestServer = async ({
     fromAddress: 'mail@eavesline.test',
     requireTls: false,
   });
-  // Every test signs up from 127.0.0.1.
-  const config = { rateLimits: { signUpsPerIp: Infinity }, ...configOverrides };
+  const config = {
+    supportEmail: 'support@eavesline.test',
+    // Every test signs up from 127.0.0.1.
+    rateLimits: { signUpsPerIp: Infinity },
+    ...configOverrides,
+  };
   const app = await buildServer({ pool, mailer, clock, logger, config });
   if (onRoute) {
     app.addHook('onRoute', onRoute);

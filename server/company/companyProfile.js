@@ -1,0 +1,45 @@
+// Editing the company profile and its logo.
+import sharp from 'sharp';
+import { companyProfileSchema } from '../../domain/company.js';
+import { validatePatch } from '../../domain/validation.js';
+import { getRecord, lockRecord } from '../access/records.js';
+import { updateRow } from '../database/rows.js';
+import { deleteFiles, saveFile } from '../files/fileStore.js';
+import companyCollection from './companyCollection.js';
+
+const MAX_LOGO_EDGE = 512;
+
+export const getCompany = context =>
+  getRecord(context, companyCollection, context.company.id);
+
+export const updateCompanyProfile = async (context, input) => {
+  const company = await getCompany(context);
+  const changes = validatePatch(companyProfileSchema, company, input);
+  await updateRow(context, 'companies', company.id, changes);
+  return { ...company, ...changes };
+};
+
+/** `photo` comes from processPhoto. Resolves to a PNG without the picture's blank margins. */
+export const renderLogo = photo =>
+  sharp(photo.full)
+    .trim({ background: 'white' })
+    .resize(MAX_LOGO_EDGE, MAX_LOGO_EDGE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .png({ palette: true, effort: 1 })
+    .toBuffer();
+
+/** A null `content` removes the logo. */
+export const replaceLogo = async (context, content) => {
+  const company = await lockRecord(
+    context,
+    companyCollection,
+    context.company.id,
+  );
+  const logoFileId =
+    content && (await saveFile(context, { contentType: 'image/png', content }));
+  await updateRow(context, 'companies', company.id, { logoFileId });
+  await deleteFiles(context, [company.logoFileId]);
+  return { ...company, logoFileId };
+};
