@@ -6,7 +6,7 @@ import { defineConfig, transformWithOxc } from 'vite';
 // Libraries publish their browser implementations as .web.js files.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
 const WORKLET_PACKAGE_PATTERN =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom)\//;
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|zoom-toolkit)|@gorhom)\//;
 
 const compileWorklets = (code, filename) =>
   babel.transformAsync(code, {

@@ -40,10 +40,15 @@ export const createOutboxSender = ({
     }
   };
 
-  const findDueEntry = () =>
-    listUnblockedEntries(listEntries()).find(
+  // Bulk uploads go last, so that 100 photos on a weak signal do not delay a message.
+  const findDueEntry = () => {
+    const dueEntries = listUnblockedEntries(listEntries()).filter(
       entry => entry.retryAtMs <= Date.now(),
     );
+    return (
+      dueEntries.find(entry => !writeTypes[entry.type].isBulk) ?? dueEntries[0]
+    );
+  };
 
   const runner = createSerialRunner(async () => {
     clearTimeout(retryTimer);
