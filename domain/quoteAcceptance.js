@@ -1,0 +1,90 @@
+// What a customer chooses on a quote, and what accepting it produces.
+import { array, object } from 'yup';
+import { enumField, integerField, moneyField, textField } from './fields.js';
+import { MAX_LINE_ITEM_COUNT } from './quoteLineItems.js';
+import { listRoofSections } from './quoteRoof.js';
+import { pickQuoteFields } from './quoteSchema.js';
+import { buildTierFields, listTierOptions, TIERS } from './quoteTiers.js';
+import { calculateQuote, calculateStoredTotals } from './quoteTotals.js';
+import { InputError, validateInput } from './validation.js';
+
+/** The total that the person saw. Acceptance is refused when it is no longer the quote's. */
+export const shownTotalField = moneyField('Total');
+export const declineReasonField = textField('Reason', { maxLength: 1000 });
+
+const selectionSchema = object({
+  tier: enumField('Tier', TIERS),
+  // `ensure` wraps the single value that an HTML form sends for one checked box.
+  optionalIndexes: array(
+    integerField('Optional item', { required: true, max: MAX_LINE_ITEM_COUNT }),
+  ).ensure(),
+});
+
+/** Returns the selection in `input`, or throws an InputError when the quote does not offer it. */
+export const parseSelection = (quote, input) => {
+  if (input.optionalIndexes?.length > MAX_LINE_ITEM_COUNT) {
+    throw new InputError({ optionalIndexes: 'Too many optional items.' });
+  }
+  const { tier, optionalIndexes } = validateInput(selectionSchema, input);
+  if (tier && !listTierOptions(quote).some(option => option.tier === tier)) {
+    throw new InputError({ tier: 'That option isn’t on this quote.' });
+  }
+  if (!optionalIndexes.every(index => quote.lineItems[index]?.optional)) {
+    throw new InputError({
+      optionalIndexes: 'That optional item isn’t on this quote.',
+    });
+  }
+  return {
+    tier: tier ?? quote.tier,
+    optionalIndexes: [...new Set(optionalIndexes)].sort(
+      (first, second) => first - second,
+    ),
+  };
+};
+
+export const hasChoices = quote =>
+  quote.alternatives.length > 0 || quote.lineItems.some(item => item.optional);
+
+/** Returns the changes that make a quote record describe what was sold. */
+export const buildAcceptedChanges = (content, selection, acceptedAt) => ({
+  ...pickQuoteFields(content),
+  ...buildTierFields(listTierOptions(content), selection.tier),
+  ...calculateStoredTotals(content, selection),
+  selection,
+  status: 'accepted',
+  customerStatus: 'accepted',
+  acceptedAt,
+  declinedAt: null,
+  declineReason: null,
+  supersededAt: null,
+});
+
+/** Returns the fields of the job for an accepted quote record. */
+export const buildJobFields = (quote, customerId) => {
+  const price = calculateQuote(quote, quote.selection);
+  return {
+    quoteId: quote.id,
+    leadId: quote.leadId,
+    customerId,
+    soldById: quote.createdById,
+    address: quote.address,
+    contractTotal: price.total,
+    scope: {
+      quoteNumber: quote.number,
+      kind: quote.kind,
+      ...price.option,
+      tier: quote.kind === 'repair' ? null : price.option.tier,
+      squares: price.squares,
+      wastePct: quote.wastePct,
+      sections: listRoofSections(quote),
+      lineItems: price.lineItems,
+      notes: quote.notes,
+      roofCost: price.roofCost,
+      discount: quote.discount,
+      subtotal: price.subtotal,
+      taxPct: quote.taxPct,
+      depositPct: quote.depositPct,
+      total: price.total,
+    },
+  };
+};

@@ -1,0 +1,74 @@
+// A quote as the customer reads it, worded once for the phone, the customer's page and the PDF.
+import Big from 'big.js';
+import { formatMoney, formatNumber, roundToCents } from './numbers.js';
+import { calculateLineAmount, describeQuantity } from './quoteLineItems.js';
+import { describeSection, listRoofSections } from './quoteRoof.js';
+import { listTierOptions, TIER_LABELS } from './quoteTiers.js';
+import { calculateQuote } from './quoteTotals.js';
+
+const presentLineItem = item => ({
+  title: item.description,
+  detail: describeQuantity(item),
+  amount: roundToCents(calculateLineAmount(item)),
+});
+
+const presentRoof = (quote, { option, squares, roofCost }) => ({
+  title: `Roof: ${option.product || TIER_LABELS[option.tier]}`,
+  detail: `${squares} squares × ${formatMoney(option.pricePerSquare)}${
+    quote.wastePct > 0 ? `, with ${quote.wastePct}% waste` : ''
+  }`,
+  amount: roofCost,
+});
+
+const listSummaryRows = (quote, price) =>
+  [
+    new Big(quote.discount).gt(0) && {
+      label: 'Discount',
+      amount: `-${quote.discount}`,
+    },
+    { label: 'Subtotal', amount: price.subtotal },
+    new Big(quote.taxPct).gt(0) && {
+      label: `Tax (${formatNumber(quote.taxPct)}%)`,
+      amount: price.tax,
+    },
+    { label: 'Total', amount: price.total, isTotal: true },
+    quote.depositPct > 0 && {
+      label: `Deposit (${quote.depositPct}%)`,
+      amount: price.deposit,
+    },
+  ].filter(Boolean);
+
+/** Amounts are decimal strings. Each of `tierOptions` is priced with the selected optional items. */
+export const presentQuote = (quote, selection) => {
+  const price = calculateQuote(quote, selection);
+  const isProposal = quote.alternatives.length > 0;
+  return {
+    total: price.total,
+    warranty: price.option.warranty,
+    sections: listRoofSections(quote).map(section => ({
+      name: section.name,
+      detail: describeSection(section),
+    })),
+    tierOptions: (isProposal ? listTierOptions(quote) : []).map(option => ({
+      ...option,
+      label: TIER_LABELS[option.tier],
+      total: calculateQuote(quote, { ...selection, tier: option.tier }).total,
+      isRecommended: option.tier === quote.tier,
+      isSelected: option.tier === selection.tier,
+    })),
+    optionalItems: quote.lineItems.flatMap((item, index) =>
+      item.optional
+        ? {
+            ...presentLineItem(item),
+            index,
+            isSelected: selection.optionalIndexes.includes(index),
+          }
+        : [],
+    ),
+    lines: [
+      ...(quote.kind === 'repair' ? [] : [presentRoof(quote, price)]),
+      ...price.lineItems.map(presentLineItem),
+    ],
+    summaryRows: listSummaryRows(quote, price),
+  };
+};

@@ -1,0 +1,65 @@
+// A quote's statuses, expiry and list order.
+import { matchesSearchTerms, parseSearchTerms } from './search.js';
+import { formatDate } from './time.js';
+
+export const QUOTE_STATUS_LABELS = {
+  draft: 'Draft',
+  sent: 'Sent',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  expired: 'Expired',
+};
+export const OPEN_QUOTE_STATUSES = ['draft', 'sent'];
+
+/** Sort keys of the quote list, all descending. */
+export const QUOTE_SORT_KEYS = ['createdAt', 'id'];
+
+/** Returns the status on `date` in the company's time zone, whether or not the expiry task has run. */
+export const resolveQuoteStatus = ({ status, validUntil }, date) =>
+  OPEN_QUOTE_STATUSES.includes(status) && validUntil < date
+    ? 'expired'
+    : status;
+
+/** Any edit starts the next revision as a draft, which also revives an expired or declined quote. */
+export const EDITED_QUOTE_STATE = {
+  status: 'draft',
+  declinedAt: null,
+  declineReason: null,
+  supersededAt: null,
+};
+
+export const buildDeclinedChanges = (quote, declineReason, declinedAt) => ({
+  status: 'declined',
+  customerStatus: quote.revision > 0 ? 'declined' : null,
+  declineReason,
+  declinedAt,
+});
+
+/** The text that goes to the customer with the link to a sent quote. */
+export const buildQuoteMessage = ({ revision, validUntil }) =>
+  `Your ${revision > 1 ? 'updated ' : ''}quote is ready. It’s good through ${formatDate(validUntil)}.`;
+
+/** A quote drafted offline has no number until it reaches the server. */
+export const getQuoteTitle = quote =>
+  quote?.number ? `Quote ${quote.number}` : 'New quote';
+
+/** Returns `Q-0042` for a search such as `q42` or `42`, and otherwise null. */
+export const parseQuoteNumber = query => {
+  const digits = /^\s*(?:q[\s-]?)?0*(\d{1,9})\s*$/i.exec(query)?.[1];
+  return digits ? `Q-${digits.padStart(4, '0')}` : null;
+};
+
+export const createQuotePredicate = ({ q, status, leadId }, date) => {
+  const terms = parseSearchTerms(q ?? '');
+  const number = parseQuoteNumber(q ?? '');
+  const matchesSearch = quote =>
+    (number !== null && quote.number === number) ||
+    matchesSearchTerms(
+      { name: quote.customerName, address: quote.address },
+      terms,
+    );
+  return quote =>
+    (!leadId || quote.leadId === leadId) &&
+    (!status || resolveQuoteStatus(quote, date) === status) &&
+    matchesSearch(quote);
+};

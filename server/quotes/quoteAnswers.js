@@ -1,0 +1,83 @@
+// Staff marking a quote accepted or declined.
+import { object } from 'yup';
+import { idField, instantField } from '../../domain/fields.js';
+import {
+  declineReasonField,
+  parseSelection,
+  shownTotalField,
+} from '../../domain/quoteAcceptance.js';
+import { buildDeclinedChanges } from '../../domain/quotes.js';
+import { calculateQuote } from '../../domain/quoteTotals.js';
+import { clampToPast } from '../../domain/time.js';
+import { validateInput } from '../../domain/validation.js';
+import {
+  assertNotAccepted,
+  assertShownTotal,
+  createExpiredError,
+} from './quoteErrors.js';
+import {
+  getCompanyDate,
+  lockQuote,
+  recordQuoteActivity,
+  saveQuoteChanges,
+} from './quoteQueries.js';
+import { buildQuoteContent, findLatestRevision } from './quoteRevisions.js';
+import { completeSale } from './quoteSale.js';
+
+const acceptanceSchema = object({
+  at: instantField('Time'),
+  total: shownTotalField,
+  customerId: idField('Customer'),
+});
+const declineSchema = object({
+  at: instantField('Time'),
+  reason: declineReasonField,
+});
+
+/** Expiry is judged at `input.at`, so an acceptance that waited in an outbox still counts. */
+export const acceptQuote = async (context, quoteId, input) => {
+  const quote = await lockQuote(context, quoteId);
+  const { at, total, customerId } = validateInput(acceptanceSchema, input);
+  if (quote.status === 'accepted') {
+    assertShownTotal(total, quote.total);
+    return quote;
+  }
+  const acceptedAt = clampToPast(at, context.now);
+  if (
+    quote.supersededAt ||
+    quote.validUntil < getCompanyDate(context, acceptedAt)
+  ) {
+    throw createExpiredError(quote);
+  }
+  const selection = parseSelection(quote, input);
+  assertShownTotal(total, calculateQuote(quote, selection).total);
+  const content =
+    quote.status === 'sent'
+      ? (await findLatestRevision(context, quote)).content
+      : await buildQuoteContent(context, quote);
+  return completeSale(context, quote, {
+    content,
+    selection,
+    customerId,
+    at: acceptedAt,
+  });
+};
+
+export const declineQuote = async (context, quoteId, input) => {
+  const quote = await lockQuote(context, quoteId);
+  const { at, reason } = validateInput(declineSchema, input);
+  assertNotAccepted(quote);
+  if (quote.status === 'declined') {
+    return quote;
+  }
+  await recordQuoteActivity(context, quote, {
+    kind: 'quote_declined',
+    summary: `Quote ${quote.number} declined`,
+    details: reason ? [{ label: 'Reason', value: reason }] : [],
+  });
+  return saveQuoteChanges(
+    context,
+    quote,
+    buildDeclinedChanges(quote, reason, clampToPast(at, context.now)),
+  );
+};

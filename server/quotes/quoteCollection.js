@@ -1,0 +1,52 @@
+import sql from 'sql-template-tag';
+import { QUOTE_FIELD_NAMES } from '../../domain/quoteSchema.js';
+import { whereParentLeadVisible } from '../access/visibility.js';
+import { FOLLOWS_LEAD } from '../sync/changeScope.js';
+
+const selectFromLead = column =>
+  sql`SELECT ${column} FROM leads WHERE company_id = t.company_id AND id = t.lead_id`;
+
+export default {
+  name: 'quotes',
+  table: 'quotes',
+  fields: [
+    'id',
+    'companyId',
+    'leadId',
+    'number',
+    ...QUOTE_FIELD_NAMES,
+    'squares',
+    'subtotal',
+    'total',
+    'status',
+    'revision',
+    'customerStatus',
+    'selection',
+    'sentAt',
+    'acceptedAt',
+    'declinedAt',
+    'declineReason',
+    'supersededAt',
+    'version',
+    'createdById',
+    'createdAt',
+  ],
+  computeFields: () => ({
+    customerName: selectFromLead(sql`name`),
+    address: selectFromLead(sql`address`),
+    signatures: sql`
+      SELECT coalesce(json_agg(json_build_object(
+        'id', id, 'signerName', signer_name, 'total', total::text, 'method', method,
+        'state', state, 'conflictReason', conflict_reason,
+        'signedAt', to_char(signed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      ) ORDER BY signed_at), '[]')
+      FROM quote_signatures WHERE company_id = t.company_id AND quote_id = t.id`,
+  }),
+  whereVisible: whereParentLeadVisible,
+  accessFollows: FOLLOWS_LEAD,
+  defineWorkingSet: () => ({
+    where: sql`t.status IN ('draft', 'sent')`,
+    orderBy: sql`t.created_at DESC, t.id DESC`,
+    limit: 1000,
+  }),
+};
