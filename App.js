@@ -7,13 +7,16 @@ import {
 } from 'react-native-safe-area-context';
 import FeedbackHost from './src/components/feedback/FeedbackHost';
 import ErrorBoundary from './src/components/layout/ErrorBoundary';
+import AppLockGate from './src/components/lock/AppLockGate';
 import { DeviceContext } from './src/hooks/useDevice';
 import { SessionContext } from './src/hooks/useSession';
 import RootNavigator from './src/navigation/RootNavigator';
+import { unregisterWhenSignedOut } from './src/services/notifications/pushGateway';
 import { createSession } from './src/services/session';
 
 const App = ({ device }) => {
   const [session] = useState(() => createSession(device));
+  useEffect(() => unregisterWhenSignedOut(device, session), [device, session]);
   useEffect(() => {
     session.restore();
     return () => {
@@ -26,10 +29,12 @@ const App = ({ device }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
           <SessionContext value={session}>
-            <ErrorBoundary>
-              <RootNavigator />
-              <FeedbackHost />
-            </ErrorBoundary>
+            <AppLockGate>
+              <ErrorBoundary>
+                <RootNavigator />
+                <FeedbackHost />
+              </ErrorBoundary>
+            </AppLockGate>
           </SessionContext>
         </DeviceContext>
       </SafeAreaProvider>

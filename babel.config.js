@@ -1,4 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      { allowlist: ['EAVESLINE_SERVER_URL'], quiet: true },
+    ],
+    'react-native-worklets/plugin',
+  ],
 };

@@ -1,5 +1,6 @@
-// Development browser entry point.
+// Browser entry point with the local PushGateway.
 import { browserDevice } from '../../web/device';
 import { renderApp } from '../../web/renderApp';
+import { createBrowserGateway } from './browserGateway';
 
-renderApp(browserDevice);
+renderApp({ ...browserDevice, pushGateway: createBrowserGateway() });

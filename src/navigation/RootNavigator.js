@@ -1,9 +1,8 @@
 // Chooses between the signed-out and signed-in screens.
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import BrandMark from '../components/common/BrandMark';
 import AppFailureScreen from '../components/layout/AppFailureScreen';
-import { colors } from '../constants/theme';
+import LaunchScreen from '../components/layout/LaunchScreen';
+import NotificationHost from '../components/notifications/NotificationHost';
 import { AccountContext } from '../hooks/useAccount';
 import { useSession } from '../hooks/useSession';
 import AppNavigator from './AppNavigator';
@@ -13,29 +12,18 @@ const RootNavigator = () => {
   const { status, account, hasSignedOut } = useStore(session.store);
 
   if (status === 'loading') {
-    return (
-      <View style={styles.launchScreen}>
-        <BrandMark size={96} />
-      </View>
-    );
+    return <LaunchScreen />;
   }
   if (status === 'failed') {
     return <AppFailureScreen onRetry={session.restore} />;
   }
   return (
     <AccountContext value={account}>
-      <AppNavigator account={account} shouldResumeLink={!hasSignedOut} />
+      <AppNavigator account={account} shouldResumeLink={!hasSignedOut}>
+        {account && <NotificationHost />}
+      </AppNavigator>
     </AccountContext>
   );
 };
-
-const styles = StyleSheet.create({
-  launchScreen: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.page,
-  },
-});
 
 export default RootNavigator;

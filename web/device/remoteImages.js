@@ -1,10 +1,17 @@
 // Loads images that need the bearer token, and keeps the latest ones for offline use.
+import once from 'lodash-es/once.js';
 import { fetchBlob } from './fetchBlob';
+import { photoFiles } from './photoFiles';
 
 const CACHE_NAME = 'images';
-const MAX_CACHED_IMAGE_COUNT = 500;
+const MAX_CACHED_IMAGE_COUNT = 2000;
 
 const objectUrlPromises = new Map();
+
+const evictOldestImages = once(async cache => {
+  const requests = (await cache.keys()).slice(0, -MAX_CACHED_IMAGE_COUNT);
+  await Promise.all(requests.map(request => cache.delete(request)));
+});
 
 const createObjectUrl = async download => {
   const cache = await caches.open(CACHE_NAME);
@@ -15,12 +22,22 @@ const createObjectUrl = async download => {
   const blob = await fetchBlob(download);
   // With the storage quota exceeded, the image is still shown.
   await cache.put(download.url, new Response(blob)).catch(() => {});
-  const oldestRequests = (await cache.keys()).slice(0, -MAX_CACHED_IMAGE_COUNT);
-  await Promise.all(oldestRequests.map(request => cache.delete(request)));
+  evictOldestImages(cache);
   return URL.createObjectURL(blob);
 };
 
 export const remoteImages = {
+  adoptPhoto: async ({ url, fileKey }) => {
+    try {
+      const cache = await caches.open(CACHE_NAME);
+      await cache.put(
+        url,
+        new Response(await photoFiles.getUploadPart(fileKey)),
+      );
+    } finally {
+      await photoFiles.remove(fileKey);
+    }
+  },
   loadSource: async download => {
     if (!objectUrlPromises.has(download.url)) {
       objectUrlPromises.set(download.url, createObjectUrl(download));

@@ -1,1 +1,15 @@
-export const notificationScreens = [];
+import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
+import NotificationsScreen from '../../screens/notifications/NotificationsScreen';
+
+export const notificationScreens = [
+  {
+    name: 'Notifications',
+    path: 'notifications',
+    component: NotificationsScreen,
+  },
+  {
+    name: 'NotificationSettings',
+    path: 'settings/notifications',
+    component: NotificationSettingsScreen,
+  },
+];

@@ -1,0 +1,2 @@
+export const getNotificationBanner = page =>
+  page.getByRole('status', { name: 'New notification' });
