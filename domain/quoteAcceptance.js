@@ -1,4 +1,5 @@
 // What a customer chooses on a quote, and what accepting it produces.
+import sortBy from 'lodash-es/sortBy.js';
 import { array, object } from 'yup';
 import { enumField, integerField, moneyField, textField } from './fields.js';
 import { MAX_LINE_ITEM_COUNT } from './quoteLineItems.js';
@@ -20,26 +21,24 @@ const selectionSchema = object({
   ).ensure(),
 });
 
+export const isSelectionOffered = (quote, { tier, optionalIndexes }) =>
+  listTierOptions(quote).some(option => option.tier === tier) &&
+  optionalIndexes.every(index => quote.lineItems[index]?.optional);
+
 /** Returns the selection in `input`, or throws an InputError when the quote does not offer it. */
 export const parseSelection = (quote, input) => {
   if (input.optionalIndexes?.length > MAX_LINE_ITEM_COUNT) {
     throw new InputError({ optionalIndexes: 'Too many optional items.' });
   }
   const { tier, optionalIndexes } = validateInput(selectionSchema, input);
-  if (tier && !listTierOptions(quote).some(option => option.tier === tier)) {
-    throw new InputError({ tier: 'That option isn’t on this quote.' });
-  }
-  if (!optionalIndexes.every(index => quote.lineItems[index]?.optional)) {
-    throw new InputError({
-      optionalIndexes: 'That optional item isn’t on this quote.',
-    });
-  }
-  return {
+  const selection = {
     tier: tier ?? quote.tier,
-    optionalIndexes: [...new Set(optionalIndexes)].sort(
-      (first, second) => first - second,
-    ),
+    optionalIndexes: sortBy([...new Set(optionalIndexes)]),
   };
+  if (!isSelectionOffered(quote, selection)) {
+    throw new InputError({ selection: 'That option isn’t on this quote.' });
+  }
+  return selection;
 };
 
 export const hasChoices = quote =>

@@ -44,7 +44,7 @@ const measureField = enumField('Measure', Object.keys(MEASURE_LABELS), {
   defaultValue: 'footprint',
 });
 
-const sectionSchema = object({
+export const sectionSchema = object({
   name: textField('Name', { maxLength: 60, defaultValue: '' }),
   measure: measureField,
   areaSqft: measurementField(

@@ -1,6 +1,6 @@
 // A quote's statuses, expiry and list order.
 import { matchesSearchTerms, parseSearchTerms } from './search.js';
-import { formatDate } from './time.js';
+import { formatDate, formatInstant } from './time.js';
 
 export const QUOTE_STATUS_LABELS = {
   draft: 'Draft',
@@ -42,6 +42,18 @@ export const buildQuoteMessage = ({ revision, validUntil }) =>
 /** A quote drafted offline has no number until it reaches the server. */
 export const getQuoteTitle = quote =>
   quote?.number ? `Quote ${quote.number}` : 'New quote';
+
+/** Formats the date of the quote's latest step. */
+export const formatQuoteDate = (quote, timeZone) =>
+  formatInstant(
+    quote.acceptedAt ?? quote.declinedAt ?? quote.sentAt ?? quote.createdAt,
+    timeZone,
+    'MMM D, YYYY',
+  );
+
+/** `state` is 'accepted', 'conflict' or 'dismissed'. */
+export const findSignature = (quote, state) =>
+  quote.signatures.find(signature => signature.state === state);
 
 /** Returns `Q-0042` for a search such as `q42` or `42`, and otherwise null. */
 export const parseQuoteNumber = query => {

@@ -1,0 +1,54 @@
+// Edits a list field of the enclosing form, one item at a time. An item stays open until it is
+// valid, so no error is ever hidden inside a closed row.
+import { getIn, setNestedObjectValues, useFormikContext } from 'formik';
+import isEqual from 'lodash-es/isEqual.js';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { tryValidateInput } from '../../domain/listField';
+
+/** An item that still equals `blankItem` is dropped when it closes. `openItem` has a stable identity. */
+export const useListEditor = ({ name, itemSchema, blankItem }) => {
+  const form = useFormikContext();
+  const [openIndex, setOpenIndex] = useState(null);
+  const items = getIn(form.values, name);
+  const error = getIn(form.errors, name);
+  const openedItem = items[openIndex];
+  const otherItems = items.filter((item, index) => index !== openIndex);
+  const isBlank = isEqual(openedItem, blankItem);
+  const keptItems = isBlank ? otherItems : items;
+
+  const showItems = (nextItems, nextOpenIndex) => {
+    form.setFieldValue(name, nextItems);
+    form.setFieldTouched(name, false, false);
+    setOpenIndex(nextOpenIndex);
+  };
+
+  const leaveOpenItem = (nextItems, nextOpenIndex) => {
+    const { fields } = tryValidateInput(itemSchema, openedItem);
+    if (!openedItem || isBlank || Object.keys(fields).length === 0) {
+      showItems(nextItems, nextOpenIndex);
+    } else {
+      form.setFieldTouched(
+        `${name}[${openIndex}]`,
+        setNestedObjectValues(fields, true),
+      );
+    }
+  };
+
+  const openItemRef = useRef(null);
+  useLayoutEffect(() => {
+    openItemRef.current = index =>
+      leaveOpenItem(keptItems, keptItems.indexOf(items[index]));
+  });
+
+  return {
+    items,
+    openIndex,
+    listError:
+      typeof error === 'string' && getIn(form.touched, name) ? error : null,
+    openItem: useCallback(index => openItemRef.current(index), []),
+    addItem: () =>
+      leaveOpenItem([...keptItems, { ...blankItem }], keptItems.length),
+    closeItem: () => leaveOpenItem(keptItems, null),
+    removeItem: () => showItems(otherItems, null),
+  };
+};
