@@ -1,0 +1,94 @@
+// E-mails a job's material list to a supplier as a PDF.
+import maxBy from 'lodash-es/maxBy.js';
+import memoize from 'lodash-es/memoize.js';
+import { useState } from 'react';
+import { materialOrderSchema } from '../../../domain/materialLists';
+import Card from '../../components/common/Card';
+import LabeledValue from '../../components/common/LabeledValue';
+import DateTimeField from '../../components/forms/DateTimeField';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import RecordLoader from '../../components/layout/RecordLoader';
+import OrderItems from '../../components/materials/OrderItems';
+import { useAccount } from '../../hooks/useAccount';
+import { useForm } from '../../hooks/useForm';
+import { useMaterialList } from '../../hooks/useMaterialList';
+import { useRecords } from '../../hooks/useRecords';
+import { useOnlineCall } from '../../hooks/useWrites';
+import { mailMaterialList } from '../../services/materialService';
+import { getMaterialWriteId } from '../../services/writes/materialWrites';
+import { createId } from '../../utils/createId';
+
+const MaterialOrderForm = ({ job, navigation }) => {
+  const { outbox } = useAccount();
+  const callOnline = useOnlineCall();
+  const { list, items } = useMaterialList(job);
+  const lastDeliveredList = maxBy(
+    useRecords('materialLists').filter(({ mailState }) => mailState === 'sent'),
+    'mailedAt',
+  );
+  // One key for each distinct order, so that a retry is a replay and a corrected address is not.
+  const [getIdempotencyKey] = useState(() =>
+    memoize(() => createId(), JSON.stringify),
+  );
+  const form = useForm({
+    schema: materialOrderSchema,
+    initialValues: {
+      supplierEmail:
+        list.supplierEmail ?? lastDeliveredList?.supplierEmail ?? '',
+      deliveryDate: list.deliveryDate,
+      deliveryNote: list.deliveryNote,
+    },
+    onSubmit: async order => {
+      await outbox.waitUntilSent(getMaterialWriteId(job.id));
+      await callOnline(mailMaterialList, {
+        jobId: job.id,
+        order,
+        idempotencyKey: getIdempotencyKey(order),
+      });
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title="E-mail supplier"
+      subtitle={job.customerName}
+      form={form}
+      submitLabel="Send list"
+    >
+      <Card>
+        <TextField
+          name="supplierEmail"
+          label="Supplier’s e-mail"
+          kind="email"
+          autoComplete="off"
+          hint="They get a PDF with no prices. Replies come to your e-mail."
+        />
+        {job.address ? (
+          <LabeledValue label="Deliver to" value={job.address} />
+        ) : null}
+        <DateTimeField name="deliveryDate" label="Deliver by" mode="date" />
+        <TextField
+          name="deliveryNote"
+          label="Note"
+          kind="multiline"
+          placeholder="Load on the roof. Gate code 4412."
+        />
+      </Card>
+      <OrderItems items={items} />
+    </FormScreen>
+  );
+};
+
+const MaterialOrderScreen = ({ navigation, route }) => (
+  <RecordLoader
+    collectionName="jobs"
+    id={route.params.jobId}
+    title="E-mail supplier"
+  >
+    {job => <MaterialOrderForm job={job} navigation={navigation} />}
+  </RecordLoader>
+);
+
+export default MaterialOrderScreen;
