@@ -36,7 +36,13 @@ const ListFooter = ({
   );
 };
 
-const RecordList = ({ list, renderRecord, emptyState, ...listProps }) => {
+const RecordList = ({
+  list,
+  renderRecord,
+  emptyState,
+  hasTopPadding = false,
+  ...listProps
+}) => {
   const [refresh, isRefreshing] = useAction(list.refresh);
   const { bottom } = useSafeAreaInsets();
   return (
@@ -52,7 +58,10 @@ const RecordList = ({ list, renderRecord, emptyState, ...listProps }) => {
       refreshing={isRefreshing}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      contentContainerStyle={{ paddingBottom: bottom }}
+      contentContainerStyle={[
+        hasTopPadding && styles.topPadding,
+        { paddingBottom: bottom },
+      ]}
       ListFooterComponent={<ListFooter list={list} emptyState={emptyState} />}
       {...listProps}
     />
@@ -61,6 +70,7 @@ const RecordList = ({ list, renderRecord, emptyState, ...listProps }) => {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  topPadding: { paddingTop: spacing.lg },
   offlineNote: { padding: spacing.md, textAlign: 'center' },
 });
 

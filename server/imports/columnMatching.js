@@ -1,0 +1,77 @@
+// Finds a contact sheet's header row, and matches its columns to import fields.
+import maxBy from 'lodash-es/maxBy.js';
+import { normalizePhone } from '../../domain/phones.js';
+
+const MAX_TITLE_ROWS = 25;
+const ADDRESS_PREFIX =
+  '(service|property|job|site|home|bill|billing|ship|shipping|mailing|business|customer|address\\d*)?';
+
+const createAddressPattern = parts =>
+  new RegExp(`^${ADDRESS_PREFIX}(${parts})$`);
+
+// Patterns see a header in lower case, with only its letters and digits.
+const PATTERNS_BY_FIELD = {
+  firstName: /^(customer|contact|client)?(first(name)?|givenname|fname)$/,
+  lastName:
+    /^(customer|contact|client)?(last(name)?|familyname|surname|lname)$/,
+  name: /^((customer|contact|client|lead|homeowner)?(full|display)?name|customer|contact|client|homeowner)$/,
+  companyName: /^(company|business|organi[sz]ation\d*)(name)?$/,
+  phone:
+    /^((main|primary|mobile|cell|home|work|business|office|other|alt|customer|contact)?(phone|telephone|tel)|mobile|cell|(home|work)(?=number))(number|no)?s?\d*(value)?$/,
+  email:
+    /^(main|primary|home|work|other|additional|customer|contact)?emails?\d*(address|value)?$/,
+  unit: createAddressPattern(
+    '(street|address|streetaddress)(line)?2|unit|apt|suite|extendedaddress',
+  ),
+  street: createAddressPattern(
+    '(street|address|streetaddress|fulladdress)(line)?1?',
+  ),
+  city: createAddressPattern('city|town'),
+  state: createAddressPattern('state|region|province|stateprovince'),
+  zip: createAddressPattern('zip(code)?|post(al)?code|zippostalcode'),
+  lat: /^(geo)?lat(itude)?$/,
+  lng: /^(geo)?(lng|lon|long|longitude)$/,
+  createdAt:
+    /^(date|created(date|time|at|on)?|date(created|added)|added(on)?|customersince|leaddate)$/,
+  source: /^(lead)?source$/,
+  issue: /^((roof)?(issue|problem)|(job)?description|message)$/,
+  notes: /^(customer)?(notes?|comments?)$/,
+};
+
+const ADDRESS_FIELDS = ['street', 'unit', 'city', 'state', 'zip'];
+
+const normalizeHeader = header => header.toLowerCase().replace(/[^a-z\d]/g, '');
+
+export const matchColumn = header => {
+  const normalizedHeader = normalizeHeader(header);
+  return (
+    Object.keys(PATTERNS_BY_FIELD).find(field =>
+      PATTERNS_BY_FIELD[field].test(normalizedHeader),
+    ) ?? 'extra'
+  );
+};
+
+/** Returns the address that a column is part of, such as 'billing' or 'service', or null when it is not an address column. */
+export const getAddressGroup = ({ header, field }) =>
+  ADDRESS_FIELDS.includes(field)
+    ? (
+        PATTERNS_BY_FIELD[field].exec(normalizeHeader(header))?.[1] ?? ''
+      ).replace(/^address$/, '')
+    : null;
+
+const countMatchedColumns = row =>
+  row.filter(cell => matchColumn(cell) !== 'extra').length;
+
+const holdsContactData = row =>
+  row.some(cell => cell.includes('@') || normalizePhone(cell));
+
+/** Returns the index of the header row, or -1 when the sheet starts with data. */
+export const findHeaderRowIndex = rows => {
+  const candidates = rows.slice(0, MAX_TITLE_ROWS);
+  const bestMatch = maxBy(candidates, countMatchedColumns);
+  const header =
+    countMatchedColumns(bestMatch) > 1
+      ? bestMatch
+      : maxBy(candidates, row => row.filter(Boolean).length);
+  return holdsContactData(header) ? -1 : rows.indexOf(header);
+};

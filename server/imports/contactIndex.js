@@ -1,0 +1,46 @@
+// Recognizes a contact that is already known: the same name, at the same property, with a shared
+// phone or e-mail. People who share only an e-mail, and a person's other properties, stay apart.
+import { normalizeSearchText } from '../../domain/search.js';
+
+const ANY = '*';
+
+const describeContact = ({ name, phone, email, address }) => ({
+  name: normalizeSearchText(name),
+  address: normalizeSearchText(address),
+  channels: [phone, email].filter(Boolean),
+});
+
+const combineKeys = (name, channels, addresses) =>
+  channels.flatMap(channel =>
+    addresses.map(address => `${name}\n${channel}\n${address}`),
+  );
+
+export const createContactIndex = () => {
+  const valuesByKey = new Map();
+  return {
+    addContact: (contact, value) => {
+      const { name, address, channels } = describeContact(contact);
+      const addressOnlyChannels = channels.length > 0 ? [ANY] : [ANY, ''];
+      for (const key of [
+        ...combineKeys(name, channels, [address, ANY]),
+        ...combineKeys(name, addressOnlyChannels, [address]),
+      ]) {
+        valuesByKey.set(key, valuesByKey.get(key) ?? value);
+      }
+    },
+
+    /** Returns the value that the matching contact was added with. A blank address or channel matches any. */
+    findMatch: contact => {
+      const { name, address, channels } = describeContact(contact);
+      const keys = [
+        ...combineKeys(name, channels, address ? [address, ''] : [ANY]),
+        ...combineKeys(
+          name,
+          [channels.length > 0 ? '' : ANY],
+          address ? [address] : [],
+        ),
+      ];
+      return valuesByKey.get(keys.find(key => valuesByKey.has(key)));
+    },
+  };
+};

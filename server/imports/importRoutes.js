@@ -1,0 +1,99 @@
+import { MAX_IMPORT_BYTES } from '../../domain/imports.js';
+import { listRecordPage } from '../access/paging.js';
+import { getRecord } from '../access/records.js';
+import { sendCsv } from '../http/csvResponses.js';
+import {
+  handleCreate,
+  handleRead,
+  handleWrite,
+  OWNER_ONLY,
+} from '../http/handlers.js';
+import { readMultipart, registerMultipart } from '../http/multipart.js';
+import importCollection from './importCollection.js';
+import { commitImport } from './importCommit.js';
+import {
+  createImport,
+  deleteImportDraft,
+  updateImport,
+} from './importDrafts.js';
+import { selectSkippedRows } from './importQueries.js';
+import { undoImport } from './importUndo.js';
+
+const uploadImport = async (request, reply) => {
+  const { fields, files, fileError } = await readMultipart(request, {
+    maxFileCount: 1,
+    maxFileBytes: MAX_IMPORT_BYTES,
+  });
+  if (fileError) {
+    throw fileError;
+  }
+  return handleCreate(context => createImport(context, fields, files[0]))(
+    request,
+    reply,
+  );
+};
+
+const sendSkippedRows = async (context, { params }, reply) => {
+  const { id, columns } = await getRecord(context, importCollection, params.id);
+  const rows = await selectSkippedRows(context, id);
+  return sendCsv(reply, {
+    filename: 'rows-left-out.csv',
+    header: [
+      'Row',
+      'Why it was left out',
+      ...columns.map(column => column.header),
+    ],
+    rowBatches: [
+      rows.map(({ rowNumber, problem, cells }) => [
+        rowNumber,
+        problem,
+        ...cells,
+      ]),
+    ],
+  });
+};
+
+export default async api => {
+  registerMultipart(api);
+  api.get(
+    '/imports',
+    OWNER_ONLY,
+    handleRead((context, { query }) =>
+      listRecordPage(context, importCollection, {
+        query,
+        sortKeys: ['createdAt', 'id'],
+      }),
+    ),
+  );
+  api.post('/imports', OWNER_ONLY, uploadImport);
+  api.get(
+    '/imports/:id',
+    OWNER_ONLY,
+    handleRead((context, { params }) =>
+      getRecord(context, importCollection, params.id),
+    ),
+  );
+  api.patch(
+    '/imports/:id',
+    OWNER_ONLY,
+    handleWrite((context, { params, body }) =>
+      updateImport(context, params.id, body),
+    ),
+  );
+  api.delete(
+    '/imports/:id',
+    OWNER_ONLY,
+    handleWrite((context, { params }) => deleteImportDraft(context, params.id)),
+  );
+  api.post(
+    '/imports/:id/commit',
+    OWNER_ONLY,
+    handleWrite((context, { params }) => commitImport(context, params.id)),
+  );
+  api.post(
+    '/imports/:id/undo',
+    OWNER_ONLY,
+    handleWrite((context, { params }) => undoImport(context, params.id)),
+  );
+  api.get('/imports/:id/skipped-rows', OWNER_ONLY, handleRead(sendSkippedRows));
+};

@@ -1,0 +1,3 @@
+import { importRemainingBatches } from './importCommit.js';
+
+export default { importRemainingBatches: { run: importRemainingBatches } };

@@ -1,0 +1,271 @@
+import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { ZipArchive } from 'archiver';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import moment from 'moment';
+import Papa from 'papaparse';
+import writeExcelFile from 'write-excel-file/node';
+import { createDateParser } from '../../server/imports/importDates.js';
+import { planImport } from '../../server/imports/importPlan.js';
+import { readSpreadsheet } from '../../server/imports/spreadsheet.js';
+import { readContactFixture } from '../support/imports.js';
+
+const planFile = async (content, filename = 'contacts.csv') => {
+  const plan = planImport(
+    await readSpreadsheet(Buffer.from(content), filename),
+    { kind: 'customers', timeZone: 'America/Chicago' },
+  );
+  const rows = [...plan.rows];
+  return {
+    ...plan,
+    contacts: rows.filter(row => !row.problem).map(row => row.contact),
+    problems: rows.map(row => row.problem).filter(Boolean),
+  };
+};
+
+const planFixture = filename => planFile(readContactFixture(filename));
+const listValues = ({ contacts }, field) =>
+  contacts.map(contact => contact[field]);
+
+const FIXTURE_EXPECTATIONS = [
+  ['jobber.csv', 'name', ['Marisol Vega', 'Theo Brandt', 'Theo Brandt']],
+  [
+    'jobber.csv',
+    'address',
+    [
+      '418 Pecan Hollow Dr, Austin, Texas 78745',
+      '92 Quarry Ridge Rd, Austin, Texas 78731',
+      '14 Alder Ct, Unit B, Austin, Texas 78702',
+    ],
+  ],
+  [
+    'jobber.csv',
+    'createdAt',
+    [
+      '2026-09-25T05:00:00.000Z',
+      '2026-10-03T05:00:00.000Z',
+      '2026-10-03T05:00:00.000Z',
+    ],
+  ],
+  [
+    'housecall-pro.csv',
+    'address',
+    [
+      '1507 Larkspur Ln, Hackensack, NJ 07601',
+      '6 Sycamore Bend, Teaneck, NJ 07666',
+    ],
+  ],
+  ['housecall-pro.csv', 'phone', ['+12015550114', '+12015550115']],
+  ['google-contacts.csv', 'name', ['Thảo Nguyễn', 'Walter Ames']],
+  ['google-contacts.csv', 'phone', ['+17135550116', '+17135550118']],
+  ['google-contacts.csv', 'email', ['thao@example.com', null]],
+  ['outlook.csv', 'name', ['José Muñoz', 'Renée O’Dell']],
+  ['quickbooks.csv', 'name', ['Priya Nair', 'Owen Pruitt']],
+  [
+    'quickbooks.csv',
+    'address',
+    ['720 Juniper St, Denver CO 80220', '41 Foothill Pl, Golden CO 80401'],
+  ],
+  ['facebook-lead-ads.csv', 'phone', ['+15125550142', '+15125550124']],
+];
+
+for (const [filename, field, expectedValues] of FIXTURE_EXPECTATIONS) {
+  test(`${filename} yields the expected ${field} values`, async () => {
+    assert.deepEqual(
+      listValues(await planFixture(filename), field),
+      expectedValues,
+    );
+  });
+}
+
+test('a second phone and e-mail are kept in the notes', async () => {
+  const { contacts } = await planFixture('google-contacts.csv');
+  assert.match(contacts[0].notes, /713-555-0117.*thao\.n@example\.org/s);
+});
+
+test('an unmatched column is kept in the notes', async () => {
+  const { contacts } = await planFixture('facebook-lead-ads.csv');
+  assert.match(
+    contacts[0].notes,
+    /what_is_wrong_with_your_roof\?: missing_shingles/,
+  );
+});
+
+test('a repeated person is reported as a duplicate', async () => {
+  assert.deepEqual((await planFixture('facebook-lead-ads.csv')).problems, [
+    'Duplicate of row 3',
+  ]);
+});
+
+test('different people who share an e-mail stay apart', async () => {
+  const plan = await planFile(
+    'Name,Email\nAnn Lee,lee@example.com\nBo Lee,lee@example.com',
+  );
+  assert.deepEqual(listValues(plan, 'name'), ['Ann Lee', 'Bo Lee']);
+});
+
+test('an invalid phone is kept in the notes', async () => {
+  const plan = await planFile(
+    'Name,Phone,Email\nAnn Lee,555-01,lee@example.com',
+  );
+  assert.deepEqual(listValues(plan, 'notes'), ['Phone: 555-01']);
+});
+
+test('the service address is preferred to the billing address', async () => {
+  const plan = await planFile(
+    'Name,Billing Street,Billing City,Service Street,Service City\nAnn Lee,PO Box 4,Dallas,9 Elm St,Waco',
+  );
+  assert.deepEqual(listValues(plan, 'address'), ['9 Elm St, Waco']);
+});
+
+test('a file with no header keeps its first row as data', async () => {
+  const { columns } = await planFile(
+    'Ann Lee,512-555-0101\nBo Lee,512-555-0102',
+  );
+  assert.deepEqual(columns[0], {
+    header: 'Column 1',
+    field: 'extra',
+    sample: 'Ann Lee',
+  });
+});
+
+test('dates that can be read two ways are reported', async () => {
+  const plan = await planFile('Name,Phone,Date\nAnn Lee,5125550101,03/04/2026');
+  assert.equal(plan.ambiguousDate, '03/04/2026');
+});
+
+test('an unclosed quote is refused with its row', async () => {
+  await assert.rejects(
+    planFile('Name,Phone\n"Ann,5125550101\nBo,5125550102'),
+    /Row 2 has a stray quotation mark/,
+  );
+});
+
+test('more than 50,000 rows are refused', async () => {
+  await assert.rejects(
+    planFile(`Name,Address\n${'A,B\n'.repeat(50001)}`),
+    /more than 50,000 rows/,
+  );
+});
+
+test('a workbook’s numbers and dates read as they display', async () => {
+  const workbook = await writeExcelFile([
+    ['Name', 'Phone', 'Street', 'Zip', 'Created'],
+    [
+      'June Okafor',
+      2015550114,
+      '1507 Larkspur Ln',
+      7601,
+      { value: new Date('2026-03-04'), format: 'mm/dd/yyyy' },
+    ],
+  ]).toBuffer();
+  const [{ phone, address, createdAt }] = (
+    await planFile(workbook, 'contacts.xlsx')
+  ).contacts;
+  assert.deepEqual(
+    [phone, address, createdAt],
+    ['+12015550114', '1507 Larkspur Ln, 07601', '2026-03-04T06:00:00.000Z'],
+  );
+});
+
+test('a workbook that unpacks past the limit is refused', async () => {
+  const archive = new ZipArchive({ zlib: { level: 1 } });
+  archive
+    .append(Buffer.alloc(101 * 1024 * 1024), {
+      name: 'xl/worksheets/sheet1.xml',
+    })
+    .finalize();
+  await assert.rejects(
+    planFile(await buffer(archive), 'contacts.xlsx'),
+    /unpacks to over 100 MB/,
+  );
+});
+
+test('separator, encoding, letter case, title rows and empty rows do not change the result', async () => {
+  const header = [
+    'First Name',
+    'Last Name',
+    'Mobile Phone',
+    'E-mail',
+    'Address',
+  ];
+  const rows = [
+    [
+      'José',
+      'Muñoz',
+      '505.555.0119',
+      'jose@example.com',
+      '88 Cañada Rd, Santa Fe, NM',
+    ],
+    ['Renée', 'O’Dell', '(505) 555-0120', '', '5 Piñon Way'],
+  ];
+  const expected = (await planFile(Papa.unparse([header, ...rows]))).contacts;
+  const variants = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t', '|'),
+    newline: fc.constantFrom('\n', '\r\n', '\r'),
+    encoding: fc.constantFrom('utf-8', 'utf-16', 'windows-1252'),
+    changeCase: fc.constantFrom('toUpperCase', 'toLowerCase'),
+    titleRows: fc.subarray([
+      ['Customer list'],
+      [''],
+      ['Printed January 5, 2027'],
+    ]),
+    emptyRows: fc.subarray([[''], ['', '', '', '', '']]),
+    quotes: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      variants,
+      async ({ encoding, changeCase, titleRows, emptyRows, ...csvOptions }) => {
+        const text = Papa.unparse(
+          [
+            ...titleRows,
+            header.map(cell => cell[changeCase]()),
+            rows[0],
+            ...emptyRows,
+            rows[1],
+          ],
+          csvOptions,
+        );
+        assert.deepEqual(
+          (await planFile(iconv.encode(text, encoding))).contacts,
+          expected,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test('every common spelling of a date gives that date', () => {
+  const parseDate = createDateParser('monthFirst', 'UTC');
+  const formats = [
+    'M/D/YYYY',
+    'MM/DD/YY',
+    'MM-DD-YYYY',
+    'M.D.YYYY',
+    'YYYY-MM-DD',
+    'YYYY/MM/DD',
+    'MMM D, YYYY',
+    'MMMM Do, YYYY',
+    'DD-MMM-YY',
+    'D MMMM YYYY',
+    'dddd, MMMM DD, YYYY',
+    'MM/DD/YYYY hh:mm A',
+    'M/D/YY H:mm',
+    'YYYY-MM-DD HH:mm:ss [UTC]',
+  ];
+  fc.assert(
+    fc.property(
+      fc.nat(9000),
+      fc.constantFrom(...formats),
+      (dayOffset, format) => {
+        const date = moment.utc('2001-01-01').add(dayOffset, 'days');
+        assert.equal(parseDate(date.format(format)), date.toISOString());
+      },
+    ),
+    { seed: 1, numRuns: 400 },
+  );
+});
