@@ -1,0 +1,1 @@
+CREATE INDEX ON leads (company_id, created_at, id);
