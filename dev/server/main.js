@@ -31,7 +31,11 @@ const app = await buildServer({
   }),
   clock: systemClock,
   logger: createLogger('warn'),
-  config: { publicUrl, webDirectory: DEV_WEB_DIRECTORY },
+  config: {
+    publicUrl,
+    supportEmail: 'support@eavesline.test',
+    webDirectory: DEV_WEB_DIRECTORY,
+  },
 });
 app.register(registerMailboxPage, mailCatcher);
 await app.listen({ host: 'localhost', port });

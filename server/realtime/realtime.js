@@ -10,6 +10,16 @@ import { findAudience } from './audience.js';
 const getUserRoom = userId => `user:${userId}`;
 const getSessionRoom = sessionId => `session:${sessionId}`;
 
+// The adapter does not release its LISTEN client when the connection dies, which would leak a pool slot.
+const createAdapterPool = pool => ({
+  query: (...args) => pool.query(...args),
+  connect: async () => {
+    const client = await pool.connect();
+    client.once('end', () => client.release(true));
+    return client;
+  },
+});
+
 export const createRealtime = (httpServer, services) => {
   const logError = error =>
     services.logger.warn({ err: error }, 'realtime delivery failed');
@@ -17,7 +27,9 @@ export const createRealtime = (httpServer, services) => {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(services.pool, { errorHandler: logError }),
+    adapter: createAdapter(createAdapterPool(services.pool), {
+      errorHandler: logError,
+    }),
   });
 
   io.use(async (socket, next) => {

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { createAccountStorage } from './accountStorage';
 import { createApiClient } from './apiClient';
+import { loadMessageDrafts } from './messageDrafts';
 import { createOutbox } from './outbox/outbox';
 import { applyOutboxEntries } from './outbox/overlay';
 import { createSynchronizer } from './sync/synchronizer';
@@ -40,7 +41,8 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
     }
   };
 
-  const [workingSet, outbox] = await Promise.all([
+  const [messageDrafts, workingSet, outbox] = await Promise.all([
+    loadMessageDrafts(storage),
     createWorkingSet({
       queryClient,
       accountStorage: storage,
@@ -75,6 +77,7 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
     workingSet,
     outbox,
     synchronizer,
+    messageDrafts,
     start: () => {
       stopSyncTriggers = startSyncTriggers({
         device,
@@ -88,7 +91,7 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
       stopSyncTriggers?.();
       outbox.stop();
       synchronizer.stop();
-      await workingSet.stop();
+      await Promise.all([workingSet.stop(), messageDrafts.stop()]);
     },
   };
 };
