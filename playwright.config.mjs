@@ -18,6 +18,7 @@ export default defineConfig({
   use: {
     ...phoneContextOptions,
     launchOptions: chromiumLaunchOptions,
+    serviceWorkers: 'block',
     actionTimeout: 20000,
     screenshot: 'only-on-failure',
   },

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // Libraries publish their browser implementations as .web.js files.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
@@ -43,9 +44,45 @@ const createReactNativePlugin = () => ({
   },
 });
 
+// Makes the browser build installable, and able to start with no connection.
+const PWA_OPTIONS = {
+  registerType: 'autoUpdate',
+  injectRegister: 'script-defer',
+  manifest: {
+    name: 'Eavesline',
+    short_name: 'Eavesline',
+    theme_color: '#2563eb',
+    background_color: '#f2f6ff',
+    icons: [192, 512].map(size => ({
+      src: `/icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+    })),
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,ttf,svg}'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    clientsClaim: true,
+    skipWaiting: true,
+    // Customer pages share this origin, so the app's page is the fallback only when the network fails.
+    navigateFallback: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request }) => request.mode === 'navigate',
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: '/index.html' } },
+      },
+    ],
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('web', import.meta.url)),
-  plugins: [createReactNativePlugin(), react()],
+  plugins: [
+    createReactNativePlugin(),
+    react(),
+    mode === 'production' && VitePWA(PWA_OPTIONS),
+  ],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',

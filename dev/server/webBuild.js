@@ -11,6 +11,7 @@ export const startWebBuild = async () => {
   const watcher = await build({
     configFile: resolvePath('../../vite.config.mjs'),
     root: resolvePath('../web'),
+    mode: 'development',
     logLevel: 'error',
     build: { outDir: DEV_WEB_DIRECTORY, sourcemap: true, watch: {} },
   });

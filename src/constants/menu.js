@@ -36,3 +36,7 @@ export const listMenuGroups = isOwner =>
     ...group,
     items: group.items.filter(item => isOwner || !item.isOwnerOnly),
   }));
+
+export const MENU_SCREEN_NAMES = MENU_GROUPS.flatMap(group =>
+  group.items.map(item => item.screenName),
+);

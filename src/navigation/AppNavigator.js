@@ -1,5 +1,8 @@
 // The root stack: the tabs and the screens pushed over them, or the signed-out screens.
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -7,8 +10,11 @@ import { createStore } from 'zustand/vanilla';
 import { isOwner } from '../../domain/access';
 import { isDarkScheme } from '../constants/theme';
 import { useDevice } from '../hooks/useDevice';
+import { SUPPORTS_PANES } from '../hooks/usePane';
 import { createLinking } from './linking';
 import { navigationTheme } from './navigationTheme';
+import OfficeLayout from './office/OfficeLayout';
+import { createPaneRouter } from './office/panes';
 import { signedInScreens } from './screens';
 import { signedOutScreens } from './screens/signedOutScreens';
 import TabNavigator from './TabNavigator';
@@ -26,6 +32,12 @@ const SCREEN_OPTIONS = {
   statusBarStyle: isDarkScheme ? 'light' : 'dark',
 };
 const DOCUMENT_TITLE = { enabled: false };
+
+const navigationRef = createNavigationContainerRef();
+const PANE_NAVIGATOR_PROPS = {
+  layout: layoutProps => <OfficeLayout {...layoutProps} />,
+  UNSTABLE_router: createPaneRouter(navigationRef.getRootState),
+};
 
 const listScreensForUser = user =>
   user
@@ -47,11 +59,13 @@ const AppNavigator = ({ account, shouldResumeLink, children }) => {
   );
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={DOCUMENT_TITLE}
       linking={linking}
     >
       <Stack.Navigator
+        {...(SUPPORTS_PANES && PANE_NAVIGATOR_PROPS)}
         screenOptions={SCREEN_OPTIONS}
         UNSTABLE_routeNamesChangeBehavior={
           shouldResumeLink ? 'lastUnhandled' : 'firstMatch'

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { colors, fonts, spacing } from '../constants/theme';
+import { useIsOfficeLayout } from '../hooks/usePane';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { tabs } from './tabs';
 
@@ -16,6 +17,8 @@ const createIconRenderer =
     <Icon name={focused ? activeIcon : icon} size={24} color={color} />
   );
 
+const renderNoTabBar = () => null;
+
 const buildTabOptions = (tab, unreadCount) => ({
   tabBarIcon: createIconRenderer(tab),
   ...(unreadCount > 0 && {
@@ -26,10 +29,12 @@ const buildTabOptions = (tab, unreadCount) => ({
 
 const TabNavigator = () => {
   const { bottom } = useSafeAreaInsets();
+  const isOffice = useIsOfficeLayout();
   const badgeCounts = { Inbox: useUnreadMessageCount() };
   return (
     <Tab.Navigator
       backBehavior="history"
+      tabBar={isOffice ? renderNoTabBar : undefined}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.action,

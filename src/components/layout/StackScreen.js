@@ -3,8 +3,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../constants/theme';
+import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { usePane } from '../../hooks/usePane';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import Text from '../common/Text';
@@ -21,16 +22,21 @@ const StackScreen = ({
   children,
 }) => {
   const navigation = useNavigation();
+  const pane = usePane();
   const { top, bottom } = useSafeAreaInsets();
   const bottomInset = useKeyboardVisible() ? 0 : bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          onPress={navigation.goBack}
-        />
+        {pane === 'list' ? (
+          <View style={styles.titleInset} />
+        ) : (
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            onPress={navigation.goBack}
+          />
+        )}
         <View style={styles.fill}>
           <Text role="heading" variant="heading" numberOfLines={1}>
             {title}
@@ -44,7 +50,7 @@ const StackScreen = ({
         <SlowCallSpinner color="action" />
         {actions}
       </Row>
-      <SyncStatusBar />
+      {pane !== 'detail' && <SyncStatusBar />}
       {isScrollable ? (
         <ScrollBody bottomInset={footer ? 0 : bottomInset}>
           {children}
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  titleInset: { width: spacing.sm, height: TOUCH_TARGET },
   fill: { flex: 1 },
   footer: {
     paddingHorizontal: spacing.lg,
