@@ -12,8 +12,6 @@ const VISIT_NOUNS = {
   follow_up: 'follow-up visit',
 };
 
-export const getFirstName = name => name.split(' ')[0];
-
 export const formatClockTime = (instant, timeZone) =>
   formatInstant(instant, timeZone, 'h:mm A');
 

@@ -121,3 +121,7 @@ export const needsOverlapCheck = changes =>
 /** `canMessage` is true for those who may see the appointment's lead, job or customer. */
 export const canEditAppointment = (user, appointment) =>
   appointment.canMessage || appointment.assigneeId === user.id;
+
+/** Returns `{ lat, lng }`, or null when no pin has been placed. */
+export const getPin = ({ lat, lng }) =>
+  Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;

@@ -100,11 +100,21 @@ export const listWorkingDates = ({ date, dayCount, workWeek }) => {
   return dates;
 };
 
-/** Returns the shortest work week that includes all of `dates`. */
-export const inferWorkWeek = dates =>
-  Object.keys(WORK_WEEK_LABELS).find(workWeek =>
-    dates.every(date => isWorkingDate(date, workWeek)),
+export const getNextWorkingDate = (date, workWeek) =>
+  listWorkingDates({ date: addDays(date, 1), dayCount: 1, workWeek })[0];
+
+/** Suggests losing one day: the first of the install's `dates` on or after `earliestDate`. */
+export const suggestRainDelay = (dates, earliestDate) => {
+  const workWeek = Object.keys(WORK_WEEK_LABELS).find(candidate =>
+    dates.every(date => isWorkingDate(date, candidate)),
   );
+  const fromDate = dates.find(date => date >= earliestDate) ?? dates.at(-1);
+  return {
+    fromDate,
+    resumeDate: getNextWorkingDate(fromDate, workWeek),
+    workWeek,
+  };
+};
 
 /** Ids derive from `install.id`, so an offline device and the server produce the same records. */
 export const planInstallAppointments = (install, timeZone) =>

@@ -6,9 +6,9 @@ import { toDayRange } from './scheduleTimes.js';
 import { addDays, toZonedMoment } from './time.js';
 
 const MINUTES_PER_DAY = 24 * 60;
-const DEFAULT_HOURS = { first: 7, end: 19 };
+const WORKING_HOURS = { first: 7, last: 18 };
 /** Shorter appointments are drawn at this length, so that they can be tapped. */
-export const MIN_BLOCK_MINUTES = 30;
+const MIN_BLOCK_MINUTES = 30;
 
 /** Weeks start on Sunday. */
 export const getWeekStart = date => addDays(date, -new Date(date).getUTCDay());
@@ -86,15 +86,30 @@ export const assignLanes = blocks =>
     }));
   });
 
-/** Returns the working day's hours, extended to hold every block. */
-export const listTimelineHours = blocks =>
-  range(
-    Math.min(
-      DEFAULT_HOURS.first,
-      ...blocks.map(block => Math.floor(block.startMinute / 60)),
-    ),
-    Math.max(
-      DEFAULT_HOURS.end,
-      ...blocks.map(block => Math.ceil(block.endMinute / 60)),
-    ),
+/** Returns the working day's hours, extended to hold every block and `nowMinute`, which may be null. */
+export const listTimelineHours = (blocks, nowMinute) => {
+  const hours = [
+    ...blocks.flatMap(block => [block.startMinute, block.endMinute - 1]),
+    ...(nowMinute === null ? [] : [nowMinute]),
+  ].map(minute => Math.floor(minute / 60));
+  return range(
+    Math.min(WORKING_HOURS.first, ...hours),
+    Math.max(WORKING_HOURS.last, ...hours) + 1,
   );
+};
+
+/** Returns `[{ hour, startMinute }]` for each of `hours` that has free time, with its first free minute. */
+export const listFreeSlots = (hours, blocks) => {
+  const sortedBlocks = sortBy(blocks, 'startMinute');
+  const skipBlock = (minute, block) =>
+    block.startMinute <= minute ? Math.max(minute, block.endMinute) : minute;
+  return hours
+    .map(hour => ({
+      hour,
+      startMinute: sortedBlocks.reduce(skipBlock, hour * 60),
+    }))
+    .filter(({ hour, startMinute }) => startMinute < (hour + 1) * 60);
+};
+
+export const formatHour = hour =>
+  `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;

@@ -38,7 +38,8 @@ export const addMinutesToTime = (time, minuteCount) =>
 export const countMinutesBetween = (startTime, endTime) =>
   parseTime(endTime).diff(parseTime(startTime), 'minutes');
 
-export const toTimeOfHour = hour => addMinutesToTime('00:00', hour * 60);
+export const toTimeOfMinute = minuteOfDay =>
+  addMinutesToTime('00:00', minuteOfDay);
 
 /** An `endTime` before `startTime` means the next day, provided that the duration is then valid. */
 export const toTimeRange = ({ date, startTime, endTime }, timeZone) => {
@@ -65,12 +66,13 @@ export const toDayRange = (firstDate, lastDate, timeZone) => ({
 });
 
 /** Returns the next full hour when `date` is today, and 9 AM on other days. */
-export const suggestStartTime = (date, now, timeZone) =>
-  toTimeOfHour(
+export const suggestStartTime = (date, now, timeZone) => {
+  const hour =
     date === toLocalDate(now, timeZone)
       ? Math.min(toZonedMoment(now, timeZone).hour() + 1, LAST_SUGGESTED_HOUR)
-      : DEFAULT_START_HOUR,
-  );
+      : DEFAULT_START_HOUR;
+  return toTimeOfMinute(hour * 60);
+};
 
 export const createWallClockFields = timeZone => ({
   date: dateField('Date', { required: true }),

@@ -21,9 +21,9 @@ import { recordActivity } from '../activity/activity.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import jobCollection from '../jobs/jobCollection.js';
 import leadCollection from '../leads/leadCollection.js';
+import quoteCollection from '../quotes/quoteCollection.js';
 import { getActiveUser } from '../team/userQueries.js';
 import followUpCollection from './followUpCollection.js';
-import { findQuoteLeadId } from './followUpQueries.js';
 
 const resolveParentIds = async (context, input) => {
   const { leadId, quoteId, jobId } = validateInput(followUpParentSchema, input);
@@ -31,11 +31,12 @@ const resolveParentIds = async (context, input) => {
     const job = await getRecord(context, jobCollection, jobId);
     return { jobId, leadId: job.leadId };
   }
+  const quote = quoteId && (await getRecord(context, quoteCollection, quoteId));
   // Locked, so that a concurrent reassignment moves this follow-up too.
   const lead = await lockRecord(
     context,
     leadCollection,
-    quoteId ? await findQuoteLeadId(context, quoteId) : leadId,
+    quote?.leadId ?? leadId,
   );
   return { quoteId, leadId: lead.id };
 };

@@ -32,10 +32,3 @@ export const listOpenFollowUps = (context, query) => {
     ],
   });
 };
-
-export const findQuoteLeadId = async ({ db, company }, quoteId) => {
-  const quote = await db.queryRow(
-    sql`SELECT lead_id FROM quotes WHERE company_id = ${company.id} AND id = ${quoteId}`,
-  );
-  return quote?.leadId;
-};

@@ -1,9 +1,7 @@
 // The questions that follow a schedule change: tell the customer, and give the assignee access.
 import { canSeeJob, canSeeLead } from '../../domain/access';
-import {
-  composeCustomerUpdate,
-  getFirstName,
-} from '../../domain/appointmentText';
+import { composeCustomerUpdate } from '../../domain/appointmentText';
+import { getFirstName } from '../../domain/names';
 import { confirmAction } from '../services/feedback';
 import { useAccount, useCompany } from './useAccount';
 import { useOfferCustomerUpdate } from './useOfferCustomerUpdate';
@@ -60,7 +58,6 @@ export const useOfferAccess = () => {
     if (isConfirmed) {
       await outbox.submit('job.update', {
         id: job.id,
-        quoteId: job.quoteId,
         changes: { crewIds: [...job.crewIds, assignee.id] },
       });
     }

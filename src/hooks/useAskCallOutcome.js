@@ -24,7 +24,7 @@ const OUTCOME_OPTIONS = toOptions(CALL_OUTCOME_LABELS).map(option => ({
   icon: OUTCOME_ICONS[option.value],
 }));
 
-/** Returns `askCallOutcome({ leadId })`, which does nothing for a contact with no lead. */
+/** Returns `askCallOutcome(leadId)`, which asks only those who may see the lead or its job. */
 export const useAskCallOutcome = () => {
   const { recordStore, userId } = useAccount();
   const { timeZone } = useCompany();
@@ -50,7 +50,7 @@ export const useAskCallOutcome = () => {
     });
   };
 
-  return async ({ leadId }) => {
+  return async leadId => {
     const now = new Date().toISOString();
     const dueFollowUp = findDueFollowUp(leadId, now);
     const parent = dueFollowUp

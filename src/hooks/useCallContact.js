@@ -1,7 +1,8 @@
-// Dials a contact and queues the timeline entry that makes a new lead contacted.
+// Dials a contact, queues the timeline entry that makes a new lead contacted, and asks how it went.
 import { Linking } from 'react-native';
 import { formatPhone } from '../../domain/phones';
 import { useAction } from './useAction';
+import { useAskCallOutcome } from './useAskCallOutcome';
 import { useSubmitWrite } from './useWrites';
 
 const dialPhone = phone =>
@@ -15,12 +16,14 @@ const dialPhone = phone =>
 /** Returns `callContact({ phone, name, leadId?, customerId? })`, which shows its own failure. */
 export const useCallContact = () => {
   const submitWrite = useSubmitWrite();
+  const askCallOutcome = useAskCallOutcome();
   const [callContact] = useAction(
     async ({ phone, name, leadId, customerId }) => {
       const at = new Date().toISOString();
       await dialPhone(phone);
       if (leadId) {
         await submitWrite('lead.call', { id: leadId, name, at });
+        await askCallOutcome(leadId);
       } else if (customerId) {
         await submitWrite('customer.call', { id: customerId, name, at });
       }

@@ -1,6 +1,6 @@
 // The contact details of a job, lead or customer, fetched when the device does not hold it.
 import { findLocalContact } from '../services/localContacts';
-import { useRecord } from './useRecords';
+import { useCachedRecord, useRecord } from './useRecords';
 
 /** Returns `{ contact, job, lead }`. `contact` is undefined until its record is available. */
 export const useLocalContact = parentIds => {
@@ -14,4 +14,21 @@ export const useLocalContact = parentIds => {
     job: records.jobs,
     lead: records.leads,
   };
+};
+
+/** Returns the contact fields of an appointment whose lead or customer has an unsent edit, and otherwise null. */
+export const useUnsentContactEdits = appointment => {
+  const { jobId, leadId, customerId, address } = appointment;
+  const parent = useCachedRecord(
+    leadId ? 'leads' : 'customers',
+    leadId ?? customerId,
+  );
+  if (jobId || !parent?.syncState) {
+    return null;
+  }
+  const { lat, lng, ...contact } = findLocalContact(() => parent, appointment);
+  // The server clears the pin when the address changes.
+  return address && contact.address !== address
+    ? { ...contact, lat: null, lng: null }
+    : contact;
 };

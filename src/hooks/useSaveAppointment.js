@@ -24,7 +24,6 @@ export const useSaveAppointment = () => {
     const payload = {
       ...fields,
       id: createId(),
-      quoteId: parent.job?.quoteId,
       contactName: parent.contact?.contactName,
     };
     if (await submitBooking('appointment.create', payload, [payload])) {

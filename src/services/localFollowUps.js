@@ -11,7 +11,6 @@ export const buildFollowUpParent = ({ lead, quote, job }) => {
     return {
       leadId: job.leadId,
       jobId: job.id,
-      jobQuoteId: job.quoteId,
       contactName: job.customerName,
       phone: job.customerPhone,
     };

@@ -1,7 +1,8 @@
 // One day of an install. With several people on it, a tap asks whose appointment to open.
 import { useNavigation } from '@react-navigation/native';
 import { APPOINTMENT_STATUS_LABELS } from '../../../domain/appointments';
-import { formatTimeRange, getFirstName } from '../../../domain/appointmentText';
+import { formatTimeRange } from '../../../domain/appointmentText';
+import { getFirstName } from '../../../domain/names';
 import { formatDate } from '../../../domain/time';
 import { useCompany } from '../../hooks/useAccount';
 import { useRecordsById } from '../../hooks/useRecords';

@@ -1,5 +1,5 @@
 // One open follow-up, with Snooze and Done. `showsContact` adds the name, its link and Call.
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getFollowUpParentPath } from '../../../domain/followUps';
 import { formatInstant } from '../../../domain/time';
@@ -8,6 +8,7 @@ import { useAccount, useCompany } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCallContact } from '../../hooks/useCallContact';
 import { useFollowUpActions } from '../../hooks/useFollowUpActions';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import { useCachedRecord } from '../../hooks/useRecords';
 import ActionTile from '../common/ActionTile';
 import Badge from '../common/Badge';
@@ -27,7 +28,7 @@ const DUE_BADGES = {
 const FollowUpItem = ({ followUp, dueState, showsContact = false }) => {
   const { id, leadId, contactName, phone, note, dueAt, assigneeId } = followUp;
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
+  const openPath = useOpenPath();
   const { userId } = useAccount();
   const { timeZone } = useCompany();
   const assignee = useCachedRecord('users', assigneeId);
@@ -39,7 +40,7 @@ const FollowUpItem = ({ followUp, dueState, showsContact = false }) => {
 
   const openFollowUp = () =>
     showsContact
-      ? linkTo(getFollowUpParentPath(followUp))
+      ? openPath(getFollowUpParentPath(followUp))
       : navigation.navigate('FollowUpEditor', { followUpId: id });
 
   return (

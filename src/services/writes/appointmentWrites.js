@@ -1,6 +1,5 @@
-// Outbox write types for appointments and installs. A job that was sold offline is created by its
-// quote's acceptance, and an install's appointments by the install, so payloads carry `quoteId`
-// and `installId` as dependencies.
+// Outbox write types for appointments and installs. An install's appointments are created and
+// moved by the install's writes, so their own payloads carry `installId` as a dependency.
 import union from 'lodash-es/union.js';
 import { APPOINTMENT_STATUS_LABELS } from '../../../domain/appointments';
 import { planInstallAppointments } from '../../../domain/installs';
@@ -36,14 +35,13 @@ export const appointmentWrites = {
     ...APPOINTMENT_WRITE,
     isCreate: true,
     describe: ({ id }, records) => `New ${describeAppointment(id, records)}`,
-    listDependencyIds: ({ leadId, customerId, jobId, quoteId }) => [
+    listDependencyIds: ({ leadId, customerId, jobId }) => [
       leadId,
       customerId,
       jobId,
-      quoteId,
     ],
     buildRequest: data => ({ method: 'POST', url: '/appointments', data }),
-    applyLocally: (draft, { quoteId, confirmOverlap, ...fields }, { at }) => {
+    applyLocally: (draft, { confirmOverlap, ...fields }, { at }) => {
       insertAppointmentLocally(draft, fields);
       advanceLeadLocally(draft, fields.leadId, 'scheduled', at);
       if (fields.type === 'install') {
@@ -95,7 +93,7 @@ export const appointmentWrites = {
     describe: ({ jobId }, records) =>
       `Install days for ${describeJob(jobId, records)}`,
     getLinkPath: ({ jobId }) => `/jobs/${jobId}`,
-    listDependencyIds: ({ jobId, quoteId }) => [jobId, quoteId],
+    listDependencyIds: ({ jobId }) => [jobId],
     buildRequest: data => ({
       method: 'POST',
       url: `/jobs/${data.jobId}/installs`,

@@ -11,15 +11,9 @@ export const followUpWrites = {
     isCreate: true,
     getLinkPath,
     describe: ({ id }, records) => `New ${describeFollowUp(id, records)}`,
-    // A job that was sold offline is created by the acceptance of `jobQuoteId`.
-    listDependencyIds: ({ leadId, quoteId, jobId, jobQuoteId }) => [
-      leadId,
-      quoteId,
-      jobId,
-      jobQuoteId,
-    ],
+    listDependencyIds: ({ leadId, quoteId, jobId }) => [leadId, quoteId, jobId],
     buildRequest: data => ({ method: 'POST', url: '/follow-ups', data }),
-    applyLocally: (draft, { jobQuoteId, ...fields }) =>
+    applyLocally: (draft, fields) =>
       draft.insert('followUps', { ...fields, completedAt: null }),
   },
 
