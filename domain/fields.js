@@ -68,8 +68,15 @@ export const textField = (label, { maxLength, ...options }) =>
       : text,
   );
 
-const parseBoundedNumber = (label, text, { min, max, decimalPlaces }) => {
-  const number = parseTypedNumber(text);
+// A discount of "10%" must not become $10, nor a tax of "$8" become 8%.
+const parseBoundedNumber = (
+  label,
+  text,
+  { min, max, decimalPlaces, isMoney = false },
+) => {
+  const number = text.includes(isMoney ? '%' : '$')
+    ? null
+    : parseTypedNumber(text);
   if (number === null) {
     return new ParseFailure(
       /\d,\d/.test(text)
@@ -105,17 +112,27 @@ export const integerField = (label, { min = 0, max, ...options }) =>
 /** Yields a string with exactly `decimalPlaces` decimals, as PostgreSQL returns a numeric column. */
 export const decimalField = (
   label,
-  { min = 0, max, decimalPlaces, ...options },
+  { min = 0, max, decimalPlaces, isMoney, ...options },
 ) =>
   createField(label, options, text => {
-    const result = parseBoundedNumber(label, text, { min, max, decimalPlaces });
+    const result = parseBoundedNumber(label, text, {
+      min,
+      max,
+      decimalPlaces,
+      isMoney,
+    });
     return result instanceof ParseFailure
       ? result
       : result.toFixed(decimalPlaces);
   });
 
 export const moneyField = (label, options = {}) =>
-  decimalField(label, { max: MAX_MONEY, decimalPlaces: 2, ...options });
+  decimalField(label, {
+    max: MAX_MONEY,
+    decimalPlaces: 2,
+    isMoney: true,
+    ...options,
+  });
 
 export const booleanField = (label, options = {}) =>
   createField(label, { defaultValue: false, ...options }, text => {

@@ -1,10 +1,10 @@
 // One unsent change in plain words: what it is, why it waits, and what can be done about it.
-import { useLinkTo } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { formatInstant } from '../../../domain/time';
 import { spacing } from '../../constants/theme';
 import { useAccount, useCompany, useIsOnline } from '../../hooks/useAccount';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useUnsentEntryActions } from '../../hooks/useUnsentEntryActions';
 import { writeTypes } from '../../services/writes';
 import Button from '../common/Button';
@@ -18,7 +18,7 @@ const STALE_EDIT_MESSAGE =
   'Someone else changed this first. Keep your changes to apply them on top of theirs, or discard yours.';
 
 const UnsentChangeCard = ({ entry }) => {
-  const linkTo = useLinkTo();
+  const openLink = useOpenLink();
   const { timeZone } = useCompany();
   const { describe, getLinkPath } = writeTypes[entry.type];
   const description = useStore(useAccount().recordStore, records =>
@@ -36,7 +36,7 @@ const UnsentChangeCard = ({ entry }) => {
       <ListRow
         title={description}
         detail={formatInstant(entry.createdAt, timeZone)}
-        onPress={linkPath ? () => linkTo(linkPath) : undefined}
+        onPress={linkPath ? () => openLink(linkPath) : undefined}
       />
       {entry.state === 'failed' && (
         <Notice

@@ -1,1 +1,5 @@
-export const searchScreens = [];
+import SearchScreen from '../../screens/search/SearchScreen';
+
+export const searchScreens = [
+  { name: 'Search', path: 'search', component: SearchScreen },
+];

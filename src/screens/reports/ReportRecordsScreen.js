@@ -1,5 +1,4 @@
 // The records behind one figure of a report.
-import { useLinkTo } from '@react-navigation/native';
 import { formatMoney } from '../../../domain/numbers';
 import { REPORT_TITLES } from '../../../domain/reports';
 import { formatDate } from '../../../domain/time';
@@ -11,6 +10,7 @@ import Text from '../../components/common/Text';
 import StackScreen from '../../components/layout/StackScreen';
 import SaveCsvButton from '../../components/reports/SaveCsvButton';
 import { usePagedQuery } from '../../hooks/useServerQuery';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import {
   getReportRecordsCsvPath,
   getReportRecordsPath,
@@ -21,7 +21,7 @@ const describeRecord = ({ date, statusLabel, address }) =>
 
 const ReportRecordsScreen = ({ route }) => {
   const { reportName, label, from, to, figureKey } = route.params;
-  const linkTo = useLinkTo();
+  const openLink = useOpenLink();
   const params = { from, to, key: figureKey };
   const { query, items } = usePagedQuery({
     path: getReportRecordsPath(reportName),
@@ -65,7 +65,7 @@ const ReportRecordsScreen = ({ route }) => {
                   <Text variant="strong">{formatMoney(record.amount)}</Text>
                 ) : undefined
               }
-              onPress={() => linkTo(record.path)}
+              onPress={() => openLink(record.path)}
             />
           </ListGroup>
         )}

@@ -1,0 +1,118 @@
+// Search results, grouped by kind of record.
+import { memo } from 'react';
+import {
+  hasSearchResults,
+  MAX_RESULTS_PER_COLLECTION,
+} from '../../../domain/globalSearch';
+import { JOB_STATUS_LABELS } from '../../../domain/jobs';
+import { LEAD_STATUS_LABELS } from '../../../domain/leads';
+import { formatMoney } from '../../../domain/numbers';
+import { useGlobalSearch } from '../../hooks/useGlobalSearch';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import ListGroup from '../common/ListGroup';
+import ListRow from '../common/ListRow';
+import LoadingState from '../common/LoadingState';
+import Notice from '../common/Notice';
+import Text from '../common/Text';
+import SyncBadge from '../sync/SyncBadge';
+
+const GROUPS = [
+  {
+    collectionName: 'leads',
+    caption: 'Leads',
+    icon: 'account-outline',
+    listFacts: lead => [LEAD_STATUS_LABELS[lead.status]],
+  },
+  {
+    collectionName: 'customers',
+    caption: 'Customers',
+    icon: 'home-account',
+    listFacts: () => [],
+  },
+  {
+    collectionName: 'quotes',
+    caption: 'Quotes',
+    icon: 'file-document-outline',
+    listFacts: quote => [quote.number, formatMoney(quote.total)],
+  },
+  {
+    collectionName: 'jobs',
+    caption: 'Jobs',
+    icon: 'hammer',
+    listFacts: job => [JOB_STATUS_LABELS[job.status]],
+  },
+];
+
+const SearchResults = ({ query }) => {
+  const openLink = useOpenLink();
+  const search = useGlobalSearch(query);
+  if (!search) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="Find anyone"
+        message="Searches leads, customers, quotes and jobs, open or closed."
+      />
+    );
+  }
+  const { results, isApproximate, isLoading, error, retry } = search;
+  const hasResults = hasSearchResults(results);
+  const isOffline = error?.code === 'unreachable';
+
+  return (
+    <>
+      {isOffline && (
+        <Notice
+          tone="gray"
+          icon="cloud-off-outline"
+          message="Offline: searching only what’s saved on this device."
+        />
+      )}
+      {hasResults && isApproximate && (
+        <Text variant="secondary">No exact match. These are close:</Text>
+      )}
+      {GROUPS.filter(group => results[group.collectionName].length > 0).map(
+        ({ collectionName, caption, icon, listFacts }) => (
+          <ListGroup key={collectionName} caption={caption}>
+            {results[collectionName].map(record => (
+              <ListRow
+                key={record.id}
+                icon={icon}
+                title={record.name ?? record.customerName}
+                detail={[...listFacts(record), record.address]
+                  .filter(Boolean)
+                  .join(' · ')}
+                trailing={record.syncState && <SyncBadge record={record} />}
+                onPress={() => openLink(`/${collectionName}/${record.id}`)}
+              />
+            ))}
+          </ListGroup>
+        ),
+      )}
+      {Object.values(results).some(
+        records => records.length >= MAX_RESULTS_PER_COLLECTION,
+      ) && (
+        <Text variant="secondary">
+          These are the newest matches. Type more to narrow them down.
+        </Text>
+      )}
+      {isLoading && <LoadingState size="small" />}
+      {error && !isOffline ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        !hasResults &&
+        !isLoading && (
+          <EmptyState
+            icon="magnify"
+            title="No matches"
+            message="Try part of the name, street or phone number."
+          />
+        )
+      )}
+    </>
+  );
+};
+
+export default memo(SearchResults);

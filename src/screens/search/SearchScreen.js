@@ -1,0 +1,24 @@
+// One search over leads, customers, quotes and jobs.
+import { useDeferredValue, useState } from 'react';
+import SearchInput from '../../components/forms/SearchInput';
+import StackScreen from '../../components/layout/StackScreen';
+import SearchResults from '../../components/search/SearchResults';
+
+const SearchScreen = () => {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  return (
+    <StackScreen title="Search">
+      <SearchInput
+        autoFocus
+        label="Search everything"
+        placeholder="Name, phone, address or quote"
+        value={text}
+        onChangeText={setText}
+      />
+      <SearchResults query={query} />
+    </StackScreen>
+  );
+};
+
+export default SearchScreen;
