@@ -46,6 +46,10 @@ export const timeZoneField = (options = {}) =>
 /** Removes the spaces and dashes that people type or paste inside a code. */
 const normalizeCode = text => text.replace(/[\s-]/g, '').toUpperCase();
 
+/** Splits `code` into groups that are easy to copy by hand. */
+export const formatCode = (code, groupLength, separator) =>
+  code.match(new RegExp(`.{1,${groupLength}}`, 'g')).join(separator);
+
 const digitCodeField = digitCount =>
   createField('Code', { required: true }, text => {
     const code = normalizeCode(text);

@@ -1,7 +1,7 @@
 // The company profile that customers see on pages, mail and documents.
 import { object } from 'yup';
 import { timeZoneField } from './accounts.js';
-import { phoneField, textField } from './fields.js';
+import { booleanField, phoneField, textField } from './fields.js';
 import { toLocalDate } from './time.js';
 
 export const companyProfileSchema = object({
@@ -13,6 +13,7 @@ export const companyProfileSchema = object({
     defaultValue: '',
   }),
   timeZone: timeZoneField({ required: true }),
+  isChecklistDismissed: booleanField('Checklist dismissed'),
 });
 
 /** Returns the public path of the company's logo, a PNG, or null when it has none. */

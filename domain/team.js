@@ -4,6 +4,11 @@ import { isOwner, ROLES } from './access.js';
 import { enumField, idField } from './fields.js';
 
 export const ROLE_LABELS = { owner: 'Owner', member: 'Member' };
+export const ROLE_DESCRIPTIONS = {
+  owner: 'Owners see everything, and manage pricing, the team and the company.',
+  member:
+    'Members see the whole schedule, their own leads and jobs, and unassigned leads.',
+};
 export const INVITE_LIFETIME_DAYS = 7;
 export const FORMER_MEMBER_NAME = 'Former team member';
 

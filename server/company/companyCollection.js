@@ -16,6 +16,7 @@ export default {
     'wasteDefaultPct',
     'taxPct',
     'defaultAssigneeId',
+    'isChecklistDismissed',
     'createdAt',
   ],
   computeFields: () => ({ hasIntakeKey: sql`t.intake_key_hash IS NOT NULL` }),

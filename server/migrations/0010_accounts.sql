@@ -16,6 +16,7 @@ CREATE TABLE companies (
   tax_pct numeric(6, 3) NOT NULL DEFAULT 0,
   default_assignee_id uuid,
   intake_key_hash text UNIQUE,
+  is_checklist_dismissed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   deletion_requested_at timestamptz
 );

@@ -1,49 +1,54 @@
 // Sign in, or sign up with a new company.
-import { FormikProvider } from 'formik';
 import moment from 'moment-timezone';
 import { useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { signInSchema, signUpSchema } from '../../../domain/accounts';
-import BrandMark from '../../components/common/BrandMark';
+import AuthField from '../../components/auth/AuthField';
+import AuthForm from '../../components/auth/AuthForm';
+import AuthFrame from '../../components/auth/AuthFrame';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
 import SegmentedControl from '../../components/common/SegmentedControl';
-import Text from '../../components/common/Text';
-import PasswordField from '../../components/forms/PasswordField';
-import TextField from '../../components/forms/TextField';
-import { colors, radii, spacing } from '../../constants/theme';
 import { useForm } from '../../hooks/useForm';
+import { useOpenPrivacyPage } from '../../hooks/useOpenPrivacyPage';
 import { useSession } from '../../hooks/useSession';
+import { useStartSession } from '../../hooks/useStartSession';
 import { signIn, signUp } from '../../services/authService';
 import { toOptions } from '../../utils/toOptions';
 
 const MODE_OPTIONS = toOptions({ signIn: 'Sign in', signUp: 'Sign up' });
 
-const SignInScreen = () => {
-  const session = useSession();
-  const notice = useStore(session.store, state => state.notice);
+const SignInScreen = ({ navigation }) => {
+  const notice = useStore(useSession().store, state => state.notice);
+  const startSession = useStartSession();
+  const openPrivacyPage = useOpenPrivacyPage();
   const [mode, setMode] = useState('signIn');
+  const [needsTwoStepCode, setNeedsTwoStepCode] = useState(false);
   const isSignUp = mode === 'signUp';
+
+  const submitSignIn = async credentials => {
+    try {
+      await startSession(signIn, credentials);
+    } catch (error) {
+      if (error.code !== 'two_step_required' || needsTwoStepCode) {
+        throw error;
+      }
+      setNeedsTwoStepCode(true);
+    }
+  };
+  const submitSignUp = fields =>
+    startSession(signUp, { ...fields, timeZone: moment.tz.guess() });
 
   const form = useForm({
     schema: isSignUp ? signUpSchema : signInSchema,
-    initialValues: { name: '', companyName: '', email: '', password: '' },
-    onSubmit: async values => {
-      const response = isSignUp
-        ? await signUp(session.publicApi, {
-            ...values,
-            timeZone: moment.tz.guess(),
-          })
-        : await signIn(session.publicApi, values);
-      await session.begin(response);
+    initialValues: {
+      name: '',
+      companyName: '',
+      email: '',
+      password: '',
+      twoStepCode: '',
     },
+    onSubmit: isSignUp ? submitSignUp : submitSignIn,
   });
 
   const changeMode = nextMode => {
@@ -52,88 +57,57 @@ const SignInScreen = () => {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView style={styles.screen}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <BrandMark />
-          <View>
-            <Text role="heading" variant="display">
-              {isSignUp ? 'Get started' : 'Welcome back'}
-            </Text>
-            <Text color="secondary">
-              Eavesline runs your roofing business from the truck.
-            </Text>
-          </View>
-          {notice && <Notice tone="amber" message={notice} />}
-          <SegmentedControl
-            label="Sign in or sign up"
-            value={mode}
-            options={MODE_OPTIONS}
-            onChange={changeMode}
+    <AuthFrame
+      title={isSignUp ? 'Get started' : 'Welcome back'}
+      message="Eavesline runs your roofing business from the truck."
+    >
+      {notice && <Notice tone="amber" message={notice} />}
+      <SegmentedControl
+        label="Sign in or sign up"
+        value={mode}
+        options={MODE_OPTIONS}
+        onChange={changeMode}
+      />
+      {isSignUp ? (
+        <AuthForm key="signUp" form={form} submitLabel="Create account">
+          <AuthField type="companyName" />
+          <AuthField type="name" />
+          <AuthField type="email" />
+          <AuthField
+            type="newPassword"
+            name="password"
+            label="Password"
+            isLast
           />
-          <FormikProvider value={form}>
-            {isSignUp && (
-              <>
-                <TextField
-                  name="companyName"
-                  label="Company name"
-                  kind="name"
-                  icon="home-roof"
-                  boxStyle={styles.tall}
-                />
-                <TextField
-                  name="name"
-                  label="Your name"
-                  kind="name"
-                  autoComplete="name"
-                  icon="account-outline"
-                  boxStyle={styles.tall}
-                />
-              </>
-            )}
-            <TextField
-              name="email"
-              label="E-mail"
-              kind="email"
-              icon="email-outline"
-              boxStyle={styles.tall}
+        </AuthForm>
+      ) : (
+        <AuthForm key="signIn" form={form} submitLabel="Sign in">
+          <AuthField type="email" />
+          <AuthField type="password" isLast />
+          {needsTwoStepCode && (
+            <AuthField
+              type="code"
+              name="twoStepCode"
+              hint="From your authenticator app, or a recovery code."
+              inputMode="text"
+              autoCapitalize="characters"
+              autoFocus
+              isLast
             />
-            <PasswordField
-              name="password"
-              label="Password"
-              isNew={isSignUp}
-              icon="lock-outline"
-              enterKeyHint="go"
-              onSubmitEditing={() => form.submit()}
-              boxStyle={styles.tall}
-            />
-          </FormikProvider>
-          <Button
-            label={isSignUp ? 'Create account' : 'Sign in'}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-            style={styles.tall}
-          />
-        </ScrollView>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+          )}
+        </AuthForm>
+      )}
+      {isSignUp ? (
+        <Button variant="text" label="Privacy" onPress={openPrivacyPage} />
+      ) : (
+        <Button
+          variant="text"
+          label="Forgot password?"
+          onPress={() => navigation.navigate('PasswordReset')}
+        />
+      )}
+    </AuthFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.surface },
-  content: {
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-    padding: spacing.xl,
-    paddingTop: 2 * spacing.xl,
-    gap: spacing.lg,
-  },
-  tall: { minHeight: 56, borderRadius: radii.largeCard },
-});
 
 export default SignInScreen;
