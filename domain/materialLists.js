@@ -1,6 +1,6 @@
 // A job's material list: what is stored, and the rules for editing and mailing it.
 import mapValues from 'lodash-es/mapValues.js';
-import { array, object } from 'yup';
+import { object } from 'yup';
 import {
   dateField,
   decimalField,
@@ -8,6 +8,7 @@ import {
   integerField,
   textField,
 } from './fields.js';
+import { listField } from './listField.js';
 import { MATERIALS } from './materials.js';
 
 const MAX_EXTRA_ITEM_COUNT = 100;
@@ -25,14 +26,12 @@ const extraItemSchema = object({
   description: textField('Item', { required: true, maxLength: 500 }),
   quantity: decimalField('Quantity', {
     required: true,
-    min: 0.01,
+    min: 0.001,
     max: MAX_QUANTITY,
-    decimalPlaces: 2,
+    decimalPlaces: 3,
   }),
   unit: textField('Unit', { maxLength: 30, defaultValue: '' }),
-})
-  .typeError('Each item needs a description and a quantity.')
-  .nonNullable('Each item needs a description and a quantity.');
+});
 
 export const materialListSchema = object({
   ...mapValues(LENGTH_LABELS, label =>
@@ -50,14 +49,9 @@ export const materialListSchema = object({
   )
     .typeError('Quantities must be given by material.')
     .nonNullable('Quantities must be given by material.'),
-  extraItems: array(extraItemSchema)
-    .typeError('Items must be a list.')
-    .nonNullable('Items must be a list.')
-    .max(
-      MAX_EXTRA_ITEM_COUNT,
-      `A list can have up to ${MAX_EXTRA_ITEM_COUNT} added items.`,
-    )
-    .default([]),
+  extraItems: listField('Added items', extraItemSchema, {
+    maxCount: MAX_EXTRA_ITEM_COUNT,
+  }),
 });
 
 export const materialOrderSchema = object({

@@ -1,5 +1,4 @@
 import pick from 'lodash-es/pick.js';
-import { getJobDocumentFilename } from '../../domain/jobDocuments.js';
 import {
   createRequestContext,
   handleRead,
@@ -8,8 +7,6 @@ import {
 } from '../http/handlers.js';
 import { getJob } from '../jobs/jobQueries.js';
 import { consumeLimit } from '../limits/limitPolicies.js';
-import { renderMaterialListPdf } from '../pdf/materialListPdf.js';
-import { sendPdf } from '../pdf/renderPdf.js';
 import { getCoverage, updateCoverage } from './coverage.js';
 import materialListCollection from './materialListCollection.js';
 import { getMaterialList, updateMaterialList } from './materialLists.js';
@@ -17,16 +14,6 @@ import { mailMaterialList } from './materialOrders.js';
 
 const readMaterialList = async (context, { params }) =>
   getMaterialList(context, await getJob(context, params.id));
-
-const sendMaterialListPdf = async (context, { params }, reply) => {
-  const job = await getJob(context, params.id);
-  const content = await renderMaterialListPdf(
-    context,
-    job,
-    await getMaterialList(context, job),
-  );
-  return sendPdf(reply, content, getJobDocumentFilename(job, 'materials'));
-};
 
 const consumeMailLimit = async request => {
   const context = createRequestContext(request);
@@ -56,7 +43,6 @@ export default async api => {
       updateMaterialList(context, params.id, body),
     ),
   );
-  api.get('/jobs/:id/materials/pdf', handleRead(sendMaterialListPdf));
   api.post(
     '/jobs/:id/materials/send',
     { preHandler: consumeMailLimit },

@@ -24,6 +24,13 @@ const MAX_HEADING_POSITION = 0.86;
 // Each returns a list of nodes, which is empty when the block has nothing to show.
 const BLOCK_LAYOUTS = {
   text: ({ text }) => (text ? [{ text }] : []),
+  banner: ({ title, text }) => [
+    {
+      alignment: 'center',
+      margin: [24, 14],
+      stack: [{ text: title, style: 'banner' }, text],
+    },
+  ],
   facts: layOutFacts,
   table: layOutTable,
   totals: layOutTotals,

@@ -2,7 +2,7 @@
 import { formatQuantity } from '../../domain/materials.js';
 import { formatPhone } from '../../domain/phones.js';
 import { formatDate, formatInstant } from '../../domain/time.js';
-import { renderPdf } from './renderPdf.js';
+import { LONG_DATE_FORMAT, renderPdf } from './renderPdf.js';
 
 export const describeMaterialTable = items => ({
   type: 'table',
@@ -37,7 +37,7 @@ export const renderMaterialListPdf = (context, job, list) => {
       },
       {
         label: 'Date',
-        value: formatInstant(now, company.timeZone, 'MMMM D, YYYY'),
+        value: formatInstant(now, company.timeZone, LONG_DATE_FORMAT),
         detail: list.isRevision && 'Replaces the earlier list for this job',
       },
     ],

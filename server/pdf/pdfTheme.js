@@ -21,6 +21,7 @@ export const DEFAULT_STYLE = {
 export const STYLES = {
   companyName: { fontSize: 17, bold: true, color: COLORS.title },
   documentTitle: { fontSize: 17, bold: true, color: COLORS.brand },
+  banner: { fontSize: 22, bold: true, color: COLORS.title, marginBottom: 6 },
   heading: { fontSize: 12, bold: true, color: COLORS.brand, marginBottom: 6 },
   label: { fontSize: 8.5, bold: true, color: COLORS.secondary },
   strong: { bold: true, color: COLORS.title },

@@ -31,13 +31,10 @@ const layOutPhoto = photo => {
   };
 };
 
-/** A null entry leaves its cell empty. */
 export const layOutPhotos = ({ photos }) =>
   chunk(photos, 2).map((row, rowIndex) => ({
     unbreakable: true,
-    columns: row.map(photo =>
-      photo ? layOutPhoto(photo) : { width: PHOTO_BOX.width, text: '' },
-    ),
+    columns: row.map(layOutPhoto),
     columnGap: COLUMN_GAP,
     marginTop: rowIndex === 0 ? 0 : 10,
   }));
@@ -57,11 +54,11 @@ const layOutSignatureLine = (label, width) => ({
   ],
 });
 
-const layOutBlankLines = () => ({
+const layOutBlankLines = label => ({
   marginTop: 36,
   columnGap: COLUMN_GAP,
   columns: [
-    layOutSignatureLine('Customer’s signature', SIGNATURE_BOX.width),
+    layOutSignatureLine(label, SIGNATURE_BOX.width),
     layOutSignatureLine(
       'Date',
       CONTENT_WIDTH - SIGNATURE_BOX.width - COLUMN_GAP,
@@ -70,7 +67,11 @@ const layOutBlankLines = () => ({
 });
 
 /** `signature` comes from describeSignature. Without one, the lines are left blank for a pen. */
-export const layOutSignature = ({ notice, signature }) => [
+export const layOutSignature = ({
+  notice,
+  signature,
+  label = 'Customer’s signature',
+}) => [
   {
     unbreakable: true,
     stack: [
@@ -85,7 +86,7 @@ export const layOutSignature = ({ notice, signature }) => [
             { ...layOutInk(signature), marginBottom: 3 },
             layOutSignatureLine(signature.summary, SIGNATURE_BOX.width),
           ]
-        : [layOutBlankLines()]),
+        : [layOutBlankLines(label)]),
     ],
   },
 ];

@@ -8,6 +8,8 @@ import { describeSignature } from '../../domain/signatures.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { readFile } from '../files/fileStore.js';
 
+export const LONG_DATE_FORMAT = 'MMMM D, YYYY';
+
 // Threads start on demand, and an idle one does not keep the process alive.
 const workerPool = new Piscina({
   filename: new URL('./pdfWorker.js', import.meta.url).href,
@@ -28,7 +30,7 @@ const describeCompany = ({ name, address, phone, licenseNumber }) => ({
 const selectPhotos = ({ db, company }, blocks) => {
   const photoIds = blocks
     .flatMap(block => block.photos ?? [])
-    .map(photo => photo?.id);
+    .map(photo => photo.id);
   return db.queryRows(sql`
     SELECT id, width, height, annotations, print_file_id FROM photos
     WHERE company_id = ${company.id} AND id = ANY(${photoIds})`);
@@ -54,12 +56,13 @@ const readImages = async (context, photos) => {
  * text, and falsy facts, blocks and rows are skipped. Each block has a `type` and an optional `heading`:
  *
  * - `text`: `text`
+ * - `banner`: `title`, `text`
  * - `facts`: `facts: [{ label, value, detail? }]`
  * - `table`: `columns: [{ label, isNumeric? }]`, `rows: [[text | { text, detail }]]`
  * - `totals`: `rows: [{ label, value, isTotal? }]`
  * - `options`: `options: [{ name, price, lines, badge? }]`
- * - `photos`: `photos: [{ id, caption?, annotations? } | null]`, two to a row. The caller has checked access.
- * - `signature`: `notice?`, `signature?`
+ * - `photos`: `photos: [{ id, caption?, annotations? }]`, two to a row. The caller has checked access.
+ * - `signature`: `notice?`, `signature?`, and `label?` for the blank line
  */
 export const renderPdf = async (context, description) => {
   const blocks = description.blocks.filter(Boolean);
@@ -70,8 +73,8 @@ export const renderPdf = async (context, description) => {
   const resolveBlock = ({ photos, signature, ...block }) => ({
     ...block,
     photos: photos
-      ?.filter(photo => !photo || images[photo.id])
-      .map(photo => photo && { ...storedPhotosById[photo.id], ...photo }),
+      ?.filter(photo => images[photo.id])
+      .map(photo => ({ ...storedPhotosById[photo.id], ...photo })),
     signature:
       signature && describeSignature(signature, context.company.timeZone),
   });

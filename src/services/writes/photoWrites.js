@@ -1,4 +1,7 @@
 // Outbox write types for photos.
+import { API_PATH } from '../apiClient';
+import { getPhotoImagePath } from '../photoService';
+
 // A 2,048 px photo is about 1 MB, which takes this long at 50 kbit/s.
 const UPLOAD_TIMEOUT_MS = 180000;
 
@@ -45,7 +48,12 @@ export const photoWrites = {
         uploadedById: userId,
         ...payload,
       }),
-    cleanUp: ({ fileKey }, { device }) => device.photoFiles.remove(fileKey),
+    // The file becomes the cached image, so a photo uploaded from the roof still shows with no signal.
+    cleanUp: ({ id, fileKey }, { device }) =>
+      device.remoteImages.adoptPhoto({
+        url: `${device.serverUrl}${API_PATH}${getPhotoImagePath(id, 'full')}`,
+        fileKey,
+      }),
   },
 
   'photo.update': {
