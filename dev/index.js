@@ -6,7 +6,7 @@ import { parseServerUrl } from '../src/device/serverUrl';
 import { createNotifeeGateway } from './notifeeGateway';
 
 registerApp({
-  serverUrl: parseServerUrl(EAVESLINE_SERVER_URL ?? 'http://localhost:3000', {
+  serverUrl: parseServerUrl(EAVESLINE_SERVER_URL || 'http://localhost:3000', {
     plainHttpHosts: ['localhost'],
   }),
   pushGateway: createNotifeeGateway(),

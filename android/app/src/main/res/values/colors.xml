@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#f2f6ff</color>
+    <color name="accent">#2563eb</color>
+</resources>

@@ -1,0 +1,143 @@
+// Everything that can be checked of the phone build without an SDK, and what each entry point ships.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { relative, resolve } from 'node:path';
+import { describe, test } from 'node:test';
+import { promisify } from 'node:util';
+import difference from 'lodash-es/difference.js';
+import { build } from 'vite';
+
+const OUTPUT_DIRECTORY = resolve('build/bundles');
+const PLATFORMS = ['android', 'ios'];
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${{ darwin: 'osx', linux: 'linux64', win32: 'win64' }[process.platform]}-bin/hermesc`;
+const UNSHIPPED_PATTERN = /^(dev|test|bench)\//;
+
+const runCommand = (command, args) =>
+  promisify(execFile)(command, args, { maxBuffer: Infinity });
+
+const runReactNative = (...args) =>
+  runCommand(process.execPath, ['node_modules/react-native/cli.js', ...args]);
+
+const readJson = async path => JSON.parse(await readFile(path, 'utf8'));
+const toProjectPath = path => relative('.', path).replaceAll('\\', '/');
+const filterPaths = (paths, pattern) =>
+  paths.filter(path => pattern.test(path));
+
+/** Uses the options of a Hermes release build. Resolves to the bundle's path and its source files. */
+const bundleEntry = async (entryFile, platform) => {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}-${entryFile.replace('/', '-')}`;
+  await runReactNative(
+    'bundle',
+    `--entry-file=${entryFile}`,
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--max-workers=1',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  );
+  const { sources } = await readJson(`${bundlePath}.map`);
+  return { bundlePath, sources: sources.map(toProjectPath) };
+};
+
+const listNativePackages = async () => {
+  const { dependencies } = await readJson('package.json');
+  const names = [];
+  for (const name of difference(Object.keys(dependencies), ['react-native'])) {
+    const filenames = await readdir(`node_modules/${name}`);
+    if (filenames.some(filename => filename.endsWith('.podspec'))) {
+      names.push(name);
+    }
+  }
+  return names;
+};
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
+describe('phone bundles', { concurrency: true }, () => {
+  for (const platform of PLATFORMS) {
+    test(platform, async t => {
+      const { bundlePath, sources } = await bundleEntry('index.js', platform);
+
+      await t.test('index.js ships nothing from dev/ or test/', () => {
+        assert.ok(sources.includes('App.js'));
+        assert.deepEqual(filterPaths(sources, UNSHIPPED_PATTERN), []);
+      });
+
+      await t.test('index.js ships no server, browser or notifee code', () => {
+        assert.deepEqual(
+          filterPaths(
+            sources,
+            /^(server|web|node_modules\/(@notifee|react-native-web|react-dom))\//,
+          ),
+          [],
+        );
+      });
+
+      await t.test('hermesc compiles the bundle', async () => {
+        const bytecodePath = `${bundlePath}.hbc`;
+        await runCommand(HERMESC_PATH, [
+          '-O',
+          '-w',
+          '-emit-binary',
+          '-out',
+          bytecodePath,
+          bundlePath,
+        ]);
+        assert.ok((await stat(bytecodePath)).size > 0);
+      });
+
+      await t.test(
+        'dev/index.js adds the gateway and nothing else',
+        async () => {
+          const devBundle = await bundleEntry('dev/index.js', platform);
+          const addedSources = difference(devBundle.sources, sources);
+          assert.deepEqual(
+            filterPaths(
+              addedSources,
+              /^(?!node_modules\/(@notifee|@babel\/runtime|lodash-es)\/)/,
+            ),
+            ['dev/index.js', 'dev/notifeeGateway.js'],
+          );
+        },
+      );
+
+      await t.test('every native package is autolinked', async () => {
+        const { stdout } = await runReactNative('config');
+        const linkedNames = Object.values(JSON.parse(stdout).dependencies)
+          .filter(dependency => dependency.platforms[platform])
+          .map(dependency => dependency.name);
+        assert.deepEqual(
+          new Set(linkedNames),
+          new Set(await listNativePackages()),
+        );
+      });
+
+      await t.test('codegen accepts every native module', async () => {
+        const outputPath = `${OUTPUT_DIRECTORY}/codegen-${platform}`;
+        await runReactNative(
+          'codegen',
+          `--platform=${platform}`,
+          `--outputPath=${outputPath}`,
+        );
+        const paths = await readdir(outputPath, { recursive: true });
+        assert.notDeepEqual(filterPaths(paths, /rnscreens/), []);
+      });
+    });
+  }
+});
+
+test('the browser build ships nothing from dev/ or test/', async () => {
+  const { output } = await build({
+    configFile: 'vite.config.mjs',
+    logLevel: 'error',
+    build: { outDir: `${OUTPUT_DIRECTORY}/web`, minify: false },
+  });
+  const sources = output
+    .flatMap(chunk => chunk.moduleIds ?? [])
+    .map(toProjectPath);
+  assert.ok(sources.includes('App.js'));
+  assert.deepEqual(filterPaths(sources, UNSHIPPED_PATTERN), []);
+});
