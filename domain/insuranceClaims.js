@@ -1,6 +1,7 @@
 // An insurance claim's input rules, and what the carrier and the homeowner each owe.
 import Big from 'big.js';
 import { object } from 'yup';
+import { findEntry } from './entryLists.js';
 import {
   booleanField,
   dateField,
@@ -102,3 +103,19 @@ export const calculateClaim = (claim, jobs) => {
     homeownerOwes: clampToZero(homeownerOwes).toFixed(2),
   };
 };
+
+/** The payment takes the check's id, so a check is counted on the job at most once. */
+export const buildCheckPayment = (claim, check, paymentDate) => ({
+  id: check.id,
+  kind: 'payment',
+  method: 'check',
+  amount: check.amount,
+  reference: `${claim.carrier} ${check.reference}`.trim(),
+  paymentDate,
+});
+
+export const findCheckPayment = (check, jobs) =>
+  findEntry(
+    jobs.flatMap(job => job.payments),
+    check.id,
+  );

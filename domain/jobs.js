@@ -56,6 +56,9 @@ export const jobCancellationSchema = reasonSchema.shape({
   charge: moneyField('Amount to keep', { defaultValue: '0.00' }),
 });
 
+export const isJobSettled = job =>
+  !OPEN_JOB_STATUSES.includes(job.status) && new Big(job.balance).eq(0);
+
 export const buildStatusChanges = (status, at) => ({
   status,
   statusChangedAt: at,

@@ -2,7 +2,13 @@
 import Big from 'big.js';
 import { object } from 'yup';
 import { dateField, enumField, moneyField, textField } from './fields.js';
-import { isRefund } from './jobLedger.js';
+import { calculateDeposit } from './invoices.js';
+import {
+  excludeVoided,
+  isPositive,
+  isRefund,
+  negateAmount,
+} from './jobLedger.js';
 import { formatMoney } from './numbers.js';
 import { InputError } from './validation.js';
 
@@ -42,4 +48,33 @@ export const assertPaymentAllowed = (job, payment, today) => {
   if (payment.paymentDate > today) {
     throw new InputError({ paymentDate: 'The date can’t be in the future.' });
   }
+};
+
+/** Returns the refund owed, the amount due now or the agreed deposit, or null when nothing is expected. */
+export const suggestPaymentAmount = (job, kind) => {
+  const awaitsDeposit = job.status === 'pending' && !isPositive(job.paidTotal);
+  const amounts =
+    kind === 'refund'
+      ? [negateAmount(job.balance)]
+      : [job.dueNow, awaitsDeposit ? calculateDeposit(job) : 0];
+  return amounts.find(isPositive) ?? null;
+};
+
+const isSamePayment = (first, second) =>
+  ['kind', 'amount', 'method'].every(key => first[key] === second[key]) &&
+  (first.reference && second.reference
+    ? first.reference === second.reference
+    : first.paymentDate === second.paymentDate);
+
+/** Returns a message when `payment` is probably a mistake, and null otherwise. */
+export const findPaymentWarning = (job, payment) => {
+  if (
+    excludeVoided(job.payments).some(other => isSamePayment(other, payment))
+  ) {
+    return `This job already has a ${payment.kind} just like it.`;
+  }
+  const excessAmount = new Big(payment.amount).minus(job.balance);
+  return !isRefund(payment) && excessAmount.gt(0)
+    ? `It’s more than the balance, so ${formatMoney(excessAmount)} will show as a refund owed.`
+    : null;
 };

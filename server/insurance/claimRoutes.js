@@ -7,9 +7,9 @@ import {
 } from '../../domain/insuranceClaims.js';
 import { validateInput } from '../../domain/validation.js';
 import { listRecordPage } from '../access/paging.js';
-import { getRecord, selectRecords } from '../access/records.js';
+import { getRecord } from '../access/records.js';
 import { handleRead, handleWrite } from '../http/handlers.js';
-import jobCollection from '../jobs/jobCollection.js';
+import { selectLeadJobs } from '../jobs/jobQueries.js';
 import claimCollection from './claimCollection.js';
 import { removeClaimEntry, saveClaim, saveClaimEntry } from './claims.js';
 
@@ -29,10 +29,7 @@ const getClaim = (context, { params }) =>
 
 const getClaimAmounts = async (context, request) => {
   const claim = await getClaim(context, request);
-  const jobs = await selectRecords(context, jobCollection, {
-    where: sql`t.lead_id = ${claim.id}`,
-  });
-  return calculateClaim(claim, jobs);
+  return calculateClaim(claim, await selectLeadJobs(context, claim.id));
 };
 
 export default async api => {

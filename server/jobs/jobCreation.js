@@ -1,4 +1,5 @@
-// Turns an accepted quote into a job.
+// Turns an accepted quote into a job. The job takes the quote's id, so writes queued behind an
+// offline acceptance find it even when another acceptance arrived first.
 import sql from 'sql-template-tag';
 import { buildSiteSearchText } from '../../domain/jobs.js';
 import { formatMoney } from '../../domain/numbers.js';
@@ -9,7 +10,7 @@ import { reloadJob } from './jobQueries.js';
 /** Resolves to the quote's job, creating it on the first call. The caller holds the quote's lock. */
 export const createJobFromQuote = async (
   context,
-  { id, quoteId, leadId, customerId, soldById, address, scope, contractTotal },
+  { quoteId, leadId, customerId, soldById, address, scope, contractTotal },
 ) => {
   const { db, company, now } = context;
   const existingJob = await db.queryRow(
@@ -23,7 +24,7 @@ export const createJobFromQuote = async (
   );
   const siteSearchText = buildSiteSearchText({ address, scope });
   const job = await insertRow(db, 'jobs', {
-    id: id ?? undefined,
+    id: quoteId,
     companyId: company.id,
     quoteId,
     leadId,

@@ -1,19 +1,13 @@
-// Status changes, cancelling and reopening.
+// Status changes. Any status can follow any other, so that a mis-tap can be taken back.
 import {
-  assertCancellationCharge,
-  buildCancellationChanges,
   buildStatusChanges,
   JOB_STATUS_LABELS,
-  jobCancellationSchema,
   jobStatusSchema,
 } from '../../domain/jobs.js';
-import { formatMoney } from '../../domain/numbers.js';
 import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
-import { reconcileJob } from '../billing/reconcileJob.js';
 import { lockRow, updateRow } from '../database/rows.js';
-import { listOwnerIds } from '../team/userQueries.js';
-import { listJobUserIds, notifyOfJob, recordJobActivity } from './jobEvents.js';
+import { notifyOfJob, recordJobActivity } from './jobEvents.js';
 import { assertNotCancelled, lockJob, reloadJob } from './jobQueries.js';
 
 const recordStatusActivity = (context, jobId, status, at) =>
@@ -52,55 +46,14 @@ export const changeJobStatus = async (context, jobId, input) => {
     return job;
   }
   const at = clampToPast(reportedAt, context.now);
-  await recordStatusActivity(context, job.id, status, at);
-  // A change that syncs late joins the timeline but does not undo a newer one.
-  const isSuperseded = job.statusChangedAt !== null && at < job.statusChangedAt;
-  return isSuperseded
-    ? job
-    : saveStatus(context, job.id, buildStatusChanges(status, at));
-};
-
-const saveContractStatus = async (context, jobId, changes, activity) => {
-  await updateRow(context, 'jobs', jobId, changes);
-  await recordJobActivity(context, jobId, activity);
-  const job = await reconcileJob(context, jobId);
-  await notifyOfJob(context, job, {
-    title: activity.summary,
-    userIds: [...listJobUserIds(job), ...(await listOwnerIds(context))],
-  });
-  return job;
-};
-
-export const cancelJob = async (context, jobId, input) => {
-  const job = await lockJob(context, jobId);
-  const cancellation = validateInput(jobCancellationSchema, input);
-  assertNotCancelled(job);
-  assertCancellationCharge(job, cancellation);
-  return saveContractStatus(
-    context,
-    job.id,
-    buildCancellationChanges(cancellation, context.now),
-    {
-      kind: 'cancelled',
-      summary: 'Job cancelled',
-      details: [
-        { label: 'Reason', value: cancellation.reason },
-        { label: 'Amount kept', value: formatMoney(cancellation.charge) },
-      ],
-    },
-  );
-};
-
-export const reopenJob = async (context, jobId) => {
-  const job = await lockJob(context, jobId);
-  if (job.status !== 'cancelled') {
+  if (job.statusChangedAt && at < job.statusChangedAt) {
+    await recordJobActivity(context, job.id, {
+      kind: 'status_superseded',
+      summary: `Marked ${JOB_STATUS_LABELS[status]} with no signal; the later change stands`,
+      at,
+    });
     return job;
   }
-  // No timestamp, so a status change queued behind the reopening is not superseded by it.
-  return saveContractStatus(
-    context,
-    job.id,
-    buildStatusChanges('pending', null),
-    { kind: 'reopened', summary: 'Job reopened' },
-  );
+  await recordStatusActivity(context, job.id, status, at);
+  return saveStatus(context, job.id, buildStatusChanges(status, at));
 };

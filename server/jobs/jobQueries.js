@@ -10,7 +10,7 @@ import {
 import { OWED_FILTERS } from '../../domain/receivables.js';
 import { validateInput } from '../../domain/validation.js';
 import { listRecordPage, whereSearchMatches } from '../access/paging.js';
-import { getRecord, lockRecord } from '../access/records.js';
+import { getRecord, lockRecord, selectRecords } from '../access/records.js';
 import { lockRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import jobCollection, {
@@ -38,6 +38,12 @@ export const getJob = (context, jobId) =>
 /** Reads a job whose access was checked earlier, even if the user has since left its crew. */
 export const reloadJob = (context, jobId) =>
   getJob({ ...context, user: null }, jobId);
+
+export const selectLeadJobs = (context, leadId) =>
+  selectRecords(context, jobCollection, {
+    where: sql`t.lead_id = ${leadId}`,
+    orderBy: sql`t.created_at`,
+  });
 
 export const lockJob = (context, jobId) =>
   lockRecord(context, jobCollection, jobId);

@@ -1,7 +1,8 @@
 import { listActivity } from '../activity/activity.js';
 import { handleRead, handleWrite } from '../http/handlers.js';
+import { cancelJob, reopenJob } from './jobCancellation.js';
 import { updateJob } from './jobEdits.js';
-import { cancelJob, changeJobStatus, reopenJob } from './jobProgress.js';
+import { changeJobStatus } from './jobProgress.js';
 import { getJob, listJobs } from './jobQueries.js';
 
 const handleJobWrite = writeJob =>

@@ -28,4 +28,5 @@ CREATE TABLE change_orders (
   FOREIGN KEY (company_id, created_by_id) REFERENCES users (company_id, id) DEFERRABLE
 );
 CREATE INDEX ON change_orders (company_id, job_id);
+CREATE INDEX ON change_orders (company_id, created_at DESC, id DESC);
 CALL track_changes('change_orders');

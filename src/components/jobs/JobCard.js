@@ -1,4 +1,4 @@
-// A row of a job list: customer, amount, address and badges. It opens the job unless `onPress` is given.
+// A row of a job list: customer, amount, address and badges.
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,12 +15,11 @@ const JobCard = ({
   job,
   amount = job.contractTotal,
   badge = <BalanceBadge job={job} />,
-  onPress,
 }) => {
   const navigation = useNavigation();
   const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
   return (
-    <Card onPress={onPress ?? openJob} style={styles.card}>
+    <Card onPress={openJob} style={styles.card}>
       <Row>
         <Text variant="strong" numberOfLines={1} style={styles.name}>
           {job.customerName}

@@ -1,5 +1,4 @@
-// Outbox write types for jobs. A job that was sold offline is created by its quote's
-// acceptance, so payloads carry `quoteId` as a dependency.
+// Outbox write types for jobs.
 import { calculateJobTotals, planCreditNotes } from '../../../domain/jobLedger';
 import {
   buildCancellationChanges,
@@ -25,6 +24,8 @@ export const insertJobLocally = (draft, fields, at) => {
     createdAt: at,
     updatedAt: at,
     ...fields,
+    id: fields.quoteId,
+    isQueued: true,
   };
   draft.insert('jobs', { ...job, ...calculateJobTotals(job) });
   draft.insert('jobCosts', { id: job.id, items: [] });
@@ -54,14 +55,11 @@ export const describeJob = (jobId, records) => {
   return customerName ? `${customerName}’s job` : 'a job';
 };
 
-const JOB_WRITE = {
-  getLinkPath: ({ id }) => `/jobs/${id}`,
-  listDependencyIds: ({ quoteId }) => [quoteId],
-};
+const getLinkPath = ({ id }) => `/jobs/${id}`;
 
 export const jobWrites = {
   'job.update': {
-    ...JOB_WRITE,
+    getLinkPath,
     describe: ({ id }, records) => `Crew for ${describeJob(id, records)}`,
     buildRequest: ({ id, changes }) => ({
       method: 'PATCH',
@@ -72,7 +70,7 @@ export const jobWrites = {
   },
 
   'job.changeStatus': {
-    ...JOB_WRITE,
+    getLinkPath,
     describe: ({ id, status }, records) =>
       `${JOB_STATUS_LABELS[status]}: ${describeJob(id, records)}`,
     buildRequest: ({ id, status, at }) => ({
@@ -87,7 +85,7 @@ export const jobWrites = {
   },
 
   'job.cancel': {
-    ...JOB_WRITE,
+    getLinkPath,
     describe: ({ id }, records) => `Cancel ${describeJob(id, records)}`,
     buildRequest: ({ id, reason, charge }) => ({
       method: 'POST',
@@ -101,7 +99,7 @@ export const jobWrites = {
   },
 
   'job.reopen': {
-    ...JOB_WRITE,
+    getLinkPath,
     describe: ({ id }, records) => `Reopen ${describeJob(id, records)}`,
     buildRequest: ({ id }) => ({
       method: 'POST',

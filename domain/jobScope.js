@@ -1,0 +1,59 @@
+// The scope that a job keeps from its accepted quote, worded for display.
+import Big from 'big.js';
+import { isPositive, negateAmount } from './jobLedger.js';
+import { formatNumber, roundToCents } from './numbers.js';
+import { calculateLineAmount, describeQuantity } from './quoteLineItems.js';
+import { describeSection } from './quoteRoof.js';
+import { TIER_LABELS } from './quoteTiers.js';
+
+export const presentLineItem = item => ({
+  title: item.description,
+  detail: describeQuantity(item),
+  amount: roundToCents(calculateLineAmount(item)),
+});
+
+const listRoofFacts = scope =>
+  [
+    { label: 'Squares', value: scope.squares },
+    { label: 'Waste included', value: `${scope.wastePct}%` },
+    { label: 'Material', value: scope.product || TIER_LABELS[scope.tier] },
+    { label: 'Warranty', value: scope.warranty },
+    ...scope.sections.map(section => ({
+      label: section.name,
+      value: describeSection(section),
+    })),
+  ].filter(fact => fact.value);
+
+/** Returns the tax line of a priced document, or null when it has no tax. */
+export const buildTaxRow = ({ taxPct, subtotal, total }) => {
+  const tax = new Big(total).minus(subtotal);
+  return tax.eq(0)
+    ? null
+    : { label: `Tax (${formatNumber(taxPct)}%)`, amount: tax.toFixed(2) };
+};
+
+export const presentJobScope = scope => {
+  const hasRoof = isPositive(scope.squares);
+  return {
+    roofFacts: hasRoof ? listRoofFacts(scope) : [],
+    lines: [
+      hasRoof && {
+        description: 'Roof',
+        qty: scope.squares,
+        unit: 'squares',
+        unitPrice: scope.pricePerSquare,
+      },
+      ...scope.lineItems,
+    ]
+      .filter(Boolean)
+      .map(presentLineItem),
+    totalRows: [
+      isPositive(scope.discount) && {
+        label: 'Discount',
+        amount: negateAmount(scope.discount),
+      },
+      buildTaxRow(scope),
+      { label: 'Sold for', amount: scope.total, isTotal: true },
+    ].filter(Boolean),
+  };
+};

@@ -1,0 +1,44 @@
+// The PDF of an invoice or a credit note.
+import { describeInvoiceDocument } from '../../domain/invoiceDocument.js';
+import { INVOICE_STATUS_LABELS } from '../../domain/invoices.js';
+import { formatMoney } from '../../domain/numbers.js';
+import { formatInstant } from '../../domain/time.js';
+import { renderPdf, sendPdf } from '../pdf/renderPdf.js';
+import { readBillTo } from './invoiceQueries.js';
+
+export const buildTotalsBlock = amountRows => ({
+  type: 'totals',
+  rows: amountRows.map(({ amount, ...row }) => ({
+    ...row,
+    value: formatMoney(amount),
+  })),
+});
+
+export const sendInvoicePdf = async (context, reply, job, invoice) => {
+  const { title, facts, amountRows, statementRows } = describeInvoiceDocument(
+    job,
+    invoice,
+  );
+  const billTo = await readBillTo(context, invoice.id);
+  const pdf = await renderPdf(context, {
+    title: invoice.voidedAt ? `VOID ${title.toLowerCase()}` : title,
+    number: invoice.number,
+    facts: [
+      { label: 'Bill to', value: billTo.name, detail: billTo.address },
+      job.address && { label: 'Job site', value: job.address },
+      ...facts,
+      { label: 'Status', value: INVOICE_STATUS_LABELS[invoice.status] },
+    ],
+    blocks: [
+      { type: 'text', text: invoice.note },
+      buildTotalsBlock(amountRows),
+      {
+        type: 'table',
+        heading: `Your account on ${formatInstant(context.now, context.company.timeZone, 'MMM D, YYYY')}`,
+        columns: [{ label: 'Item' }, { label: 'Amount', isNumeric: true }],
+        rows: statementRows.map(row => [row.label, formatMoney(row.amount)]),
+      },
+    ],
+  });
+  return sendPdf(reply, pdf, `${invoice.number}.pdf`);
+};

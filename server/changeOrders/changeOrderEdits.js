@@ -1,0 +1,128 @@
+// Drafting, editing, sending and withdrawing change orders.
+import { object } from 'yup';
+import {
+  assertChangeFitsContract,
+  buildEditedState,
+  changeOrderSchema,
+  describeChangeOrder,
+  MAX_CHANGE_ORDER_COUNT,
+  priceChangeOrder,
+} from '../../domain/changeOrders.js';
+import { versionField } from '../../domain/fields.js';
+import { InputError, validateInput } from '../../domain/validation.js';
+import { createRecordOnce } from '../access/records.js';
+import { allocateDocumentNumber } from '../database/documentNumbers.js';
+import { insertRows, updateRow } from '../database/rows.js';
+import { assertVersion } from '../http/errors.js';
+import { recordJobActivity } from '../jobs/jobEvents.js';
+import { assertNotCancelled, lockJob } from '../jobs/jobQueries.js';
+import { postOutboundMessage } from '../messages/outboundMessages.js';
+import { filterPhotoIds } from '../photos/photoStore.js';
+import changeOrderCollection from './changeOrderCollection.js';
+import {
+  assertEditable,
+  countChangeOrders,
+  getChangeOrder,
+  lockChangeOrder,
+} from './changeOrderQueries.js';
+
+const versionSchema = object({ version: versionField() });
+
+/** Resolves to the validated and priced columns for `input`. */
+export const parseContent = async (context, job, input) => {
+  const content = validateInput(changeOrderSchema, input);
+  const price = priceChangeOrder(content.lineItems, job.scope.taxPct);
+  assertChangeFitsContract(job, price);
+  const photoIds = await filterPhotoIds(context, content.photoIds, job);
+  return { ...content, ...price, photoIds };
+};
+
+export const recordChangeOrderActivity = (
+  context,
+  changeOrder,
+  event,
+  options,
+) =>
+  recordJobActivity(context, changeOrder.jobId, {
+    kind: `change_order_${event}`,
+    summary: `${describeChangeOrder(changeOrder)} ${event}: ${changeOrder.title}`,
+    ...options,
+  });
+
+export const createChangeOrder = (context, jobId, input) =>
+  createRecordOnce(context, changeOrderCollection, input, async id => {
+    const { db, company, user, now } = context;
+    const job = await lockJob(context, jobId);
+    if ((await countChangeOrders(context, job.id)) >= MAX_CHANGE_ORDER_COUNT) {
+      throw new InputError({
+        title: `A job can have up to ${MAX_CHANGE_ORDER_COUNT} change orders.`,
+      });
+    }
+    await insertRows(db, 'change_orders', [
+      {
+        ...(await parseContent(context, job, input)),
+        id,
+        companyId: company.id,
+        jobId: job.id,
+        number: await allocateDocumentNumber(context, 'CO'),
+        createdById: user.id,
+        createdAt: now,
+      },
+    ]);
+    const changeOrder = await getChangeOrder(context, id);
+    await recordChangeOrderActivity(context, changeOrder, 'drafted');
+    return changeOrder;
+  });
+
+export const updateChangeOrder = async (context, id, input) => {
+  const { job, changeOrder } = await lockChangeOrder(context, id);
+  const { version } = validateInput(versionSchema, input);
+  assertEditable(changeOrder);
+  assertVersion(changeOrder, version);
+  await updateRow(context, 'change_orders', id, {
+    ...(await parseContent(context, job, { ...changeOrder, ...input })),
+    ...buildEditedState(version),
+  });
+  return getChangeOrder(context, id);
+};
+
+/** Resolves to `{ message, url, isMailed }`. */
+export const sendChangeOrder = async (context, id) => {
+  const { job, changeOrder } = await lockChangeOrder(context, id);
+  assertEditable(changeOrder);
+  assertNotCancelled(job);
+  assertChangeFitsContract(job, changeOrder);
+  await updateRow(context, 'change_orders', id, {
+    status: 'sent',
+    sentAt: context.now,
+    closedAt: null,
+    declineReason: null,
+  });
+  await recordChangeOrderActivity(context, changeOrder, 'sent');
+  const label = describeChangeOrder(changeOrder);
+  return postOutboundMessage(context, {
+    leadId: job.leadId,
+    subject: `${label} from ${context.company.name}`,
+    body: `Please review and sign this change to your job: ${changeOrder.title}`,
+    attachment: {
+      kind: 'changeOrder',
+      id: changeOrder.id,
+      label,
+      amount: changeOrder.total,
+      pagePath: `/change-orders/${changeOrder.id}`,
+    },
+  });
+};
+
+export const withdrawChangeOrder = async (context, id) => {
+  const { changeOrder } = await lockChangeOrder(context, id);
+  if (changeOrder.status !== 'withdrawn') {
+    assertEditable(changeOrder);
+    await updateRow(context, 'change_orders', id, {
+      status: 'withdrawn',
+      closedAt: context.now,
+    });
+    await recordChangeOrderActivity(context, changeOrder, 'withdrawn');
+  }
+  return getChangeOrder(context, id);
+};

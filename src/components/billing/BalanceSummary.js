@@ -1,0 +1,59 @@
+// A job's balance and what is due now, over a bar that shows how much has been paid.
+import { StyleSheet, View } from 'react-native';
+import {
+  clampToZero,
+  isNegative,
+  isPositive,
+  negateAmount,
+} from '../../../domain/jobLedger';
+import { formatMoney } from '../../../domain/numbers';
+import { colors, radii, spacing } from '../../constants/theme';
+import Columns from '../common/Columns';
+import Text from '../common/Text';
+import AmountStat from './AmountStat';
+
+const BalanceSummary = ({
+  job: { balance, dueNow, paidTotal, contractTotal },
+}) => (
+  <>
+    {isNegative(balance) ? (
+      <AmountStat
+        label="Refund owed"
+        amount={negateAmount(balance)}
+        color="danger"
+      />
+    ) : (
+      <Columns>
+        <AmountStat label="Balance" amount={balance} />
+        <AmountStat
+          label="Due now"
+          amount={clampToZero(dueNow)}
+          color={isPositive(dueNow) ? 'warning' : 'title'}
+        />
+      </Columns>
+    )}
+    <View style={styles.progress}>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.paid, { flex: Number(paidTotal) }]} />
+        <View style={{ flex: clampToZero(balance).toNumber() }} />
+      </View>
+      <Text variant="secondary">
+        {formatMoney(paidTotal)} paid of {formatMoney(contractTotal)}
+      </Text>
+    </View>
+  </>
+);
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    height: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  paid: { backgroundColor: colors.success },
+});
+
+export default BalanceSummary;

@@ -1,0 +1,55 @@
+// A ledger line: title, detail and badges on the left, the amount on the right. With `onPress` it is a button.
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '../../../domain/numbers';
+import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+const MoneyRow = ({
+  title,
+  detail,
+  amount,
+  isStruckOut = false,
+  children,
+  ...containerProps
+}) => {
+  const isButton = Boolean(containerProps.onPress);
+  const Container = isButton ? Touchable : View;
+  return (
+    <Container
+      style={[styles.row, isButton && styles.button]}
+      {...containerProps}
+    >
+      <View style={styles.text}>
+        <Text color="title">{title}</Text>
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
+        {Children.toArray(children).length > 0 && (
+          <Row wraps gap="xs" style={styles.badges}>
+            {children}
+          </Row>
+        )}
+      </View>
+      <Text
+        variant="strong"
+        color={isStruckOut ? 'secondary' : 'title'}
+        style={isStruckOut && styles.struckOut}
+      >
+        {formatMoney(amount)}
+      </Text>
+      {isButton && <Icon name="chevron-right" />}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { minHeight: TOUCH_TARGET },
+  text: { flex: 1 },
+  badges: { marginTop: spacing.xs },
+  struckOut: { textDecorationLine: 'line-through' },
+});
+
+export default MoneyRow;

@@ -1,0 +1,24 @@
+// Totals and ageing of the money owed: the server's, or those of the jobs on the device when it is out of reach.
+import { useMemo } from 'react';
+import { summarizeReceivables } from '../../domain/receivables';
+import { fetchReceivables } from '../services/billingService';
+import { useIsOnline } from './useAccount';
+import { useRecords } from './useRecords';
+import { useServerQuery } from './useServerQuery';
+import { useToday } from './useToday';
+
+export const useReceivables = () => {
+  const today = useToday();
+  const jobs = useRecords('jobs');
+  const isOnline = useIsOnline();
+  const { data, isSuccess } = useServerQuery({
+    queryKey: ['receivables', today],
+    fetchData: fetchReceivables,
+    dependsOn: ['jobs'],
+  });
+  const serverSummary = isOnline && isSuccess ? data : null;
+  return useMemo(
+    () => serverSummary ?? summarizeReceivables(jobs, today),
+    [serverSummary, jobs, today],
+  );
+};

@@ -1,0 +1,31 @@
+// Queues a payment or a refund, asking first when it looks like a repeat or exceeds the balance.
+import {
+  assertPaymentAllowed,
+  findPaymentWarning,
+} from '../../domain/payments';
+import { confirmAction } from '../services/feedback';
+import { buildPaymentPayload } from '../services/writes/paymentWrites';
+import { useToday } from './useToday';
+import { useSubmitWrite } from './useWrites';
+
+/** Returns `recordPayment(job, payment)`, which resolves to false when the user backs out. */
+export const useRecordPayment = () => {
+  const submitWrite = useSubmitWrite();
+  const today = useToday();
+
+  return async (job, payment) => {
+    assertPaymentAllowed(job, payment, today);
+    const warning = findPaymentWarning(job, payment);
+    const isConfirmed =
+      !warning ||
+      (await confirmAction({
+        title: `Record this ${payment.kind}?`,
+        message: warning,
+        confirmLabel: 'Record it',
+      }));
+    if (isConfirmed) {
+      await submitWrite('payment.record', buildPaymentPayload(job, payment));
+    }
+    return Boolean(isConfirmed);
+  };
+};
