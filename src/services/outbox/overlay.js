@@ -23,7 +23,7 @@ export const applyOutboxEntries = (
     const put = (name, record) => {
       const earlierState = get(name, record.id)?.syncState;
       const syncState =
-        earlierState === 'failed' || entry.state === 'sent'
+        earlierState === 'failed' || entry.state === 'sent' || entry.isSilent
           ? earlierState
           : entry.state;
       getWritableCollection(name)[record.id] = { ...record, syncState };
@@ -48,10 +48,15 @@ export const applyOutboxEntries = (
   };
 
   for (const entry of entries) {
-    writeTypes[entry.type].applyLocally(createDraft(entry), entry.payload, {
-      userId,
-      at: entry.createdAt,
-    });
+    try {
+      writeTypes[entry.type].applyLocally(createDraft(entry), entry.payload, {
+        userId,
+        at: entry.createdAt,
+      });
+    } catch (error) {
+      // Entries are applied at every start, so one that throws must not stop the app. It is still sent.
+      console.error(`applyLocally failed for write type ${entry.type}`, error);
+    }
   }
   return records;
 };
