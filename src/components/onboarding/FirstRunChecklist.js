@@ -5,7 +5,7 @@ import { useCompany, useIsOwner, useSyncStatus } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useSetupSteps } from '../../hooks/useSetupSteps';
 import { useOnlineCall } from '../../hooks/useWrites';
-import { updateCompany } from '../../services/companyService';
+import { updateCompanyProfile } from '../../services/companyService';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
@@ -21,7 +21,7 @@ const FirstRunChecklist = () => {
   const steps = useSetupSteps();
   const doneCount = steps.filter(step => step.isDone).length;
   const [dismissChecklist] = useAction(() =>
-    callOnline(updateCompany, { isChecklistDismissed: true }),
+    callOnline(updateCompanyProfile, { isChecklistDismissed: true }),
   );
 
   if (
