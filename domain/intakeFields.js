@@ -1,26 +1,32 @@
 // Assembles a lead's fields from a website form's answers.
 import omitBy from 'lodash-es/omitBy.js';
-import orderBy from 'lodash-es/orderBy.js';
 import uniq from 'lodash-es/uniq.js';
 import { INTAKE_VALUE_PARSERS } from './intakeValues.js';
 import { TEXT_LIMITS } from './leads.js';
 import { truncateText } from './truncateText.js';
 
-/** The most deeply nested come first, because an outer `name` is often the form's own. */
+const NAME_FIELDS = ['name', 'firstName', 'lastName'];
+
 export const listTexts = (answers, field) =>
   uniq(
-    orderBy(
-      answers.filter(answer => answer.field === field),
-      'depth',
-      'desc',
-    ).map(answer => answer.value),
+    answers
+      .filter(answer => answer.field === field)
+      .map(answer => answer.value),
   );
 
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 const readName = answers => {
-  const [name, firstName, lastName] = ['name', 'firstName', 'lastName'].map(
-    field => listTexts(answers, field)[0],
+  const nameAnswers = answers.filter(answer =>
+    NAME_FIELDS.includes(answer.field),
+  );
+  const maxDepth = Math.max(...nameAnswers.map(answer => answer.depth));
+  // An outer `name` is often the form's own.
+  const innermostAnswers = nameAnswers.filter(
+    answer => answer.depth === maxDepth,
+  );
+  const [name, firstName, lastName] = NAME_FIELDS.map(
+    field => listTexts(innermostAnswers, field)[0],
   );
   const isNameComplete = name && (!lastName || name.includes(lastName));
   return (

@@ -1,6 +1,7 @@
 // Parses one answer of a website form into a lead field's value.
-import { booleanField, ParseFailure } from './fields.js';
+import { booleanField } from './fields.js';
 import { contactFields, projectFields } from './leads.js';
+import { parseOrNull } from './parseOrNull.js';
 
 const AREA_UNIT_PATTERN = /(sq\.? ?f(ee)?t\.?|square f(ee)?t|sf|ft2|ft²)$/i;
 const COORDINATE_PATTERN = /^-?\d{1,3}(\.\d+)?$/;
@@ -21,8 +22,7 @@ const createParser =
   (schema, synonyms = []) =>
   text => {
     const synonym = synonyms.find(([pattern]) => pattern.test(text));
-    const value = schema.cast(synonym?.[1] ?? text);
-    return value instanceof ParseFailure ? null : value;
+    return parseOrNull(schema, synonym?.[1] ?? text);
   };
 
 // Forms send 0 for a position that they never obtained.

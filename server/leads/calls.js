@@ -1,4 +1,5 @@
 // Outbound phone calls, as the device reports them.
+import max from 'lodash-es/max.js';
 import sql from 'sql-template-tag';
 import { callSchema } from '../../domain/leads.js';
 import { clampToPast } from '../../domain/time.js';
@@ -12,7 +13,7 @@ import { recordLeadContact } from './leadProgress.js';
 // A job's crew and an appointment's assignee have the phone number without seeing the lead.
 const callableLeads = {
   table: 'leads',
-  fields: ['id'],
+  fields: ['id', 'createdAt'],
   whereVisible: viewer => sql`
     ${whereParentLeadOrJobVisible(viewer, sql`t.id`)} OR EXISTS (
       SELECT FROM appointments
@@ -33,7 +34,8 @@ const recordCall = (context, entityType, entityId, at) =>
 
 export const recordLeadCall = async (context, leadId, input) => {
   const lead = await getRecord(context, callableLeads, leadId);
-  const at = readCallTime(context, input);
+  // A device clock that runs behind must not give a negative time to first response.
+  const at = max([readCallTime(context, input), lead.createdAt]);
   await recordCall(context, 'lead', lead.id, at);
   await recordLeadContact(context, lead.id, at);
 };

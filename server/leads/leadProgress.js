@@ -1,4 +1,5 @@
 // What other subjects do to a lead. Callers have checked access to their own record.
+import { randomUUID } from 'node:crypto';
 import min from 'lodash-es/min.js';
 import pick from 'lodash-es/pick.js';
 import {
@@ -55,7 +56,7 @@ export const ensureLeadCustomer = async (context, leadId, newCustomerId) => {
       'lng',
       'searchText',
     ]),
-    id: newCustomerId,
+    id: newCustomerId ?? randomUUID(),
     createdAt: context.now,
   });
   await saveLeadChanges(context, lead, { customerId: customer.id });

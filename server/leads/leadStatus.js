@@ -36,14 +36,18 @@ const assertTransition = async ({ db, company }, lead, status) => {
   }
 };
 
-const assertNotSuperseded = async (context, lead, at) => {
+const createSupersededError = event =>
+  new HttpError(409, 'superseded', `${event} after you made this change.`);
+
+const assertNotSuperseded = async (context, lead, { status, at }) => {
   const { statusDecidedAt } = await lockRow(context, 'leads', lead.id);
   if (statusDecidedAt && at < statusDecidedAt) {
-    throw new HttpError(
-      409,
-      'superseded',
-      `This lead was moved to ${LEAD_STATUS_LABELS[lead.status]} after you made this change.`,
+    throw createSupersededError(
+      `This lead was moved to ${LEAD_STATUS_LABELS[lead.status]}`,
     );
+  }
+  if (status === 'lost' && lead.repeatedAt && at < lead.repeatedAt) {
+    throw createSupersededError(`${lead.name} sent a new request`);
   }
 };
 
@@ -69,7 +73,7 @@ export const setLeadStatus = async (context, leadId, input) => {
     return lead;
   }
   if (command.at) {
-    await assertNotSuperseded(context, lead, command.at);
+    await assertNotSuperseded(context, lead, command);
   }
   await assertTransition(context, lead, command.status);
   const at = clampToPast(command.at, context.now);

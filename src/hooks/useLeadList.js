@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 import { canSeeLead } from '../../domain/access';
 import { scoreLead } from '../../domain/leadScore';
 import { createLeadPredicate } from '../../domain/leads';
-import { useCurrentUser } from './useAccount';
+import { useAccount, useCurrentUser } from './useAccount';
 import { useNow } from './useNow';
 import { useRecordList } from './useRecordList';
 
-/** `filters` must be stable. Returns the result of useRecordList, plus `now`. */
+/** `filters` must be stable. Returns the result of useRecordList, plus `now` and `listAllMatches()`. */
 export const useLeadList = filters => {
+  const { recordStore } = useAccount();
   const now = useNow();
   const user = useCurrentUser();
   const predicate = useMemo(() => {
@@ -27,5 +28,7 @@ export const useLeadList = filters => {
   return {
     ...useRecordList('leads', { params: filters, predicate, sortKeys }),
     now,
+    listAllMatches: () =>
+      Object.values(recordStore.getState().leads).filter(predicate),
   };
 };

@@ -1,34 +1,100 @@
-// One lead: its score and timeline.
-import TimelineCard from '../../components/activity/TimelineCard';
-import Badge from '../../components/common/Badge';
-import Card from '../../components/common/Card';
-import Row from '../../components/common/Row';
+// One lead: its score, contact and project, and everything that can be done with it.
+import { LEAD_SOURCE_LABELS } from '../../../domain/leads';
+import { formatAge } from '../../../domain/time';
+import Button from '../../components/common/Button';
+import Notice from '../../components/common/Notice';
+import ContactActions from '../../components/customers/ContactActions';
+import ContactCard from '../../components/customers/ContactCard';
+import LeadJobCard from '../../components/jobs/LeadJobCard';
 import RecordLoader from '../../components/layout/RecordLoader';
 import StackScreen from '../../components/layout/StackScreen';
-import ScoreRing from '../../components/leads/ScoreRing';
-import SyncBadge from '../../components/sync/SyncBadge';
+import LeadCustomerRow from '../../components/leads/LeadCustomerRow';
+import LeadMenuButton from '../../components/leads/LeadMenuButton';
+import LeadProjectCard from '../../components/leads/LeadProjectCard';
+import LeadScoreCard from '../../components/leads/LeadScoreCard';
+import LeadStatusFields from '../../components/leads/LeadStatusFields';
+import LeadWorkCards from '../../components/leads/LeadWorkCards';
+import { useLeadCustomer } from '../../hooks/useLeadCustomer';
+import { useLeadStatus } from '../../hooks/useLeadStatus';
+import { useMarkLeadRead } from '../../hooks/useMarkLeadRead';
+import { useNow } from '../../hooks/useNow';
 
-const LeadDetail = ({ lead }) => (
-  <StackScreen
-    title={lead.name}
-    subtitle={lead.address}
-    actions={<SyncBadge record={lead} />}
-  >
-    <Card>
-      <ScoreRing score={lead.score} size={76} />
-      <Row wraps gap="xs">
-        {lead.scoreReasons.map(reason => (
-          <Badge key={reason} label={reason} />
-        ))}
-      </Row>
-    </Card>
-    <TimelineCard collectionName="leads" id={lead.id} />
-  </StackScreen>
-);
+const SOURCE_SUBTITLES = { ...LEAD_SOURCE_LABELS, website: 'Website request' };
 
-const LeadDetailScreen = ({ route }) => (
+const LeadDetail = ({ lead, navigation }) => {
+  const now = useNow();
+  const { changeStatus, reopenLead } = useLeadStatus(lead);
+  const { suggestedCustomers, convertLead, linkCustomer, unlinkCustomer } =
+    useLeadCustomer(lead);
+  useMarkLeadRead(lead);
+
+  const target = { leadId: lead.id };
+  const isLost = lead.status === 'lost';
+  const editLead = () => navigation.navigate('LeadForm', target);
+
+  return (
+    <StackScreen
+      title={lead.name}
+      subtitle={`${SOURCE_SUBTITLES[lead.source]} · ${formatAge(lead.createdAt, now)}`}
+      actions={
+        <LeadMenuButton
+          lead={lead}
+          onEdit={editLead}
+          onConvert={convertLead}
+          onUnlink={unlinkCustomer}
+          onMarkLost={() => changeStatus('lost')}
+        />
+      }
+      footer={
+        isLost ? (
+          <Button icon="restore" label="Reopen lead" onPress={reopenLead} />
+        ) : (
+          <Button
+            icon="file-document-edit-outline"
+            label="Create quote"
+            onPress={() => navigation.navigate('QuoteBuilder', target)}
+          />
+        )
+      }
+    >
+      {isLost && (
+        <Notice
+          tone="amber"
+          icon="close-circle-outline"
+          message={`Lost: ${lead.lostReason ?? 'no reason recorded'}`}
+        />
+      )}
+      <LeadScoreCard lead={lead} now={now}>
+        <ContactActions contact={lead} target={target} onAddPhone={editLead} />
+      </LeadScoreCard>
+      <LeadStatusFields lead={lead} onChangeStatus={changeStatus} />
+      {lead.customerId ? <LeadJobCard leadId={lead.id} /> : null}
+      <ContactCard
+        contact={lead}
+        action={
+          <Button
+            variant="text"
+            label="Edit"
+            aria-label="Edit details"
+            onPress={editLead}
+          />
+        }
+      >
+        <LeadCustomerRow
+          lead={lead}
+          suggestedCustomers={suggestedCustomers}
+          onLink={linkCustomer}
+        />
+      </ContactCard>
+      <LeadProjectCard lead={lead} />
+      <LeadWorkCards lead={lead} />
+    </StackScreen>
+  );
+};
+
+const LeadDetailScreen = ({ navigation, route }) => (
   <RecordLoader collectionName="leads" id={route.params.leadId} title="Lead">
-    {lead => <LeadDetail lead={lead} />}
+    {lead => <LeadDetail key={lead.id} lead={lead} navigation={navigation} />}
   </RecordLoader>
 );
 

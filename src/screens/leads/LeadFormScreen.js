@@ -1,65 +1,95 @@
-// Adds a lead by hand.
+// Adds a lead, for a new contact or for `customerId`, or edits `leadId`.
+import pick from 'lodash-es/pick.js';
+import { canSeeLead, isOwner } from '../../../domain/access';
 import {
+  contactFields,
+  LEAD_SOURCE_LABELS,
   leadSchema,
-  ROOF_TYPE_LABELS,
-  URGENCY_LABELS,
 } from '../../../domain/leads';
 import Card from '../../components/common/Card';
-import Columns from '../../components/common/Columns';
+import ContactFields from '../../components/customers/ContactFields';
 import FormScreen from '../../components/forms/FormScreen';
-import SegmentedField from '../../components/forms/SegmentedField';
 import SelectField from '../../components/forms/SelectField';
-import SwitchField from '../../components/forms/SwitchField';
 import TextField from '../../components/forms/TextField';
-import { useForm } from '../../hooks/useForm';
-import { useSubmitWrite } from '../../hooks/useWrites';
-import { createId } from '../../utils/createId';
+import RecordLoader from '../../components/layout/RecordLoader';
+import ProjectFields from '../../components/leads/ProjectFields';
+import { useCurrentUser } from '../../hooks/useAccount';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
+import { useContactForm } from '../../hooks/useContactForm';
+import { showToast } from '../../services/feedback';
 import { toOptions } from '../../utils/toOptions';
 
-const LeadFormScreen = ({ navigation }) => {
-  const submitWrite = useSubmitWrite();
-  const form = useForm({
+const LeadForm = ({ lead, customer, navigation }) => {
+  const user = useCurrentUser();
+  const assigneeOptions = useAssigneeOptions();
+  const form = useContactForm({
     schema: leadSchema,
-    initialValues: leadSchema.getDefault(),
-    onSubmit: async fields => {
-      const id = createId();
-      await submitWrite('lead.create', { ...fields, id });
-      navigation.replace('LeadDetail', { leadId: id });
+    record: lead,
+    defaults: {
+      ...pick(customer, Object.keys(contactFields)),
+      customerId: customer?.id ?? null,
+      assigneeId: isOwner(user) ? null : user.id,
+    },
+    createWriteType: 'lead.create',
+    updateWriteType: 'lead.update',
+    onCreate: leadId => {
+      if (canSeeLead(user, form.values)) {
+        navigation.replace('LeadDetail', { leadId });
+      } else {
+        showToast('Lead saved and handed over');
+        navigation.goBack();
+      }
     },
   });
 
   return (
-    <FormScreen title="New lead" form={form} submitLabel="Save lead">
-      <Card title="Contact">
-        <TextField name="name" label="Name" kind="name" />
-        <TextField name="phone" label="Phone" kind="phone" />
-        <TextField name="email" label="E-mail" kind="email" />
-        <TextField name="address" label="Address" kind="address" />
-      </Card>
-      <Card title="Project">
-        <TextField name="issue" label="Issue" kind="multiline" />
-        <SegmentedField
-          name="urgency"
-          label="Urgency"
-          options={toOptions(URGENCY_LABELS)}
+    <FormScreen
+      title={lead ? 'Edit lead' : 'New lead'}
+      subtitle={customer && `For ${customer.name}`}
+      form={form}
+      submitLabel="Save lead"
+    >
+      <ContactFields ownIds={[lead?.id, form.values.customerId]} />
+      <ProjectFields />
+      <Card title="For the team">
+        <SelectField
+          name="source"
+          label="Source"
+          options={toOptions(LEAD_SOURCE_LABELS)}
         />
-        <Columns>
+        {!lead && (
           <SelectField
-            name="roofType"
-            label="Roof type"
-            options={toOptions(ROOF_TYPE_LABELS)}
+            name="assigneeId"
+            label="Assignee"
+            options={assigneeOptions}
           />
-          <TextField
-            name="footprintSqft"
-            label="Footprint"
-            kind="integer"
-            suffix="sq ft"
-          />
-        </Columns>
-        <SwitchField name="stormDamage" label="Storm damage" />
-        <SwitchField name="insuranceClaim" label="Insurance claim" />
+        )}
+        <TextField
+          name="notes"
+          label="Notes"
+          kind="multiline"
+          hint="Gate codes, dogs, the best time to call."
+        />
       </Card>
     </FormScreen>
+  );
+};
+
+const LeadFormScreen = ({ navigation, route }) => {
+  const { leadId, customerId } = route.params ?? {};
+  if (leadId) {
+    return (
+      <RecordLoader collectionName="leads" id={leadId} title="Edit lead">
+        {lead => <LeadForm lead={lead} navigation={navigation} />}
+      </RecordLoader>
+    );
+  }
+  return customerId ? (
+    <RecordLoader collectionName="customers" id={customerId} title="New lead">
+      {customer => <LeadForm customer={customer} navigation={navigation} />}
+    </RecordLoader>
+  ) : (
+    <LeadForm navigation={navigation} />
   );
 };
 

@@ -1,91 +1,93 @@
-// The Leads tab: every lead, highest score first, with search and filters.
-import { useCallback, useMemo, useState } from 'react';
-import {
-  createLeadPredicate,
-  LEAD_SORT_KEYS,
-  LEAD_SOURCE_LABELS,
-} from '../../../domain/leads';
+// The Leads tab: every lead, highest score first, with search, filters and bulk assignment.
+import isEmpty from 'lodash-es/isEmpty.js';
+import { useState } from 'react';
+import { formatNumber } from '../../../domain/numbers';
 import EmptyState from '../../components/common/EmptyState';
-import FilterChip from '../../components/common/FilterChip';
 import IconButton from '../../components/common/IconButton';
-import ListToolbar from '../../components/common/ListToolbar';
-import RecordList from '../../components/common/RecordList';
-import SearchInput from '../../components/forms/SearchInput';
 import TabScreen from '../../components/layout/TabScreen';
-import LeadCard from '../../components/leads/LeadCard';
-import { useNow } from '../../hooks/useNow';
-import { useRecordList } from '../../hooks/useRecordList';
-import { toOptions } from '../../utils/toOptions';
+import LeadFilters from '../../components/leads/LeadFilters';
+import LeadList from '../../components/leads/LeadList';
+import LeadSelectionButton from '../../components/leads/LeadSelectionButton';
+import { useSyncStatus } from '../../hooks/useAccount';
+import { useLeadList } from '../../hooks/useLeadList';
+import { useLeadSelection } from '../../hooks/useLeadSelection';
+import { useOpenLeadCount } from '../../hooks/useOpenLeadCount';
+import { useRecordsById } from '../../hooks/useRecords';
 
-const NO_FILTERS = { q: '', source: null };
-const SOURCE_OPTIONS = [
-  { value: null, label: 'Any source' },
-  ...toOptions(LEAD_SOURCE_LABELS),
-];
+const NO_FILTERS = { q: '', status: null, source: null, assigneeId: null };
 
-const LeadsScreen = ({ navigation }) => {
-  const now = useNow();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const predicate = useMemo(() => createLeadPredicate(filters), [filters]);
-  const list = useRecordList('leads', {
-    params: filters,
-    predicate,
-    sortKeys: LEAD_SORT_KEYS,
-  });
-  const openLead = useCallback(
-    lead => navigation.navigate('LeadDetail', { leadId: lead.id }),
-    [navigation],
-  );
-  const addLead = () => navigation.navigate('LeadForm');
-
-  const emptyState = Object.values(filters).some(Boolean) ? (
+const LeadsEmptyState = ({ filters, onChangeFilters, onAddLead }) => {
+  const hasClosedLeads = !isEmpty(useRecordsById('leads'));
+  if (Object.values(filters).some(Boolean)) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="No leads match"
+        message="Try another search or filter."
+        actionLabel="Clear filters"
+        onAction={() => onChangeFilters(NO_FILTERS)}
+      />
+    );
+  }
+  return hasClosedLeads ? (
     <EmptyState
-      icon="magnify"
-      title="No leads match"
-      message="Try another search or filter."
-      actionLabel="Clear filters"
-      onAction={() => setFilters(NO_FILTERS)}
+      icon="check-all"
+      title="No open leads"
+      message="New website requests will appear here."
+      actionLabel="Show won and lost"
+      onAction={() => onChangeFilters({ ...filters, status: 'all' })}
     />
   ) : (
     <EmptyState
       icon="account-multiple-outline"
       title="No leads yet — website requests will appear here"
       actionLabel="Add lead"
-      onAction={addLead}
+      onAction={onAddLead}
     />
   );
+};
+
+const LeadsScreen = ({ navigation }) => {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const list = useLeadList(filters);
+  const selection = useLeadSelection();
+  const { hasSynced } = useSyncStatus();
+  const { count, isLowerBound } = useOpenLeadCount();
+  const addLead = () => navigation.navigate('LeadForm');
 
   return (
     <TabScreen
       title="Leads"
-      subtitle="Highest score first"
+      subtitle={
+        hasSynced
+          ? `${formatNumber(count)}${isLowerBound ? '+' : ''} open · highest score first`
+          : 'Highest score first'
+      }
       actions={
-        <IconButton isOnHeader icon="plus" label="New lead" onPress={addLead} />
+        <>
+          <LeadSelectionButton isOnHeader list={list} selection={selection} />
+          {!selection.selectedIds && (
+            <IconButton
+              isOnHeader
+              icon="plus"
+              label="New lead"
+              onPress={addLead}
+            />
+          )}
+        </>
       }
     >
-      <ListToolbar
-        search={
-          <SearchInput
-            label="Search leads"
-            placeholder="Name, phone or address"
-            value={filters.q}
-            onChangeText={q => setFilters({ ...filters, q })}
+      <LeadFilters filters={filters} onChange={setFilters} />
+      <LeadList
+        list={list}
+        selection={selection}
+        emptyState={
+          <LeadsEmptyState
+            filters={filters}
+            onChangeFilters={setFilters}
+            onAddLead={addLead}
           />
         }
-      >
-        <FilterChip
-          label="Source"
-          value={filters.source}
-          options={SOURCE_OPTIONS}
-          onChange={source => setFilters({ ...filters, source })}
-        />
-      </ListToolbar>
-      <RecordList
-        list={list}
-        emptyState={emptyState}
-        renderRecord={lead => (
-          <LeadCard lead={lead} now={now} onOpen={openLead} />
-        )}
       />
     </TabScreen>
   );

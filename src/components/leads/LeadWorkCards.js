@@ -1,0 +1,30 @@
+// The cards that other subjects add to Lead Detail. They start below the fold, so they render after the first frame.
+import { useDeferredValue } from 'react';
+import TimelineCard from '../activity/TimelineCard';
+import AppointmentsCard from '../appointments/AppointmentsCard';
+import FollowUpCard from '../followUps/FollowUpCard';
+import SitePhotosCard from '../photos/SitePhotosCard';
+import LeadQuotesCard from '../quotes/LeadQuotesCard';
+
+const TIMELINE_SOURCES = ['quotes', 'appointments', 'followUps'];
+
+const LeadWorkCards = ({ lead }) => {
+  const isPastFirstFrame = useDeferredValue(true, false);
+  return (
+    isPastFirstFrame && (
+      <>
+        <LeadQuotesCard lead={lead} />
+        <AppointmentsCard leadId={lead.id} />
+        <FollowUpCard leadId={lead.id} />
+        <SitePhotosCard leadId={lead.id} />
+        <TimelineCard
+          collectionName="leads"
+          id={lead.id}
+          dependsOn={TIMELINE_SOURCES}
+        />
+      </>
+    )
+  );
+};
+
+export default LeadWorkCards;

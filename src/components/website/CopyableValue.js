@@ -1,0 +1,52 @@
+// A link, key or snippet with a button that copies it.
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useDevice } from '../../hooks/useDevice';
+import { showToast } from '../../services/feedback';
+import Button from '../common/Button';
+import Row from '../common/Row';
+import Text from '../common/Text';
+import FieldFrame from '../forms/FieldFrame';
+
+const CopyableValue = ({ label, value, hint }) => {
+  const { clipboard } = useDevice();
+  const [copyValue] = useAction(async () => {
+    await clipboard.copyText(value);
+    showToast(`${label} copied`);
+  });
+  return (
+    <FieldFrame label={label} hint={hint}>
+      <Row style={styles.box}>
+        <Text
+          selectable
+          variant="secondary"
+          color="body"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+        <Button
+          variant="text"
+          icon="content-copy"
+          label="Copy"
+          aria-label={`Copy ${label.toLowerCase()}`}
+          onPress={copyValue}
+        />
+      </Row>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceMuted,
+  },
+  value: { flex: 1 },
+});
+
+export default CopyableValue;

@@ -1,0 +1,13 @@
+export const getLeadRows = page => page.getByRole('button', { name: /^Score/ });
+
+/** Top to bottom. FlashList recycles rows, so document order is not screen order. */
+export const listLeadRowTexts = page =>
+  getLeadRows(page).evaluateAll(rows =>
+    rows
+      .sort(
+        (first, second) =>
+          first.getBoundingClientRect().top -
+          second.getBoundingClientRect().top,
+      )
+      .map(row => row.textContent),
+  );
