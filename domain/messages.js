@@ -1,8 +1,13 @@
 // Rules for threads and messages. A thread's id is its lead's id, or its customer's when there is
 // no lead, so every device derives the same thread without asking the server.
-import truncate from 'lodash-es/truncate.js';
+import partition from 'lodash-es/partition.js';
+import sortBy from 'lodash-es/sortBy.js';
+import takeRightWhile from 'lodash-es/takeRightWhile.js';
+import uniqBy from 'lodash-es/uniqBy.js';
 import { array, object } from 'yup';
 import { booleanField, idField, textField } from './fields.js';
+import { matchesSearchTerms, parseSearchTerms } from './search.js';
+import { truncateText } from './truncateText.js';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_MESSAGE_PHOTOS = 5;
@@ -12,7 +17,7 @@ const MAX_PREVIEW_LENGTH = 140;
 export const MAIL_FAILURE_MESSAGES = {
   refused: 'The e-mail was refused. Check the address.',
   unreachable: 'The mail server couldn’t be reached.',
-  limit_reached: 'Your company reached its daily e-mail limit.',
+  limit_reached: 'Your company reached its hourly e-mail limit.',
   contact_changed: 'The contact details changed before it went out.',
 };
 
@@ -47,10 +52,7 @@ export const buildPreview = ({ internal, body, photoIds }) => {
     return 'Team-only note';
   }
   return body
-    ? truncate(body.replace(/\s+/g, ' '), {
-        length: MAX_PREVIEW_LENGTH,
-        omission: '…',
-      })
+    ? truncateText(body.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH)
     : formatPhotoCount(photoIds.length);
 };
 
@@ -73,3 +75,46 @@ export const buildEmptyThread = contact => ({
   unreadCount: 0,
   hasFailedMail: false,
 });
+
+/** Mirrors the filters of `GET /threads`. */
+export const createThreadPredicate = ({ q, unread }) => {
+  const terms = parseSearchTerms(q);
+  return thread =>
+    thread.lastMessageAt !== null &&
+    (!unread || thread.unreadCount > 0) &&
+    matchesSearchTerms(thread, terms);
+};
+
+/**
+ * Returns a thread's messages oldest first, ending with the queued ones, whose `sequence` is null.
+ * The first of two copies wins. Messages before a gap are left out, so history never seems complete when it is not.
+ */
+export const orderThreadMessages = messages => {
+  const [queued, saved] = partition(uniqBy(messages, 'id'), { sequence: null });
+  const sorted = sortBy(saved, 'sequence');
+  const latestRun = takeRightWhile(
+    sorted,
+    ({ sequence }, index) =>
+      index === sorted.length - 1 ||
+      sequence + 1 === sorted[index + 1].sequence,
+  );
+  return [...latestRun, ...queued];
+};
+
+/** Whether a saved message is for the customer but has no e-mail sent or on its way. */
+export const needsDelivery = message =>
+  message.sender === 'user' &&
+  !message.internal &&
+  (message.deliveryState === 'failed' || message.isMailed === false);
+
+/** "Sent" means that the mail server took it. Returns null when there is nothing to report. */
+export const getDeliveryLabel = message => {
+  const state = message.syncState ?? message.deliveryState;
+  if (state !== 'sent') {
+    return state === 'failed' ? 'Failed' : 'Pending';
+  }
+  if (message.sender === 'customer' || message.internal) {
+    return null;
+  }
+  return message.isMailed ? 'Sent' : 'Sent to their page only';
+};

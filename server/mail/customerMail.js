@@ -1,20 +1,20 @@
-// Mail to a company's customers: signed with its details, and counted against its daily limit.
-import { formatPhone } from '../../domain/phones.js';
+// Mail to a company's customers: it carries the company's details and counts against its mail limit.
+import { getLogoPath } from '../../domain/company.js';
+import { formatCompanyDetails } from '../pages/companyDetails.js';
 import { queueMail } from './queueMail.js';
 
 /** Takes the arguments of queueMail. */
 export const queueCustomerMail = (context, content, options) => {
-  const { name, phone, licenseNumber } = context.company;
-  const footer = [
-    name,
-    phone && formatPhone(phone),
-    licenseNumber && `License ${licenseNumber}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { company, config } = context;
+  const logoPath = getLogoPath(company);
   return queueMail(
     context,
-    { ...content, footer, isToCustomer: true },
+    {
+      ...content,
+      logoUrl: logoPath && `${config.publicUrl}${logoPath}`,
+      footer: formatCompanyDetails(company),
+      isToCustomer: true,
+    },
     options,
   );
 };

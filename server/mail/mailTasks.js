@@ -1,39 +1,10 @@
 import sql from 'sql-template-tag';
 import { queueTask } from '../background/queue.js';
 import { runInTransaction } from '../database/database.js';
-import { readFile } from '../files/fileStore.js';
-import { renderTemplate } from '../pages/templates.js';
+import { consumeLimit } from '../limits/limitPolicies.js';
+import { composeMail } from './composeMail.js';
 
-const composeMessage = async (context, { id, content }) => {
-  const {
-    to,
-    subject,
-    fromName,
-    replyTo,
-    paragraphs,
-    action,
-    attachments = [],
-  } = content;
-  return {
-    to,
-    subject,
-    fromName,
-    replyTo,
-    // A stable Message-ID lets mail clients drop the duplicate if a crash causes a second delivery.
-    messageId: `<${id}@${new URL(context.config.publicUrl).hostname}>`,
-    text: [...paragraphs, action && `${action.label}: ${action.url}`]
-      .filter(Boolean)
-      .join('\n\n'),
-    html: renderTemplate('mail/mail', content),
-    attachments: await Promise.all(
-      attachments.map(async ({ filename, fileId }) => ({
-        filename,
-        ...(await readFile(context, fileId)),
-      })),
-    ),
-  };
-};
-
+/** `failureReason` is null for a delivered mail. */
 const finishDelivery = (taskContext, { id, resultTask }, failureReason) =>
   runInTransaction(taskContext, async context => {
     await context.db.execute(sql`DELETE FROM outgoing_mails WHERE id = ${id}`);
@@ -47,32 +18,44 @@ const finishDelivery = (taskContext, { id, resultTask }, failureReason) =>
     }
   });
 
+// Other permanent SMTP errors, such as a refused login, are faults of the setup and not of the mail.
+const MAIL_SPECIFIC_COMMANDS = ['RCPT TO', 'DATA'];
+
+/** Returns a key of MAIL_FAILURE_MESSAGES. Only 'unreachable' is worth another attempt. */
+const classifyFailure = ({ code, responseCode, command }) => {
+  if (code === 'rate_limited') {
+    return 'limit_reached';
+  }
+  return responseCode >= 500 && MAIL_SPECIFIC_COMMANDS.includes(command)
+    ? 'refused'
+    : 'unreachable';
+};
+
 const deliverMail = async (context, { mailId }, job) => {
-  const mail = await context.db.queryRow(
+  const { db, company, mailer, logger } = context;
+  const mail = await db.queryRow(
     sql`SELECT * FROM outgoing_mails WHERE id = ${mailId}`,
   );
-  if (!mail) {
+  if (!mail || company?.deletionRequestedAt) {
     return;
   }
+  let failureReason = null;
   try {
-    await context.mailer.sendMail(await composeMessage(context, mail));
+    if (mail.content.isToCustomer && job.attempts === 1) {
+      await consumeLimit(context, 'mailsPerCompany', company.id);
+    }
+    await mailer.sendMail(await composeMail(context, mail));
   } catch (error) {
-    const isPermanent = error.responseCode >= 500;
-    if (!isPermanent && job.attempts < job.max_attempts) {
+    failureReason = classifyFailure(error);
+    if (failureReason === 'unreachable' && job.attempts < job.max_attempts) {
       throw error;
     }
-    context.logger.warn(
+    logger.warn(
       { mailId, code: error.code, responseCode: error.responseCode },
       'mail delivery abandoned',
     );
-    await finishDelivery(
-      context,
-      mail,
-      isPermanent ? 'refused' : 'unreachable',
-    );
-    return;
   }
-  await finishDelivery(context, mail, null);
+  await finishDelivery(context, mail, failureReason);
 };
 
 export default { deliverMail: { run: deliverMail } };

@@ -26,6 +26,7 @@ export default {
     'createdAt',
   ],
   computeFields: () => ({
+    photoUrls: sql`ARRAY(SELECT '/api/v1/photos/' || unnest(t.photo_ids) || '/full')`,
     isMailed: sql`t.mail_id IS NOT NULL`,
   }),
   whereVisible: viewer => sql`EXISTS (

@@ -1,9 +1,11 @@
 // Messages and Team-only notes from staff.
+import sql from 'sql-template-tag';
 import { messageSchema } from '../../domain/messages.js';
 import { validateInput } from '../../domain/validation.js';
 import { createRecordOnce, getRecord } from '../access/records.js';
 import { createCustomerLink } from '../customerPage/customerLinks.js';
 import { recordLeadContact } from '../leads/leadProgress.js';
+import { filterPhotoIds } from '../photos/photoStore.js';
 import { appendMessage } from './appendMessage.js';
 import messageCollection from './messageCollection.js';
 import { mailMessage } from './messageMail.js';
@@ -22,6 +24,18 @@ const appendStaffMessage = async (context, thread, fields) => {
   return message;
 };
 
+// An offline device that does not hold a customer's lead uploads its photos under the customer.
+const movePhotosToLead = ({ db, company }, photoIds, { leadId, customerId }) =>
+  db.execute(sql`
+    UPDATE photos SET lead_id = ${leadId}, customer_id = NULL
+    WHERE company_id = ${company.id} AND id = ANY(${photoIds}) AND customer_id = ${customerId}`);
+
+// A photo that was refused and discarded never arrives. What remains must still be a message.
+const omitMissingPhotos = async (context, thread, fields) => {
+  const photoIds = await filterPhotoIds(context, fields.photoIds, thread);
+  return validateInput(messageSchema, { ...fields, photoIds });
+};
+
 /** Posts what a user typed in the composer. */
 export const createMessage = (context, threadId, input) =>
   createRecordOnce(context, messageCollection, input, async id => {
@@ -30,8 +44,11 @@ export const createMessage = (context, threadId, input) =>
       await getThread(context, threadId),
     );
     const fields = validateInput(messageSchema, input);
+    if (thread.id !== threadId) {
+      await movePhotosToLead(context, fields.photoIds, thread);
+    }
     const message = await appendStaffMessage(context, thread, {
-      ...fields,
+      ...(await omitMissingPhotos(context, thread, fields)),
       id,
     });
     if (message.internal) {

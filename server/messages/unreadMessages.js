@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { object } from 'yup';
 import { integerField } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
+import { ALL_ROWS } from '../access/visibility.js';
 import { insertRows } from '../database/rows.js';
 import { whereThreadVisible } from './threadAccess.js';
 import { getThread, touchThreads } from './threads.js';
@@ -37,27 +38,36 @@ export const markMessageUnread = async (context, message) => {
   );
 };
 
-/** `input.sequence` is the last message seen, so a read that was queued offline leaves later ones unread. */
-export const markThreadRead = async (context, threadId, input) => {
+// A notification of a message that has been read must not be e-mailed as unseen.
+const markNotificationsSeen = ({ db, company, user, now }, threadIds) =>
+  db.execute(sql`
+    UPDATE notifications SET seen_at = ${now}
+    WHERE user_id = ${user.id} AND seen_at IS NULL AND kind = 'customer_message' AND path IN (
+      SELECT '/threads/' || id FROM unnest(${threadIds}::uuid[]) AS thread (id)
+      WHERE NOT EXISTS (
+        SELECT FROM unread_messages
+        WHERE company_id = ${company.id} AND thread_id = thread.id AND user_id = ${user.id}))`);
+
+const markMessagesRead = async (context, condition) => {
   const { db, company, user } = context;
-  const thread = await getThread(context, threadId);
-  const { sequence } = validateInput(readSchema, input);
-  const readCount = await db.execute(sql`
-    DELETE FROM unread_messages
-    WHERE company_id = ${company.id} AND thread_id = ${thread.id} AND user_id = ${user.id}
-      AND sequence <= ${sequence ?? thread.lastSequence}`);
-  if (readCount > 0) {
-    await touchThreads(context, [thread.id]);
-  }
-  return getThread(context, thread.id);
+  const rows = await db.queryRows(sql`
+    DELETE FROM unread_messages WHERE company_id = ${company.id} AND user_id = ${user.id} AND ${condition}
+    RETURNING thread_id`);
+  const threadIds = [...new Set(rows.map(row => row.threadId))];
+  await touchThreads(context, threadIds);
+  await markNotificationsSeen(context, threadIds);
 };
 
-export const markAllThreadsRead = async context => {
-  const rows = await context.db.queryRows(
-    sql`DELETE FROM unread_messages WHERE user_id = ${context.user.id} RETURNING thread_id`,
-  );
-  await touchThreads(
+/** `input.sequence` is the last message seen, so a read that was queued offline leaves later ones unread. */
+export const markThreadRead = async (context, threadId, input) => {
+  const { id, lastSequence } = await getThread(context, threadId);
+  const { sequence } = validateInput(readSchema, input);
+  await markMessagesRead(
     context,
-    rows.map(row => row.threadId),
+    sql`thread_id = ${id} AND sequence <= ${sequence ?? lastSequence}`,
   );
+  return getThread(context, id);
 };
+
+export const markAllThreadsRead = context =>
+  markMessagesRead(context, ALL_ROWS);

@@ -1,30 +1,28 @@
 // Queues a message, after the uploads of its photos.
+import { messageSchema } from '../../domain/messages';
+import { validateInput } from '../../domain/validation';
 import { createId } from '../utils/createId';
-import { useAccount } from './useAccount';
+import { usePhotoPicker } from './usePhotoPicker';
+import { useSubmitWrite } from './useWrites';
 
-/** Returns `sendMessage(thread, { body, photos?, internal? })`. */
+/** Returns `sendMessage(thread, { body, photos?, internal? })`, which resolves once it is stored. */
 export const useSendMessage = () => {
-  const { outbox } = useAccount();
+  const submitWrite = useSubmitWrite();
+  const { queuePhotos } = usePhotoPicker();
 
-  // Depending on it keeps a conversation in order when an earlier message needs a second attempt.
-  const findPendingMessageId = threadId =>
-    outbox.store
-      .getState()
-      .entries.findLast(
-        ({ type, state, payload }) =>
-          type === 'message.send' &&
-          state === 'pending' &&
-          payload.threadId === threadId,
-      )?.recordId;
-
-  return async (thread, { body, internal = false }) => {
-    await outbox.submit('message.send', {
+  return async ({ id, leadId, customerId }, { photos = [], ...content }) => {
+    const fields = validateInput(messageSchema, {
+      ...content,
+      photoIds: photos.map(photo => photo.id),
+    });
+    await queuePhotos(photos, {
+      ...(leadId ? { leadId } : { customerId }),
+      purpose: 'message',
+    });
+    await submitWrite('message.send', {
+      ...fields,
       id: createId(),
-      threadId: thread.id,
-      body,
-      internal,
-      photoIds: [],
-      previousMessageId: findPendingMessageId(thread.id),
+      threadId: id,
     });
   };
 };

@@ -39,6 +39,14 @@ export const loadMessageDrafts = async accountStorage => {
         setDraft(threadId, undefined);
       }
     },
+    /** Leaves both drafts alone when the target thread has its own. */
+    moveDraft: (fromThreadId, toThreadId) => {
+      const drafts = store.getState();
+      if (drafts[fromThreadId] && !drafts[toThreadId]) {
+        setDraft(toThreadId, drafts[fromThreadId]);
+        setDraft(fromThreadId, undefined);
+      }
+    },
     stop: saver.stop,
   };
 };

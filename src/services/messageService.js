@@ -1,4 +1,10 @@
 // Online-only calls for threads, messages and quick replies.
+export const fetchThread = (api, threadId) =>
+  api.request({
+    url: `/threads/${encodeURIComponent(threadId)}`,
+    isBackground: true,
+  });
+
 export const createThreadLink = async (api, threadId) =>
   (await api.post(`/threads/${threadId}/links`)).url;
 

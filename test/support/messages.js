@@ -1,4 +1,7 @@
 // A thread's id is its lead's id, or its customer's when there is no lead.
+import sql from 'sql-template-tag';
+import { buildPhotoForm } from './photos.js';
+
 export const sendMessage = (account, threadId, overrides) =>
   account.api.post(`/threads/${threadId}/messages`, {
     body: 'We can look at it tomorrow.',
@@ -14,9 +17,15 @@ export const createCustomerLink = async (account, threadId) =>
   (await account.api.post(`/threads/${threadId}/links`)).url;
 
 /** Submits the reply form of the customer's page. `photos` are Buffers. Resolves to the fetch Response. */
-export const replyAsCustomer = (pageUrl, { photos = [], ...fields }) => {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-  photos.forEach(photo => form.append('photos', new Blob([photo]), 'roof.jpg'));
-  return fetch(`${pageUrl}/messages`, { method: 'POST', body: form });
+export const replyAsCustomer = (pageUrl, { photos = [], ...fields }) =>
+  fetch(`${pageUrl}/messages`, {
+    method: 'POST',
+    body: buildPhotoForm(fields, photos, 'photos'),
+  });
+
+/** Resolves to the set of users with an unseen notification of `kind` for the thread. */
+export const listNotifiedUserIds = async (server, threadId, kind) => {
+  const rows = await server.db.queryRows(sql`
+    SELECT user_id FROM notifications WHERE path = ${`/threads/${threadId}`} AND kind = ${kind} AND seen_at IS NULL`);
+  return new Set(rows.map(row => row.userId));
 };

@@ -24,8 +24,9 @@ body {
   overflow-wrap: anywhere;
 }
 main,
-.brand {
-  max-width: 45rem;
+.masthead-content,
+.company-details {
+  max-width: var(--content-width, 45rem);
   margin: 0 auto;
   padding: 1rem;
 }
@@ -67,9 +68,44 @@ textarea {
   background: var(--action) linear-gradient(#2563eb, var(--action));
   color: #fff;
 }
+.masthead-content {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+}
+.logo {
+  max-width: 6rem;
+  height: 3rem;
+  padding: 0.25rem;
+  border-radius: 0.5rem;
+  background: #fff;
+  object-fit: contain;
+}
 .brand {
+  flex: 1;
+  margin: 0;
   font-size: 1.375rem;
   font-weight: 700;
+  line-height: 1.25;
+}
+.call-link {
+  padding: 0.75rem 1rem;
+  border-radius: 0.75rem;
+  background: #fff;
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+@media (max-width: 40rem) {
+  .call-number {
+    display: none;
+  }
+}
+.company-details {
+  padding-top: 0;
+  color: var(--secondary);
+  font-size: 0.875rem;
+  text-align: center;
 }
 .card {
   margin-bottom: 0.75rem;

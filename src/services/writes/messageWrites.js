@@ -32,16 +32,12 @@ const insertMessageLocally = (draft, fields, { userId, at }) => {
 
 export const messageWrites = {
   'message.send': {
-    isCreate: true,
     describe: ({ threadId, internal, body, photoIds }, records) =>
       `${internal ? 'Team-only note about' : 'Message to'} ${getContactName(records, threadId)}: ${buildPreview({ body, photoIds })}`,
     getLinkPath: ({ threadId }) => `/threads/${threadId}`,
     // `threadId` is also the id of the lead or customer, which may itself be waiting in the outbox.
-    listDependencyIds: ({ threadId, photoIds, previousMessageId }) => [
-      threadId,
-      previousMessageId,
-      ...photoIds,
-    ],
+    listDependencyIds: ({ threadId, photoIds }) => [threadId, ...photoIds],
+    getOrderKey: ({ threadId }) => threadId,
     buildRequest: ({ id, threadId, body, photoIds, internal }) => ({
       method: 'POST',
       url: `/threads/${threadId}/messages`,
@@ -52,6 +48,7 @@ export const messageWrites = {
 
   // `id` is unique to the write, so that it holds up no write to the lead that shares the thread's id.
   'thread.read': {
+    isSilent: true,
     describe: ({ threadId }, records) =>
       `Messages from ${getContactName(records, threadId)} marked as read`,
     getLinkPath: ({ threadId }) => `/threads/${threadId}`,

@@ -1,0 +1,204 @@
+body:has(.project) {
+  --content-width: 64rem;
+}
+p,
+figure {
+  margin: 0;
+}
+.greeting {
+  margin: 0.25rem 0 1rem;
+}
+.greeting h1 {
+  margin: 0;
+}
+@media (min-width: 50rem) {
+  .columns {
+    display: flex;
+    align-items: flex-start;
+    gap: 0.75rem;
+  }
+  .project {
+    flex: 2;
+  }
+  .conversation {
+    flex: 3;
+  }
+}
+.visit-time {
+  color: var(--action);
+  font-size: 1.125rem;
+  font-weight: 600;
+}
+.pill {
+  display: inline-block;
+  padding: 0.125rem 0.5rem;
+  border-radius: 1rem;
+  background: var(--tint);
+  color: var(--action);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+.steps {
+  display: flex;
+  gap: 0.25rem;
+  margin: 0.75rem 0;
+  padding: 0;
+  list-style: none;
+}
+.steps li {
+  flex: 1;
+  color: var(--secondary);
+  font-size: 0.75rem;
+}
+.steps li::before {
+  content: '';
+  display: block;
+  height: 0.375rem;
+  margin-bottom: 0.25rem;
+  border-radius: 1rem;
+  background: var(--border);
+}
+.steps .reached::before {
+  background: var(--action);
+}
+.steps [aria-current='step'] {
+  color: var(--action);
+  font-weight: 700;
+}
+.document {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 3rem;
+  padding: 0.25rem 0;
+  color: var(--title);
+  text-decoration: none;
+}
+.document + .document {
+  border-top: 1px solid var(--border);
+}
+.document > span {
+  flex: 1;
+}
+.document b {
+  white-space: nowrap;
+}
+.document::after {
+  content: '';
+  width: 0.5rem;
+  height: 0.5rem;
+  border: solid var(--action);
+  border-width: 2px 2px 0 0;
+  rotate: 45deg;
+}
+.more {
+  display: block;
+  padding: 0.75rem;
+  font-weight: 600;
+  text-align: center;
+}
+.gallery {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(6rem, 1fr));
+  gap: 0.5rem;
+}
+.gallery img,
+.thumbnails img {
+  display: block;
+  width: 100%;
+  aspect-ratio: 1;
+  border-radius: 0.5rem;
+  object-fit: cover;
+}
+.gallery figcaption {
+  color: var(--secondary);
+  font-size: 0.75rem;
+}
+.thumbnails {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.25rem;
+}
+.thumbnails img {
+  width: 7rem;
+}
+/* A reversed column opens scrolled to the newest message, with no script. */
+.message-scroller {
+  display: flex;
+  flex-direction: column-reverse;
+  max-height: 55vh;
+  overflow-y: auto;
+}
+.messages,
+.bubble {
+  display: flex;
+  flex-direction: column;
+  gap: 0.5rem;
+}
+.bubble {
+  gap: 0.25rem;
+  max-width: 85%;
+  padding: 0.625rem 0.875rem;
+  border-radius: 1rem;
+}
+.bubble p {
+  white-space: pre-wrap;
+}
+.bubble small {
+  font-size: 0.75rem;
+}
+.bubble .document {
+  padding: 0.25rem 0.75rem;
+  border-radius: 0.5rem;
+  background: var(--surface);
+}
+.from-user {
+  align-self: flex-start;
+  border-bottom-left-radius: 0.125rem;
+  background: var(--page);
+}
+.from-user small {
+  color: var(--secondary);
+}
+.from-customer {
+  align-self: flex-end;
+  border-bottom-right-radius: 0.125rem;
+  background: var(--action);
+  color: #fff;
+}
+.reply {
+  margin-top: 1rem;
+  border-top: 1px solid var(--border);
+}
+.reply textarea {
+  display: block;
+  resize: vertical;
+}
+.reply ::file-selector-button {
+  margin-right: 0.75rem;
+  padding: 0.375rem 0.75rem;
+  border: 0;
+  border-radius: 0.5rem;
+  background: var(--tint);
+  color: var(--action);
+  font: inherit;
+  font-weight: 600;
+}
+.reply .button {
+  width: 100%;
+  margin-top: 1rem;
+}
+.result {
+  margin-top: 0.75rem;
+  padding: 0.75rem;
+  border-radius: 0.5rem;
+  font-weight: 500;
+}
+.sent {
+  background: #d1fae5;
+  color: #065f46;
+}
+.refused {
+  background: #fee2e2;
+  color: #991b1b;
+}

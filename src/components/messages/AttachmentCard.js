@@ -1,0 +1,89 @@
+// The quote, invoice or change order in a message, with Copy and Share for its link.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '../../../domain/numbers';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useDevice } from '../../hooks/useDevice';
+import { useCachedRecord } from '../../hooks/useRecords';
+import { showToast } from '../../services/feedback';
+import { createMessageLink } from '../../services/messageService';
+import Button from '../common/Button';
+import ListRow from '../common/ListRow';
+import Row from '../common/Row';
+import Text from '../common/Text';
+
+const COLLECTION_NAMES = {
+  quote: 'quotes',
+  invoice: 'invoices',
+  changeOrder: 'changeOrders',
+};
+
+const AttachmentCard = ({ message }) => {
+  const { kind, id, label, amount } = message.attachment;
+  const { navigate } = useNavigation();
+  const { api } = useAccount();
+  const { clipboard, share } = useDevice();
+  // Crew see the thread but not always the quote. The device holds only what the user may open.
+  const record = useCachedRecord(COLLECTION_NAMES[kind], id);
+
+  const openRecord = () =>
+    kind === 'quote'
+      ? navigate('QuoteBuilder', { quoteId: id })
+      : navigate('JobDetail', { jobId: record.jobId });
+
+  const [copyLink] = useAction(async () => {
+    await clipboard.copyText(await createMessageLink(api, message.id));
+    showToast('Link copied');
+  });
+
+  const [shareLink] = useAction(async () => {
+    const url = await createMessageLink(api, message.id);
+    await share.shareText({ title: label, message: `${message.body}\n${url}` });
+  });
+
+  return (
+    <View style={styles.card}>
+      <ListRow
+        icon="file-document-outline"
+        title={label}
+        trailing={<Text variant="strong">{formatMoney(amount)}</Text>}
+        onPress={record ? openRecord : undefined}
+      />
+      <Row wraps style={styles.actions}>
+        <Button
+          variant="text"
+          icon="content-copy"
+          label="Copy"
+          aria-label={`Copy the link to ${label}`}
+          onPress={copyLink}
+        />
+        <Button
+          variant="text"
+          icon="share-variant-outline"
+          label="Share"
+          aria-label={`Share the link to ${label}`}
+          onPress={shareLink}
+        />
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    minWidth: 220,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
+  actions: {
+    justifyContent: 'space-around',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});
+
+export default AttachmentCard;

@@ -1,0 +1,57 @@
+// A thread's messages, opening at the newest, with earlier ones paged in at the top.
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useNow } from '../../hooks/useNow';
+import MessageHistoryStatus from './MessageHistoryStatus';
+import MessageRow from './MessageRow';
+
+const CHAT_SCROLLING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
+
+const MessageList = ({ thread, history }) => {
+  const { messages, error, loadEarlierMessages } = history;
+  const now = useNow();
+  const listRef = useRef(null);
+  const lastMessage = messages.at(-1);
+  const lastQueuedId = lastMessage.sequence ? null : lastMessage.id;
+
+  // What the user has just sent comes into view even when they had scrolled up.
+  useEffect(() => {
+    if (lastQueuedId) {
+      listRef.current.scrollToEnd();
+    }
+  }, [lastQueuedId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      keyExtractor={message => message.id}
+      getItemType={message => (message.internal ? 'note' : message.sender)}
+      renderItem={({ item, index }) => (
+        <MessageRow
+          message={item}
+          previousCreatedAt={messages[index - 1]?.createdAt}
+          thread={thread}
+          now={now}
+        />
+      )}
+      onStartReached={error ? undefined : loadEarlierMessages}
+      onStartReachedThreshold={1}
+      maintainVisibleContentPosition={CHAT_SCROLLING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<MessageHistoryStatus history={history} />}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
+});
+
+export default MessageList;
