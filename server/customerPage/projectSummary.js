@@ -2,6 +2,7 @@
 import sql from 'sql-template-tag';
 import { APPOINTMENT_TYPE_LABELS } from '../../domain/appointments.js';
 import { QUOTE_STATUS_LABELS } from '../../domain/quotes.js';
+import { listCustomerBilling } from '../billing/customerBilling.js';
 import { listSharedPhotos } from '../photos/sharedPhotos.js';
 import { listCustomerQuotes } from '../quotes/customerQuotes.js';
 
@@ -18,9 +19,9 @@ const JOB_PROGRESS = {
 
 const findJobProgress = async ({ db, company }, leadId) => {
   const job = await db.queryRow(sql`
-    SELECT status FROM jobs WHERE company_id = ${company.id} AND lead_id = ${leadId}
+    SELECT id, status FROM jobs WHERE company_id = ${company.id} AND lead_id = ${leadId}
     ORDER BY created_at DESC LIMIT 1`);
-  return job && { ...JOB_PROGRESS[job.status], steps: JOB_STEPS };
+  return job && { ...job, ...JOB_PROGRESS[job.status], steps: JOB_STEPS };
 };
 
 const findNextVisit = async ({ db, company, now }, { leadId, customerId }) => {
@@ -37,15 +38,17 @@ const findNextVisit = async ({ db, company, now }, { leadId, customerId }) => {
   return visit && { ...visit, label: APPOINTMENT_TYPE_LABELS[visit.type] };
 };
 
-const listDocuments = async (context, leadId) => {
-  const quotes = await listCustomerQuotes(context, leadId);
-  return quotes.map(({ number, status, total, pagePath }) => ({
-    label: `Quote ${number}`,
-    status: CUSTOMER_QUOTE_LABELS[status],
-    amount: total,
-    pagePath,
-  }));
-};
+const describeQuote = ({ number, status, total, pagePath }) => ({
+  label: `Quote ${number}`,
+  status: CUSTOMER_QUOTE_LABELS[status],
+  amount: total,
+  pagePath,
+});
+
+const listDocuments = async (context, leadId) => [
+  ...(await listCustomerQuotes(context, leadId)).map(describeQuote),
+  ...(await listCustomerBilling(context, leadId)),
+];
 
 export const summarizeProject = async (context, thread) => {
   const { leadId } = thread;

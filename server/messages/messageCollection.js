@@ -1,8 +1,5 @@
 import sql from 'sql-template-tag';
-import {
-  buildWorkingSetThreadIds,
-  whereThreadVisible,
-} from './threadAccess.js';
+import { buildRecentThreadsQuery, whereThreadVisible } from './threadAccess.js';
 
 const RECENT_MESSAGE_COUNT = 20;
 
@@ -35,7 +32,7 @@ export default {
   accessFollows: { leads: whereThreadIdIn, customers: whereThreadIdIn },
   defineWorkingSet: context => ({
     where: sql`t.id = ANY(ARRAY(
-      SELECT recent.id FROM unnest(${buildWorkingSetThreadIds(context)}) AS kept (thread_id), LATERAL (
+      SELECT recent.id FROM (${buildRecentThreadsQuery(context)}) AS kept (thread_id), LATERAL (
         SELECT id FROM messages WHERE company_id = ${context.company.id} AND thread_id = kept.thread_id
         ORDER BY sequence DESC LIMIT ${RECENT_MESSAGE_COUNT}) recent))`,
   }),

@@ -14,6 +14,7 @@ const ACTION_LABELS = {
   quote: 'View your quote',
   invoice: 'View your invoice',
   changeOrder: 'Review the change order',
+  certificate: 'View your certificate',
 };
 
 /** `thread` is locked and has an e-mail address; `message` is a row. Resolves to the mailed link. */

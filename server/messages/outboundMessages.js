@@ -61,7 +61,7 @@ export const createMessage = (context, threadId, input) =>
 
 /**
  * Sends a document's link to the lead's customer. The caller has checked access.
- * `attachment` is `{ kind, id, label, amount, pagePath }`, with `pagePath` relative to the customer's
+ * `attachment` is `{ kind, id, jobId?, label, amount, pagePath }`, with `pagePath` relative to the customer's
  * page. `mailAttachments` is `[{ filename, fileId }]`. Resolves to `{ message, url, isMailed }`.
  */
 export const postOutboundMessage = async (

@@ -39,7 +39,7 @@ CREATE TABLE messages (
   body text NOT NULL,
   photo_ids uuid[] NOT NULL DEFAULT '{}',
   internal boolean NOT NULL DEFAULT false,
-  -- A quote, invoice or change order: { kind, id, label, amount, pagePath }.
+  -- A quote, invoice or other document: { kind, id, jobId?, label, amount, pagePath }.
   attachment jsonb,
   delivery_state text NOT NULL DEFAULT 'sent' CHECK (delivery_state IN ('pending', 'sent', 'failed')),
   failure_reason text,

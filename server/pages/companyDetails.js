@@ -1,12 +1,20 @@
 import { formatPhone } from '../../domain/phones.js';
 
-/** The footer line of a company's pages and mail. */
+const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** The footer of a company's pages and mail, in lines. */
 export const formatCompanyDetails = ({ name, address, phone, licenseNumber }) =>
-  [
-    name,
-    address,
-    phone && formatPhone(phone),
-    licenseNumber && `License ${licenseNumber}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  joinPresent(
+    [
+      name,
+      address,
+      joinPresent(
+        [
+          phone && formatPhone(phone),
+          licenseNumber && `License ${licenseNumber}`,
+        ],
+        ' · ',
+      ),
+    ],
+    '\n',
+  );

@@ -55,7 +55,7 @@ export const useChooseQuickReply = () => {
       name: getFirstName(thread.name),
       me: getFirstName(user.name),
       company: companyName,
-      time: '…',
+      time: '[time]',
       visit:
         visit &&
         formatInstant(visit.startAt, timeZone, 'dddd, MMM D [at] h:mm A'),

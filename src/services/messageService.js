@@ -8,7 +8,7 @@ export const fetchThread = (api, threadId) =>
 export const createThreadLink = async (api, threadId) =>
   (await api.post(`/threads/${threadId}/links`)).url;
 
-/** The link opens the message's quote, invoice or change order, or else the conversation. */
+/** The link opens the message's document, or else the conversation. */
 export const createMessageLink = async (api, messageId) =>
   (await api.post(`/messages/${messageId}/links`)).url;
 

@@ -8,6 +8,7 @@ import {
   TEST_PASSWORD,
 } from '../support/accounts.js';
 import { buildTimeRange, createAppointment } from '../support/appointments.js';
+import { issueInvoice } from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import {
   createCustomerLink,
@@ -20,7 +21,12 @@ import {
   uploadPhoto,
   uploadSharedPhoto,
 } from '../support/photos.js';
-import { acceptQuote, createQuote, sendQuote } from '../support/quotes.js';
+import {
+  acceptQuote,
+  createJob,
+  createQuote,
+  sendQuote,
+} from '../support/quotes.js';
 import { extractLink, startTestServer } from '../support/testServer.js';
 
 let server;
@@ -110,8 +116,14 @@ describe('content', () => {
   });
 
   it('shows the job’s status', async () => {
-    await acceptQuote(owner, await createQuote(owner, { leadId: lead.id }));
+    await createJob(owner, { leadId: lead.id });
     assert.match(await fetchText(), /aria-current="step">Approved/);
+  });
+
+  it('lists an invoice', async () => {
+    const job = await createJob(owner, { leadId: lead.id });
+    await issueInvoice(owner, job, '2500');
+    assert.match(await fetchText(), /\/invoices\/[^]*\$2,500\.00/);
   });
 
   it('shows nothing of the same customer’s other lead', async () => {

@@ -6,12 +6,23 @@ figure {
   margin: 0;
 }
 .greeting {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
   margin: 0.25rem 0 1rem;
 }
 .greeting h1 {
   margin: 0;
 }
+.greeting .button {
+  flex: none;
+  padding: 0 1rem;
+}
 @media (min-width: 50rem) {
+  .greeting .button {
+    display: none;
+  }
   .columns {
     display: flex;
     align-items: flex-start;

@@ -106,6 +106,7 @@ textarea {
   color: var(--secondary);
   font-size: 0.875rem;
   text-align: center;
+  white-space: pre-line;
 }
 .card {
   margin-bottom: 0.75rem;

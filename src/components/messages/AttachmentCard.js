@@ -1,12 +1,11 @@
-// The quote, invoice or change order in a message, with Copy and Share for its link.
-import { useNavigation } from '@react-navigation/native';
+// The quote, invoice or other document in a message, with Copy and Share for its link.
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
-import { useCachedRecord } from '../../hooks/useRecords';
+import { useOpenAttachment } from '../../hooks/useOpenAttachment';
 import { showToast } from '../../services/feedback';
 import { createMessageLink } from '../../services/messageService';
 import Button from '../common/Button';
@@ -14,24 +13,11 @@ import ListRow from '../common/ListRow';
 import Row from '../common/Row';
 import Text from '../common/Text';
 
-const COLLECTION_NAMES = {
-  quote: 'quotes',
-  invoice: 'invoices',
-  changeOrder: 'changeOrders',
-};
-
 const AttachmentCard = ({ message }) => {
-  const { kind, id, label, amount } = message.attachment;
-  const { navigate } = useNavigation();
+  const { label, amount } = message.attachment;
   const { api } = useAccount();
   const { clipboard, share } = useDevice();
-  // Crew see the thread but not always the quote. The device holds only what the user may open.
-  const record = useCachedRecord(COLLECTION_NAMES[kind], id);
-
-  const openRecord = () =>
-    kind === 'quote'
-      ? navigate('QuoteBuilder', { quoteId: id })
-      : navigate('JobDetail', { jobId: record.jobId });
+  const openAttachment = useOpenAttachment(message.attachment);
 
   const [copyLink] = useAction(async () => {
     await clipboard.copyText(await createMessageLink(api, message.id));
@@ -48,8 +34,8 @@ const AttachmentCard = ({ message }) => {
       <ListRow
         icon="file-document-outline"
         title={label}
-        trailing={<Text variant="strong">{formatMoney(amount)}</Text>}
-        onPress={record ? openRecord : undefined}
+        trailing={amount && <Text variant="strong">{formatMoney(amount)}</Text>}
+        onPress={openAttachment}
       />
       <Row wraps style={styles.actions}>
         <Button

@@ -13,7 +13,9 @@ const MailActions = ({ message, thread }) => {
   const [sendMail, isMailing] = useAction(() =>
     callOnline(retryMessageMail, message.id),
   );
-  const [sendText] = useAction(() => textCustomer(thread, message.body));
+  const [sendText] = useAction(() =>
+    textCustomer(thread, message.body, message.id),
+  );
 
   return (
     <MessageActions

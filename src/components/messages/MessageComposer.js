@@ -93,7 +93,7 @@ const MessageComposer = ({ thread }) => {
 
 const styles = StyleSheet.create({
   // The chips' touch targets already leave a gap above them.
-  composer: { marginTop: -spacing.sm, gap: spacing.xs },
+  composer: { marginTop: -spacing.sm, gap: spacing.sm },
   fill: { flex: 1 },
   inputRow: { alignItems: 'flex-end' },
   sendButton: { borderRadius: radii.pill, backgroundColor: colors.actionFill },

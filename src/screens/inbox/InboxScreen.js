@@ -57,7 +57,7 @@ const InboxScreen = ({ navigation }) => {
       <EmptyState
         icon="message-text-outline"
         title="No conversations yet"
-        message="Messages to and from your customers show up here."
+        message="Customer messages will show up here."
         actionLabel="Start a conversation"
         onAction={openPicker}
       />
