@@ -1,4 +1,6 @@
 // A schema builder for bounded lists of objects.
+import isObject from 'lodash-es/isObject.js';
+import memoize from 'lodash-es/memoize.js';
 import { mixed, ValidationError } from 'yup';
 import { InputError, validateInput } from './validation.js';
 
@@ -14,30 +16,32 @@ export const tryValidateInput = (schema, input) => {
   }
 };
 
+const getResultCache = memoize(() => new WeakMap());
+
 /**
- * Results are cached by item identity, so a keystroke in a form validates only the item that
- * changed. Items must not be mutated. A list longer than `maxCount` is refused unread.
+ * Like tryValidateInput, and cached by the identity of `item`, which must not be mutated.
+ * A keystroke in a form then validates only the item that changed.
  */
-export const listField = (label, itemSchema, { maxCount }) => {
-  const resultsByItem = new WeakMap();
-
-  const validateItem = item => {
-    if (item === null || typeof item !== 'object') {
-      return tryValidateInput(itemSchema, item);
-    }
-    if (!resultsByItem.has(item)) {
-      const result = tryValidateInput(itemSchema, item);
-      resultsByItem.set(item, result).set(result.value ?? item, result);
-    }
+export const validateListItem = (itemSchema, item) => {
+  const resultsByItem = getResultCache(itemSchema);
+  if (resultsByItem.has(item)) {
     return resultsByItem.get(item);
-  };
+  }
+  const result = tryValidateInput(itemSchema, item);
+  [item, result.value]
+    .filter(isObject)
+    .forEach(key => resultsByItem.set(key, result));
+  return result;
+};
 
-  return mixed()
+/** A list longer than `maxCount` is refused before any item is validated. */
+export const listField = (label, itemSchema, { maxCount }) =>
+  mixed()
     .nullable()
     .default(() => [])
     .transform(items =>
       Array.isArray(items) && items.length <= maxCount
-        ? items.map(item => validateItem(item).value ?? item)
+        ? items.map(item => validateListItem(itemSchema, item).value ?? item)
         : (items ?? []),
     )
     .test((items, { path, createError }) => {
@@ -50,13 +54,13 @@ export const listField = (label, itemSchema, { maxCount }) => {
         });
       }
       const errors = items.flatMap((item, index) =>
-        Object.entries(validateItem(item).fields).map(([key, message]) =>
-          createError({
-            path: `${path}[${index}].${key}`,
-            message: () => message,
-          }),
+        Object.entries(validateListItem(itemSchema, item).fields).map(
+          ([key, message]) =>
+            createError({
+              path: `${path}[${index}].${key}`,
+              message: () => message,
+            }),
         ),
       );
       return errors.length === 0 || new ValidationError(errors);
     });
-};

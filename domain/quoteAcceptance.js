@@ -1,7 +1,13 @@
 // What a customer chooses on a quote, and what accepting it produces.
 import sortBy from 'lodash-es/sortBy.js';
 import { array, object } from 'yup';
-import { enumField, integerField, moneyField, textField } from './fields.js';
+import {
+  booleanField,
+  enumField,
+  idField,
+  integerField,
+  textField,
+} from './fields.js';
 import { MAX_LINE_ITEM_COUNT } from './quoteLineItems.js';
 import { listRoofSections } from './quoteRoof.js';
 import { pickQuoteFields } from './quoteSchema.js';
@@ -9,8 +15,13 @@ import { buildTierFields, listTierOptions, TIERS } from './quoteTiers.js';
 import { calculateQuote, calculateStoredTotals } from './quoteTotals.js';
 import { InputError, validateInput } from './validation.js';
 
-/** The total that the person saw. Acceptance is refused when it is no longer the quote's. */
-export const shownTotalField = moneyField('Total');
+/** What a device adds to a sale that it may have made offline. */
+export const saleFields = {
+  // The id for the lead's customer, when the lead has none yet.
+  customerId: idField('Customer'),
+  // True when the device saw the lead as not yet won, so a second job would be unintended.
+  expectsOpenLead: booleanField('Expects an open lead'),
+};
 export const declineReasonField = textField('Reason', { maxLength: 1000 });
 
 const selectionSchema = object({

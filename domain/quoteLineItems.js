@@ -8,7 +8,7 @@ import {
   moneyField,
   textField,
 } from './fields.js';
-import { listField, tryValidateInput } from './listField.js';
+import { listField, validateListItem } from './listField.js';
 import { formatMoney, formatNumber } from './numbers.js';
 
 export const MAX_LINE_ITEM_COUNT = 200;
@@ -45,7 +45,7 @@ export const lineItemsField = ({ allowsCredits = false } = {}) =>
 /** Returns the normalized items of a half-filled form, without those that are not valid yet. */
 export const listValidLineItems = items =>
   items.flatMap(
-    item => tryValidateInput(creditableLineItemSchema, item).value ?? [],
+    item => validateListItem(creditableLineItemSchema, item).value ?? [],
   );
 
 /** Returns the unrounded amount, as a Big. */

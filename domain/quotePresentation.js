@@ -6,7 +6,7 @@ import { describeSection, listRoofSections } from './quoteRoof.js';
 import { listTierOptions, TIER_LABELS } from './quoteTiers.js';
 import { calculateQuote } from './quoteTotals.js';
 
-const presentLineItem = item => ({
+export const presentLineItem = item => ({
   title: item.description,
   detail: describeQuantity(item),
   amount: roundToCents(calculateLineAmount(item)),

@@ -7,12 +7,8 @@ import { listField } from './listField.js';
 import { formatNumber } from './numbers.js';
 import { trimTrailingZeros } from './quoteLineItems.js';
 
-export const MAX_SECTION_COUNT = 50;
-export const QUOTE_KIND_LABELS = {
-  simple: 'One roof',
-  sections: 'Several sections',
-  repair: 'Repair only',
-};
+const MAX_SECTION_COUNT = 50;
+const QUOTE_KINDS = ['simple', 'sections', 'repair'];
 export const MEASURE_LABELS = {
   footprint: 'Footprint',
   dimensions: 'Length × width',
@@ -65,7 +61,7 @@ export const sectionSchema = object({
     : { ...section, lengthFt: null, widthFt: null },
 );
 
-const kindField = enumField('Kind', Object.keys(QUOTE_KIND_LABELS));
+const kindField = enumField('Kind', QUOTE_KINDS);
 
 // A form keeps the input of every kind, so the fields that a kind hides are cleared before validation.
 const UNUSED_FIELDS_BY_KIND = {
@@ -114,6 +110,9 @@ export const getMeasuredArea = section =>
     ? new Big(section.lengthFt).times(section.widthFt)
     : new Big(section.areaSqft);
 
+export const getSectionName = (section, index) =>
+  section.name || `Section ${index + 1}`;
+
 /** A simple roof is one section, and a repair has none. */
 export const listRoofSections = ({ footprintSqft, pitchRise, sections }) =>
   footprintSqft
@@ -129,7 +128,7 @@ export const listRoofSections = ({ footprintSqft, pitchRise, sections }) =>
       ]
     : sections.map((section, index) => ({
         ...section,
-        name: section.name || `Section ${index + 1}`,
+        name: getSectionName(section, index),
       }));
 
 /** `40 × 30 ft, 6/12 pitch` */

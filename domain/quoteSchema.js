@@ -95,12 +95,7 @@ const findAmountError = quote => {
     : null;
 };
 
-/** Returns `{ quote, error }`. `quote` is null unless every field that affects the price is valid. */
-const parsePricedFields = input => {
-  const { value } = tryValidateInput(pricedFieldsSchema, input);
-  const error = value && (findScopeError(value) ?? findAmountError(value));
-  return { quote: error ? null : value, error };
-};
+const findPriceError = quote => findScopeError(quote) ?? findAmountError(quote);
 
 export const quoteSchema = pricedFieldsSchema
   .shape({
@@ -109,7 +104,9 @@ export const quoteSchema = pricedFieldsSchema
     termsId: idField('Terms'),
   })
   .test((input, { createError }) => {
-    const { error } = parsePricedFields(input);
+    // yup runs this before it has checked the fields that the price depends on.
+    const { value } = tryValidateInput(pricedFieldsSchema, input);
+    const error = value && findPriceError(value);
     return !error || createError(error);
   });
 
@@ -124,8 +121,18 @@ export const hasSameFields = (first, second) =>
 export const pickQuoteChanges = (quote, fields) =>
   pickBy(fields, (value, key) => !isEqual(value, quote[key]));
 
-/** Parses a half-filled form. `roof` and `quote` are each null until their own fields are valid. */
+/**
+ * Parses a half-filled form into `{ quote, roof, message }`. `quote` and `roof` are each null until
+ * the fields that they need are valid, and `message` then says what is missing.
+ */
 export const previewQuote = values => {
-  const { quote } = parsePricedFields(values);
-  return { quote, roof: quote ?? tryValidateInput(roofSchema, values).value };
+  const { value, fields } = tryValidateInput(pricedFieldsSchema, values);
+  const message = value
+    ? findPriceError(value)?.message
+    : Object.values(fields)[0];
+  return {
+    quote: message ? null : value,
+    roof: value ?? tryValidateInput(roofSchema, values).value,
+    message,
+  };
 };

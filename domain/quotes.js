@@ -43,6 +43,9 @@ export const buildQuoteMessage = ({ revision, validUntil }) =>
 export const getQuoteTitle = quote =>
   quote?.number ? `Quote ${quote.number}` : 'New quote';
 
+export const describeQuoteSite = ({ customerName, address }) =>
+  [customerName, address].filter(Boolean).join(' · ');
+
 /** Formats the date of the quote's latest step. */
 export const formatQuoteDate = (quote, timeZone) =>
   formatInstant(

@@ -124,7 +124,9 @@ CREATE TABLE quote_signatures (
   conflict_reason text,
   -- The id that the signing device gave the customer, for its queued writes.
   proposed_customer_id uuid,
+  -- The signed copy, and when it went to the customer.
   file_id uuid,
+  copy_sent_at timestamptz,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, quote_id) REFERENCES quotes DEFERRABLE,

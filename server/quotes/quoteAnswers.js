@@ -1,15 +1,17 @@
 // Staff marking a quote accepted or declined.
 import { object } from 'yup';
-import { idField, instantField } from '../../domain/fields.js';
+import { instantField, moneyField } from '../../domain/fields.js';
 import {
   declineReasonField,
   parseSelection,
-  shownTotalField,
+  saleFields,
 } from '../../domain/quoteAcceptance.js';
 import { buildDeclinedChanges } from '../../domain/quotes.js';
+import { SIGNATURE_CONFLICT_MESSAGES } from '../../domain/quoteSigning.js';
 import { calculateQuote } from '../../domain/quoteTotals.js';
 import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
+import { HttpError } from '../http/errors.js';
 import {
   assertNotAccepted,
   assertShownTotal,
@@ -17,6 +19,7 @@ import {
 } from './quoteErrors.js';
 import {
   getCompanyDate,
+  isLeadWon,
   lockQuote,
   recordQuoteActivity,
   saveQuoteChanges,
@@ -26,8 +29,8 @@ import { completeSale } from './quoteSale.js';
 
 const acceptanceSchema = object({
   at: instantField('Time'),
-  total: shownTotalField,
-  customerId: idField('Customer'),
+  total: moneyField('Total'),
+  ...saleFields,
 });
 const declineSchema = object({
   at: instantField('Time'),
@@ -37,7 +40,10 @@ const declineSchema = object({
 /** Expiry is judged at `input.at`, so an acceptance that waited in an outbox still counts. */
 export const acceptQuote = async (context, quoteId, input) => {
   const quote = await lockQuote(context, quoteId);
-  const { at, total, customerId } = validateInput(acceptanceSchema, input);
+  const { at, total, customerId, expectsOpenLead } = validateInput(
+    acceptanceSchema,
+    input,
+  );
   if (quote.status === 'accepted') {
     assertShownTotal(total, quote.total);
     return quote;
@@ -48,6 +54,9 @@ export const acceptQuote = async (context, quoteId, input) => {
     quote.validUntil < getCompanyDate(context, acceptedAt)
   ) {
     throw createExpiredError(quote);
+  }
+  if (expectsOpenLead && (await isLeadWon(context, quote))) {
+    throw new HttpError(409, 'lead_won', SIGNATURE_CONFLICT_MESSAGES.lead_won);
   }
   const selection = parseSelection(quote, input);
   assertShownTotal(total, calculateQuote(quote, selection).total);
@@ -63,13 +72,8 @@ export const acceptQuote = async (context, quoteId, input) => {
   });
 };
 
-export const declineQuote = async (context, quoteId, input) => {
-  const quote = await lockQuote(context, quoteId);
-  const { at, reason } = validateInput(declineSchema, input);
-  assertNotAccepted(quote);
-  if (quote.status === 'declined') {
-    return quote;
-  }
+/** `quote` must be locked. */
+export const recordDecline = async (context, quote, { reason, at }) => {
   await recordQuoteActivity(context, quote, {
     kind: 'quote_declined',
     summary: `Quote ${quote.number} declined`,
@@ -78,6 +82,18 @@ export const declineQuote = async (context, quoteId, input) => {
   return saveQuoteChanges(
     context,
     quote,
-    buildDeclinedChanges(quote, reason, clampToPast(at, context.now)),
+    buildDeclinedChanges(quote, reason, at),
   );
+};
+
+export const declineQuote = async (context, quoteId, input) => {
+  const quote = await lockQuote(context, quoteId);
+  const { at, reason } = validateInput(declineSchema, input);
+  assertNotAccepted(quote);
+  return quote.status === 'declined'
+    ? quote
+    : recordDecline(context, quote, {
+        reason,
+        at: clampToPast(at, context.now),
+      });
 };

@@ -53,6 +53,9 @@ export const saveQuoteChanges = async (context, quote, changes) => {
   return getQuote(context, quote.id);
 };
 
+export const isLeadWon = async (context, quote) =>
+  (await lockRow(context, 'leads', quote.leadId)).status === 'won';
+
 /** A quote's activity appears on its lead's timeline. */
 export const recordQuoteActivity = (context, quote, activity) =>
   recordActivity(context, {

@@ -1,5 +1,6 @@
 import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
 import { acceptQuote, declineQuote } from './quoteAnswers.js';
+import { sendStaffPdf } from './quoteDocuments.js';
 import { createQuote, updateQuote } from './quoteEdits.js';
 import { getQuote, listQuotes } from './quoteQueries.js';
 import { createQuoteLink, sendQuote } from './quoteSending.js';
@@ -22,6 +23,12 @@ export default async api => {
   api.get(
     '/quotes/:id',
     handleRead((context, { params }) => getQuote(context, params.id)),
+  );
+  api.get(
+    '/quotes/:id/pdf',
+    handleRead(async (context, { params }, reply) =>
+      sendStaffPdf(context, reply, await getQuote(context, params.id)),
+    ),
   );
   api.patch('/quotes/:id', handleQuoteWrite(updateQuote));
   api.post('/quotes/:id/send', handleQuoteWrite(sendQuote));

@@ -9,6 +9,7 @@ import { hasSameFields, pickQuoteFields } from '../../domain/quoteSchema.js';
 import { createJobFromQuote } from '../jobs/jobCreation.js';
 import { advanceLead, ensureLeadCustomer } from '../leads/leadProgress.js';
 import { insertQuote } from './quoteEdits.js';
+import { notifyQuoteStaff } from './quoteNotifications.js';
 import { recordQuoteActivity, saveQuoteChanges } from './quoteQueries.js';
 import { freezeRevision } from './quoteRevisions.js';
 
@@ -61,5 +62,11 @@ export const completeSale = async (
     context,
     buildJobFields(acceptedQuote, leadCustomerId),
   );
+  if (signerName) {
+    await notifyQuoteStaff(context, quote, {
+      title: `${signerName} signed ${quote.number}`,
+      body: `Sold for ${formatMoney(acceptedQuote.total)}. The job is ready to schedule.`,
+    });
+  }
   return acceptedQuote;
 };

@@ -1,15 +1,39 @@
-// Marking a quote accepted, with or without a signal.
+// Marking a quote accepted and signing it in person, with or without a signal.
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '../../domain/numbers';
 import { hasChoices } from '../../domain/quoteAcceptance';
 import { calculateQuote, getDefaultSelection } from '../../domain/quoteTotals';
+import { shownContentSchema } from '../../domain/quoteSigning';
+import { validateInput } from '../../domain/validation';
 import { confirmAction, showToast } from '../services/feedback';
 import { createId } from '../utils/createId';
+import { useAccount } from './useAccount';
 import { useSubmitWrite } from './useWrites';
 
 export const useAcceptQuote = () => {
   const navigation = useNavigation();
   const submitWrite = useSubmitWrite();
+  const { recordStore } = useAccount();
+
+  const buildSaleFields = ({ leadId }) => {
+    const lead = recordStore.getState().leads?.[leadId];
+    return {
+      customerId: createId(),
+      expectsOpenLead: Boolean(lead) && lead.status !== 'won',
+    };
+  };
+
+  /** `quote` and `photos` must be exactly what the signer was shown. */
+  const signQuote = (quote, { photos, selection, signature }) =>
+    submitWrite('quote.sign', {
+      id: quote.id,
+      leadId: quote.leadId,
+      sale: buildSaleFields(quote),
+      signatureId: createId(),
+      content: validateInput(shownContentSchema, { ...quote, photos }),
+      selection,
+      signature: { ...signature, signedAt: new Date().toISOString() },
+    });
 
   const acceptQuote = async (quote, selection = getDefaultSelection(quote)) => {
     await submitWrite(
@@ -17,7 +41,7 @@ export const useAcceptQuote = () => {
       {
         id: quote.id,
         leadId: quote.leadId,
-        customerId: createId(),
+        sale: buildSaleFields(quote),
         selection,
         total: calculateQuote(quote, selection).total,
         at: new Date().toISOString(),
@@ -44,5 +68,5 @@ export const useAcceptQuote = () => {
     }
   };
 
-  return { acceptQuote, askToAcceptQuote };
+  return { acceptQuote, askToAcceptQuote, signQuote };
 };

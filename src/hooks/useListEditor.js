@@ -3,13 +3,18 @@
 import { getIn, setNestedObjectValues, useFormikContext } from 'formik';
 import isEqual from 'lodash-es/isEqual.js';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { tryValidateInput } from '../../domain/listField';
+import { validateListItem } from '../../domain/listField';
+
+const NO_INDEX = -1;
 
 /** An item that still equals `blankItem` is dropped when it closes. `openItem` has a stable identity. */
 export const useListEditor = ({ name, itemSchema, blankItem }) => {
   const form = useFormikContext();
-  const [openIndex, setOpenIndex] = useState(null);
   const items = getIn(form.values, name);
+  const parsedItems = items.map(
+    item => validateListItem(itemSchema, item).value,
+  );
+  const [openIndex, setOpenIndex] = useState(parsedItems.indexOf(null));
   const error = getIn(form.errors, name);
   const openedItem = items[openIndex];
   const otherItems = items.filter((item, index) => index !== openIndex);
@@ -23,7 +28,7 @@ export const useListEditor = ({ name, itemSchema, blankItem }) => {
   };
 
   const leaveOpenItem = (nextItems, nextOpenIndex) => {
-    const { fields } = tryValidateInput(itemSchema, openedItem);
+    const { fields } = validateListItem(itemSchema, openedItem);
     if (!openedItem || isBlank || Object.keys(fields).length === 0) {
       showItems(nextItems, nextOpenIndex);
     } else {
@@ -41,14 +46,14 @@ export const useListEditor = ({ name, itemSchema, blankItem }) => {
   });
 
   return {
-    items,
+    parsedItems,
     openIndex,
     listError:
       typeof error === 'string' && getIn(form.touched, name) ? error : null,
     openItem: useCallback(index => openItemRef.current(index), []),
     addItem: () =>
       leaveOpenItem([...keptItems, { ...blankItem }], keptItems.length),
-    closeItem: () => leaveOpenItem(keptItems, null),
-    removeItem: () => showItems(otherItems, null),
+    closeItem: () => leaveOpenItem(keptItems, NO_INDEX),
+    removeItem: () => showItems(otherItems, NO_INDEX),
   };
 };

@@ -36,7 +36,7 @@ const LineItemsField = ({
       : lineItemSchema,
   });
 
-  const renderItem = (values, index) =>
+  const renderItem = (item, index) =>
     index === editor.openIndex ? (
       <ItemEditorFrame key={index} editor={editor}>
         <LineItemEditor name={`${name}[${index}]`} {...editorProps} />
@@ -44,7 +44,7 @@ const LineItemsField = ({
     ) : (
       <LineItemRow
         key={index}
-        values={values}
+        item={item}
         index={index}
         onOpen={editor.openItem}
       />
@@ -55,12 +55,12 @@ const LineItemsField = ({
 
   return (
     <Card title={title} action={renderAddButton('Add item')}>
-      {editor.items.length === 0 ? (
+      {editor.parsedItems.length === 0 ? (
         <Text variant="secondary">{emptyMessage}</Text>
       ) : (
-        <View>{editor.items.map(renderItem)}</View>
+        <View>{editor.parsedItems.map(renderItem)}</View>
       )}
-      {editor.items.length > LONG_LIST_ITEM_COUNT &&
+      {editor.parsedItems.length > LONG_LIST_ITEM_COUNT &&
         renderAddButton('Add another item')}
       <ListError editor={editor} />
     </Card>

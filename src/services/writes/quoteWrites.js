@@ -29,8 +29,11 @@ const findUnacceptedQuote = (draft, quoteId) => {
 };
 
 /** Mirrors the server's completeSale. */
-const completeSaleLocally = (draft, quote, sale) => {
-  const { content, selection, at } = sale;
+const completeSaleLocally = (
+  draft,
+  quote,
+  { content, selection, at, sale },
+) => {
   const changes = buildAcceptedChanges(content, selection, at);
   draft.update('quotes', quote.id, changes);
   draft
@@ -117,10 +120,10 @@ export const quoteWrites = {
   'quote.accept': {
     ...QUOTE_WRITE,
     describe: ({ id }, records) => `Accepted: ${describeQuote(id, records)}`,
-    buildRequest: ({ id, selection, total, at, customerId }) => ({
+    buildRequest: ({ id, selection, total, at, sale }) => ({
       method: 'POST',
       url: `/quotes/${id}/accept`,
-      data: { ...selection, total, at, customerId },
+      data: { ...selection, ...sale, total, at },
     }),
     applyLocally: (draft, payload) => {
       const { id, selection, total } = payload;
@@ -155,23 +158,22 @@ export const quoteWrites = {
   'quote.sign': {
     ...QUOTE_WRITE,
     describe: ({ signature }) => `${signature.signerName}’s signature`,
+    // The server freezes the photos that were shown, so they must arrive first.
+    listDependencyIds: ({ leadId, content }) => [
+      leadId,
+      ...content.photos.map(photo => photo.id),
+    ],
     buildRequest: ({
       id,
       signatureId,
       content,
       selection,
       signature,
-      customerId,
+      sale,
     }) => ({
       method: 'POST',
       url: `/quotes/${id}/signatures`,
-      data: {
-        ...signature,
-        ...selection,
-        id: signatureId,
-        content,
-        customerId,
-      },
+      data: { ...signature, ...selection, ...sale, id: signatureId, content },
     }),
     applyLocally: (draft, payload) => {
       const { id, signatureId, content, selection, signature } = payload;

@@ -1,0 +1,84 @@
+// The material tier and its price, or all three tiers as a proposal. `pricedQuote` is null until the form has a price.
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { formatMoney } from '../../../domain/numbers';
+import { TIER_LABELS, TIERS } from '../../../domain/quoteTiers';
+import { calculateQuote } from '../../../domain/quoteTotals';
+import { useTierFields } from '../../hooks/useTierFields';
+import Card from '../common/Card';
+import ListRow from '../common/ListRow';
+import Notice from '../common/Notice';
+import SegmentedControl from '../common/SegmentedControl';
+import SwitchRow from '../common/SwitchRow';
+import Text from '../common/Text';
+import TextField from '../forms/TextField';
+import ProductFields from './ProductFields';
+
+const MaterialCard = ({ pricedQuote }) => {
+  const { isProposal, mainTier, options, setMainTier, setIsProposal } =
+    useTierFields();
+  const [showsProducts, setShowsProducts] = useState(false);
+  const choosableTiers = isProposal ? options.map(({ tier }) => tier) : TIERS;
+  const totals =
+    isProposal && pricedQuote
+      ? options.map(({ tier }) =>
+          formatMoney(
+            calculateQuote(pricedQuote, { tier, optionalIndexes: [] }).total,
+          ),
+        )
+      : [];
+
+  const renderOption = ({ tier, product, pathPrefix }, index) => (
+    <Fragment key={tier}>
+      <TextField
+        name={`${pathPrefix}pricePerSquare`}
+        label={
+          isProposal
+            ? `${TIER_LABELS[tier]} price per square`
+            : 'Price per square'
+        }
+        kind="money"
+        suffix={totals[index] && `${totals[index]} total`}
+        hint={showsProducts ? null : product}
+      />
+      {showsProducts && <ProductFields tier={tier} pathPrefix={pathPrefix} />}
+    </Fragment>
+  );
+
+  return (
+    <Card title="Material">
+      {isProposal && <Text variant="label">You recommend</Text>}
+      <SegmentedControl
+        label={isProposal ? 'You recommend' : 'Material tier'}
+        value={mainTier}
+        options={choosableTiers.map(tier => ({
+          value: tier,
+          label: TIER_LABELS[tier],
+        }))}
+        onChange={setMainTier}
+      />
+      {options.map(renderOption)}
+      {new Set(totals).size < totals.length && (
+        <Notice
+          tone="amber"
+          message="Some options cost the same. Change their prices here, or once for all quotes in Settings."
+        />
+      )}
+      <View>
+        <SwitchRow
+          label="Offer good, better and best"
+          value={isProposal}
+          onChange={setIsProposal}
+        />
+        {!showsProducts && (
+          <ListRow
+            title="Product and warranty"
+            onPress={() => setShowsProducts(true)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+export default MaterialCard;

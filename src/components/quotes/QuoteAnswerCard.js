@@ -1,0 +1,45 @@
+// Records the customer's answer. Each button saves the form first.
+import { formatInstant } from '../../../domain/time';
+import { useAcceptQuote } from '../../hooks/useAcceptQuote';
+import { useCompany } from '../../hooks/useAccount';
+import { useQuoteActions } from '../../hooks/useQuoteActions';
+import ActionTile from '../common/ActionTile';
+import Card from '../common/Card';
+import Columns from '../common/Columns';
+import Text from '../common/Text';
+
+const QuoteAnswerCard = ({ form, quote }) => {
+  const { timeZone } = useCompany();
+  const { startSigning, askToDecline } = useQuoteActions();
+  const { askToAcceptQuote } = useAcceptQuote();
+  return (
+    <Card title="Customer’s answer">
+      {quote?.status === 'sent' && (
+        <Text variant="secondary">
+          Sent {formatInstant(quote.sentAt, timeZone)}
+        </Text>
+      )}
+      <Columns minColumnWidth={88} gap="sm">
+        <ActionTile
+          icon="draw-pen"
+          label="Sign in person"
+          onPress={() => form.submit(startSigning)}
+        />
+        <ActionTile
+          icon="check-circle-outline"
+          label="Mark Accepted"
+          onPress={() => form.submit(askToAcceptQuote)}
+        />
+        {quote?.status !== 'declined' && (
+          <ActionTile
+            icon="close-circle-outline"
+            label="Mark Declined"
+            onPress={() => form.submit(askToDecline)}
+          />
+        )}
+      </Columns>
+    </Card>
+  );
+};
+
+export default QuoteAnswerCard;

@@ -1,0 +1,94 @@
+// The Quote Builder's form. It gives way to the read-only view once the quote is accepted.
+import { useMemo } from 'react';
+import {
+  describeQuoteSite,
+  getQuoteTitle,
+  resolveQuoteStatus,
+} from '../../../domain/quotes';
+import { previewQuote } from '../../../domain/quoteSchema';
+import { useIsOnline } from '../../hooks/useAccount';
+import { STALE_QUOTE_MESSAGE, useQuoteForm } from '../../hooks/useQuoteForm';
+import { useToday } from '../../hooks/useToday';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import FollowUpCard from '../followUps/FollowUpCard';
+import FormScreen from '../forms/FormScreen';
+import AcceptedQuote from './AcceptedQuote';
+import CustomerDetailsCard from './CustomerDetailsCard';
+import DiscountAndTaxCard from './DiscountAndTaxCard';
+import LineItemsField from './LineItemsField';
+import MaterialCard from './MaterialCard';
+import QuoteAnswerCard from './QuoteAnswerCard';
+import QuoteFooter from './QuoteFooter';
+import QuoteHeaderActions from './QuoteHeaderActions';
+import QuoteStatusNotice from './QuoteStatusNotice';
+import QuoteSyncNotices from './QuoteSyncNotices';
+import RoofCard from './RoofCard';
+
+const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
+  const { form, defaults, hasConflict, reloadForm } = useQuoteForm({
+    quoteId,
+    quote,
+    lead,
+    sourceQuote,
+  });
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const preview = useMemo(() => previewQuote(form.values), [form.values]);
+  const status = quote ? resolveQuoteStatus(quote, today) : 'draft';
+  if (status === 'accepted' && !form.dirty) {
+    return <AcceptedQuote quote={quote} />;
+  }
+
+  const leadId = quote?.leadId ?? lead.id;
+  const isExpired =
+    form.values.validUntil < today || (status === 'expired' && !form.dirty);
+  const answerCard = !isExpired && (
+    <QuoteAnswerCard form={form} quote={quote} />
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={getQuoteTitle(quote)}
+      subtitle={describeQuoteSite(
+        quote ?? { ...lead, customerName: lead.name },
+      )}
+      actions={<QuoteHeaderActions quote={quote} runWithQuote={form.submit} />}
+      footer={<QuoteFooter form={form} preview={preview} status={status} />}
+    >
+      {hasConflict && (
+        <Notice tone="red" message={STALE_QUOTE_MESSAGE}>
+          <Button label="Reload" variant="secondary" onPress={reloadForm} />
+        </Notice>
+      )}
+      {quote && <QuoteSyncNotices quote={quote} />}
+      {!isOnline && (
+        <Notice
+          icon="cloud-off-outline"
+          message="You can save this and get it signed now. Sending needs signal."
+        />
+      )}
+      {quote && (
+        <QuoteStatusNotice
+          quote={quote}
+          isExpired={isExpired}
+          renewalDate={defaults.validUntil}
+          onRenew={() => form.setFieldValue('validUntil', defaults.validUntil)}
+        />
+      )}
+      {status === 'sent' && answerCard}
+      <RoofCard roof={preview.roof} />
+      {form.values.kind !== 'repair' && (
+        <MaterialCard pricedQuote={preview.quote} />
+      )}
+      <LineItemsField />
+      <DiscountAndTaxCard leadId={leadId} />
+      <CustomerDetailsCard leadId={leadId} currentTermsId={defaults.termsId} />
+      {status !== 'sent' && answerCard}
+      {quote && <FollowUpCard quoteId={quote.id} />}
+    </FormScreen>
+  );
+};
+
+export default QuoteEditor;
