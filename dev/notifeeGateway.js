@@ -76,6 +76,7 @@ const createTriggers = async reminders => {
 
 /** Call it while the entry point loads, so that the tap which started the app is not missed. */
 export const createNotifeeGateway = () => {
+  const tappedIds = new Set();
   let messageHandler = null;
   let pendingMessage = null;
   let scheduledReminders = [];
@@ -87,8 +88,12 @@ export const createNotifeeGateway = () => {
     }
   };
   const handleTap = ({ id, data }) => {
-    pendingMessage = { id, path: data.path };
-    flushPendingMessage();
+    // Android reports a launching tap both as an event and as the initial notification.
+    if (!tappedIds.has(id)) {
+      tappedIds.add(id);
+      pendingMessage = { id, path: data.path };
+      flushPendingMessage();
+    }
   };
   const handleEvent = async ({ type, detail }) => {
     if (type === EventType.PRESS) {

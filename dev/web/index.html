@@ -8,7 +8,7 @@
     />
     <meta name="theme-color" content="#2563eb" />
     <title>Eavesline</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.svg" />
   </head>
   <body>
     <div id="root"></div>
