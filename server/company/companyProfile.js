@@ -1,12 +1,13 @@
 // Editing the company profile and its logo.
 import sharp from 'sharp';
 import { companyProfileSchema } from '../../domain/company.js';
-import { validatePatch } from '../../domain/validation.js';
+import { InputError, validatePatch } from '../../domain/validation.js';
 import { getRecord, lockRecord } from '../access/records.js';
 import { updateRow } from '../database/rows.js';
 import { deleteFiles, saveFile } from '../files/fileStore.js';
 import companyCollection from './companyCollection.js';
 
+const MIN_LOGO_EDGE = 16;
 const MAX_LOGO_EDGE = 512;
 
 export const getCompany = context =>
@@ -20,8 +21,11 @@ export const updateCompanyProfile = async (context, input) => {
 };
 
 /** `photo` comes from processPhoto. Resolves to a PNG without the picture's blank margins. */
-export const renderLogo = photo =>
-  sharp(photo.full)
+export const renderLogo = photo => {
+  if (Math.min(photo.width, photo.height) < MIN_LOGO_EDGE) {
+    throw new InputError({ file: 'That picture is too small for a logo.' });
+  }
+  return sharp(photo.full)
     .trim({ background: 'white' })
     .resize(MAX_LOGO_EDGE, MAX_LOGO_EDGE, {
       fit: 'inside',
@@ -29,6 +33,7 @@ export const renderLogo = photo =>
     })
     .png({ palette: true, effort: 1 })
     .toBuffer();
+};
 
 /** A null `content` removes the logo. */
 export const replaceLogo = async (context, content) => {

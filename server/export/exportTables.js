@@ -19,6 +19,8 @@ const INTERNAL_TABLES = [
   'document_counters',
   'files',
   'idempotency_keys',
+  'import_rows',
+  'intake_contacts',
   'mailed_codes',
   'notifications',
   'outgoing_mails',

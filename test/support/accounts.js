@@ -1,10 +1,12 @@
 // Creates signed-in users. Each is `{ api, token, user, company }`.
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
+import { URI } from 'otpauth';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { insertRow } from '../../server/database/rows.js';
 
 export const TEST_PASSWORD = 'ridge-cap-flashing-42';
+const TOTP_STEP_MS = 30000;
 
 export const generateEmail = () => `${randomUUID()}@example.com`;
 
@@ -49,4 +51,35 @@ export const createMember = async (server, owner, overrides) => {
     insertRow(db, 'users', row),
   );
   return signInAgain(server, { user });
+};
+
+/** Resolves to `{ status, headers, body }`. */
+export const attemptSignIn = (server, { user }, overrides, headers) =>
+  createApiClient(server.url).request(
+    'POST',
+    '/auth/sign-in',
+    { email: user.email, password: TEST_PASSWORD, ...overrides },
+    headers,
+  );
+
+/** Resolves to the error code that the account's token gets, or to 'valid'. */
+export const getTokenState = async ({ api }) =>
+  (await api.request('GET', '/account')).body.code ?? 'valid';
+
+export const waitForMailedCode = async (server, email) =>
+  /^\d{8}$/m.exec((await server.waitForMail(email, /^Your code/)).text)[0];
+
+/** Resolves to `{ recoveryCodes, generateCode }`. The current time step's code is already used. */
+export const enableTwoStep = async (server, { api }) => {
+  const { uri } = await api.post('/account/two-step/setup', {
+    password: TEST_PASSWORD,
+  });
+  const generateCode = (stepOffset = 0) =>
+    URI.parse(uri).generate({
+      timestamp: server.clock.now().getTime() + stepOffset * TOTP_STEP_MS,
+    });
+  const { recoveryCodes } = await api.post('/account/two-step/enable', {
+    code: generateCode(),
+  });
+  return { recoveryCodes, generateCode };
 };

@@ -2,6 +2,7 @@
 import AuthFrame from '../../components/auth/AuthFrame';
 import JoinForm from '../../components/auth/JoinForm';
 import Button from '../../components/common/Button';
+import Notice from '../../components/common/Notice';
 import QueryLoader from '../../components/common/QueryLoader';
 import { useInvite } from '../../hooks/useInvite';
 
@@ -17,11 +18,19 @@ const JoinScreen = ({ navigation, route }) => {
         `${invite.inviterName} invited you to work together on Eavesline.`
       }
     >
-      <QueryLoader query={query}>
-        {({ email }) => (
-          <JoinForm key={inviteToken} inviteToken={inviteToken} email={email} />
-        )}
-      </QueryLoader>
+      {query.error?.code === 'not_found' ? (
+        <Notice tone="amber" message={query.error.message} />
+      ) : (
+        <QueryLoader query={query}>
+          {({ email }) => (
+            <JoinForm
+              key={inviteToken}
+              inviteToken={inviteToken}
+              email={email}
+            />
+          )}
+        </QueryLoader>
+      )}
       <Button
         variant="text"
         label="Already joined? Sign in"

@@ -13,6 +13,11 @@ import { useSignOut } from '../../hooks/useSignOut';
 const COMPANY_LINKS = [
   { screenName: 'CompanyProfile', title: 'Company profile', icon: 'home-roof' },
   { screenName: 'PricingSettings', title: 'Pricing', icon: 'tag-outline' },
+  {
+    screenName: 'MaterialCoverage',
+    title: 'Material coverage',
+    icon: 'package-variant-closed',
+  },
   { screenName: 'Team', title: 'Team', icon: 'account-group-outline' },
   {
     screenName: 'WebsiteSettings',

@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readConfig } from '../../server/config.js';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://127.0.0.1/eavesline',
+  PUBLIC_URL: 'https://app.example.com/',
+  SMTP_URL: 'smtp://mail.example.com:587',
+  MAIL_FROM: 'mail@example.com',
+  TRUSTED_PROXIES: '10.0.0.0/8, 127.0.0.1',
+};
+const readConfigWith = overrides =>
+  readConfig({ ...ENVIRONMENT, ...overrides });
+
+test('one error names every missing setting', () => {
+  for (const name of [...Object.keys(ENVIRONMENT), 'TLS_CERT_FILE']) {
+    assert.throws(() => readConfig({}), new RegExp(name));
+  }
+});
+
+for (const [overrides, expectedMessage] of [
+  [{ TRUSTED_PROXIES: '' }, /TLS is required/],
+  [
+    { PUBLIC_URL: 'http://app.example.com' },
+    /PUBLIC_URL must be a URL that starts with https:/,
+  ],
+  [{ MAIL_FROM: 'Eavesline' }, /MAIL_FROM must be a valid email/],
+  [{ PORT: 'eighty' }, /PORT must be a number/],
+  [{ TLS_CERT_FILE: 'cert.pem' }, /TLS_KEY_FILE is missing/],
+  [
+    { TLS_CERT_FILE: 'absent.pem', TLS_KEY_FILE: 'absent.pem' },
+    /TLS_CERT_FILE cannot be read/,
+  ],
+  [
+    { DATABASE_URL: 'postgres://db.example.com/eavesline?sslmode=disable' },
+    /needs verified TLS/,
+  ],
+]) {
+  test(`${JSON.stringify(overrides)} is refused`, () => {
+    assert.throws(() => readConfigWith(overrides), expectedMessage);
+  });
+}
+
+test('an error does not repeat a password from a malformed URL', () => {
+  assert.throws(
+    () =>
+      readConfigWith({ DATABASE_URL: 'mysql://app:hunter2@db.example.com' }),
+    error => !error.message.includes('hunter2'),
+  );
+});
+
+test('a database on another host gets verified TLS', () => {
+  const { databaseUrl } = readConfigWith({
+    DATABASE_URL: 'postgres://db.example.com/eavesline',
+  });
+  assert.equal(
+    databaseUrl,
+    'postgres://db.example.com/eavesline?sslmode=verify-full',
+  );
+});
+
+test('a database on a Unix socket needs no TLS', () => {
+  const DATABASE_URL = 'postgres:///eavesline?host=/var/run/postgresql';
+  assert.equal(readConfigWith({ DATABASE_URL }).databaseUrl, DATABASE_URL);
+});
+
+test('SMTP needs TLS unless its server is on this machine', () => {
+  assert.equal(readConfigWith({}).smtp.requireTls, true);
+  assert.equal(
+    readConfigWith({ SMTP_URL: 'smtp://localhost' }).smtp.requireTls,
+    false,
+  );
+});
