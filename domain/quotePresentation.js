@@ -12,13 +12,22 @@ export const presentLineItem = item => ({
   amount: roundToCents(calculateLineAmount(item)),
 });
 
-const presentRoof = (quote, { option, squares, roofCost }) => ({
+const presentRoof = ({ option, squares, roofCost }) => ({
   title: `Roof: ${option.product || TIER_LABELS[option.tier]}`,
-  detail: `${squares} squares × ${formatMoney(option.pricePerSquare)}${
-    quote.wastePct > 0 ? `, with ${quote.wastePct}% waste` : ''
-  }`,
+  detail: `${squares} squares × ${formatMoney(option.pricePerSquare)}`,
   amount: roofCost,
 });
+
+const listMeasurements = (quote, { squares }) => [
+  ...listRoofSections(quote).map(section => ({
+    name: section.name,
+    detail: describeSection(section),
+  })),
+  {
+    name: 'Material',
+    detail: `${squares} squares, with ${quote.wastePct}% waste`,
+  },
+];
 
 const listSummaryRows = (quote, price) =>
   [
@@ -41,14 +50,12 @@ const listSummaryRows = (quote, price) =>
 /** Amounts are decimal strings. Each of `tierOptions` is priced with the selected optional items. */
 export const presentQuote = (quote, selection) => {
   const price = calculateQuote(quote, selection);
+  const hasRoof = quote.kind !== 'repair';
   const isProposal = quote.alternatives.length > 0;
   return {
     total: price.total,
     warranty: price.option.warranty,
-    sections: listRoofSections(quote).map(section => ({
-      name: section.name,
-      detail: describeSection(section),
-    })),
+    sections: hasRoof ? listMeasurements(quote, price) : [],
     tierOptions: (isProposal ? listTierOptions(quote) : []).map(option => ({
       ...option,
       label: TIER_LABELS[option.tier],
@@ -66,7 +73,7 @@ export const presentQuote = (quote, selection) => {
         : [],
     ),
     lines: [
-      ...(quote.kind === 'repair' ? [] : [presentRoof(quote, price)]),
+      ...(hasRoof ? [presentRoof(price)] : []),
       ...price.lineItems.map(presentLineItem),
     ],
     summaryRows: listSummaryRows(quote, price),

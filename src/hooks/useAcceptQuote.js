@@ -14,9 +14,10 @@ export const useAcceptQuote = () => {
   const navigation = useNavigation();
   const submitWrite = useSubmitWrite();
   const { recordStore } = useAccount();
+  const findLead = quote => recordStore.getState().leads?.[quote.leadId];
 
-  const buildSaleFields = ({ leadId }) => {
-    const lead = recordStore.getState().leads?.[leadId];
+  const buildSaleFields = quote => {
+    const lead = findLead(quote);
     return {
       customerId: createId(),
       expectsOpenLead: Boolean(lead) && lead.status !== 'won',
@@ -57,10 +58,13 @@ export const useAcceptQuote = () => {
       navigation.navigate('QuoteChoice', { quoteId: quote.id });
       return;
     }
+    const outcome =
+      findLead(quote)?.status === 'won'
+        ? 'This lead is already won, so this adds another job.'
+        : 'This wins the lead and creates the job.';
     const isConfirmed = await confirmAction({
       title: `Accepted for ${formatMoney(quote.total)}?`,
-      message:
-        'This wins the lead and creates the job. An accepted quote can’t be changed.',
+      message: `${outcome} An accepted quote can’t be changed.`,
       confirmLabel: 'Yes, accepted',
     });
     if (isConfirmed) {

@@ -42,3 +42,16 @@ export const createJob = async (account, overrides) => {
   await acceptQuote(account, quote);
   return account.api.get(`/jobs/${quote.id}`);
 };
+
+/** Resolves to a sent quote with `pageUrl`, its customer's link. */
+export const createSentQuote = async (account, overrides) => {
+  const quote = await sendQuote(account, await createQuote(account, overrides));
+  const { url } = await account.api.post(`/quotes/${quote.id}/links`);
+  return { ...quote, pageUrl: url };
+};
+
+export const getQuote = (account, quote) =>
+  account.api.get(`/quotes/${quote.id}`);
+
+export const editQuote = (account, { id, version }, changes) =>
+  account.api.patch(`/quotes/${id}`, { ...changes, version });

@@ -7,6 +7,9 @@ import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
 import SavedItemSuggestions from './SavedItemSuggestions';
 
+// An error on blur would move the suggestions while one of them is being pressed.
+const BLANK_DESCRIPTION_PROPS = { autoFocus: true, onBlur: undefined };
+
 const removeSign = text => text.replace(/^-/, '');
 
 const LineItemEditor = ({
@@ -25,7 +28,7 @@ const LineItemEditor = ({
       <TextField
         name={`${name}.description`}
         label="Description"
-        autoFocus={item.description === ''}
+        {...(item.description === '' && BLANK_DESCRIPTION_PROPS)}
       />
       {suggestsSavedItems && item.unitPrice === '' && (
         <SavedItemSuggestions

@@ -1,12 +1,11 @@
 // The material tier and its price, or all three tiers as a proposal. `pricedQuote` is null until the form has a price.
 import { Fragment, useState } from 'react';
-import { View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { TIER_LABELS, TIERS } from '../../../domain/quoteTiers';
 import { calculateQuote } from '../../../domain/quoteTotals';
 import { useTierFields } from '../../hooks/useTierFields';
+import Button from '../common/Button';
 import Card from '../common/Card';
-import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import SegmentedControl from '../common/SegmentedControl';
 import SwitchRow from '../common/SwitchRow';
@@ -46,7 +45,19 @@ const MaterialCard = ({ pricedQuote }) => {
   );
 
   return (
-    <Card title="Material">
+    <Card
+      title="Material"
+      action={
+        !showsProducts && (
+          <Button
+            label="Details"
+            aria-label="Product and warranty details"
+            variant="text"
+            onPress={() => setShowsProducts(true)}
+          />
+        )
+      }
+    >
       {isProposal && <Text variant="label">You recommend</Text>}
       <SegmentedControl
         label={isProposal ? 'You recommend' : 'Material tier'}
@@ -64,19 +75,11 @@ const MaterialCard = ({ pricedQuote }) => {
           message="Some options cost the same. Change their prices here, or once for all quotes in Settings."
         />
       )}
-      <View>
-        <SwitchRow
-          label="Offer good, better and best"
-          value={isProposal}
-          onChange={setIsProposal}
-        />
-        {!showsProducts && (
-          <ListRow
-            title="Product and warranty"
-            onPress={() => setShowsProducts(true)}
-          />
-        )}
-      </View>
+      <SwitchRow
+        label="Offer good, better and best"
+        value={isProposal}
+        onChange={setIsProposal}
+      />
     </Card>
   );
 };

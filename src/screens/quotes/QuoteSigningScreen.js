@@ -4,19 +4,16 @@ import { presentQuote } from '../../../domain/quotePresentation';
 import { describeQuoteSite } from '../../../domain/quotes';
 import { getDefaultSelection } from '../../../domain/quoteTotals';
 import { signatureSchema } from '../../../domain/signatures';
-import { formatDate, toLocalDate } from '../../../domain/time';
+import { toLocalDate } from '../../../domain/time';
 import AmountRow from '../../components/common/AmountRow';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
-import ErrorState from '../../components/common/ErrorState';
-import LoadingState from '../../components/common/LoadingState';
-import Text from '../../components/common/Text';
 import FormScreen from '../../components/forms/FormScreen';
 import RecordLoader from '../../components/layout/RecordLoader';
-import PhotoGrid from '../../components/photos/PhotoGrid';
 import QuoteChoices from '../../components/quotes/QuoteChoices';
+import QuotePhotosCard from '../../components/quotes/QuotePhotosCard';
 import QuotePriceCard from '../../components/quotes/QuotePriceCard';
 import QuoteScopeCard from '../../components/quotes/QuoteScopeCard';
+import QuoteTermsCard from '../../components/quotes/QuoteTermsCard';
 import SignatureFields from '../../components/signatures/SignatureFields';
 import { useAcceptQuote } from '../../hooks/useAcceptQuote';
 import { useCompany } from '../../hooks/useAccount';
@@ -31,9 +28,10 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
   const [selection, setSelection] = useState(
     quote.selection ?? getDefaultSelection(quote),
   );
+  const [step, setStep] = useState('review');
   const company = useCompany();
   const photos = useSharedPhotos(quote.leadId);
-  const { record: terms, error, retry } = useQuoteTerms(quote.termsId);
+  const terms = useQuoteTerms(quote.termsId);
   const { signQuote } = useAcceptQuote();
   const isAccepted = quote.status === 'accepted';
   const view = useMemo(
@@ -57,44 +55,54 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
 
   return (
     <FormScreen
+      // Each step starts scrolled to the top.
+      key={step}
       form={form}
       title={company.name}
       subtitle={describeQuoteSite(quote)}
       footer={
         <>
           <AmountRow isTotal label="Your total" amount={view.total} />
-          <Button
-            label="Sign and accept"
-            disabled={!terms}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
+          {step === 'review' ? (
+            <Button
+              label="Continue to sign"
+              disabled={!terms.record}
+              onPress={() => setStep('signature')}
+            />
+          ) : (
+            <Button
+              label="Sign and accept"
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
+            />
+          )}
         </>
       }
     >
-      {photos.length > 0 && (
-        <Card title="What we found">
-          <PhotoGrid photoIds={photos.map(photo => photo.id)} />
-        </Card>
+      {step === 'review' ? (
+        <>
+          <QuotePhotosCard photos={photos} />
+          <QuoteScopeCard notes={quote.notes} sections={view.sections} />
+          {!isAccepted && (
+            <QuoteChoices
+              view={view}
+              selection={selection}
+              onChange={setSelection}
+            />
+          )}
+          <QuotePriceCard view={view} />
+          <QuoteTermsCard validUntil={quote.validUntil} terms={terms} />
+        </>
+      ) : (
+        <>
+          <SignatureFields notice={terms.record.cancellationNotice} />
+          <Button
+            label="Read the quote again"
+            variant="text"
+            onPress={() => setStep('review')}
+          />
+        </>
       )}
-      <QuoteScopeCard notes={quote.notes} sections={view.sections} />
-      {!isAccepted && (
-        <QuoteChoices
-          view={view}
-          selection={selection}
-          onChange={setSelection}
-        />
-      )}
-      <QuotePriceCard view={view} />
-      <Card title="Terms">
-        <Text variant="secondary">
-          This quote is good through {formatDate(quote.validUntil)}.
-        </Text>
-        {terms?.terms ? <Text>{terms.terms}</Text> : null}
-        {error && <ErrorState error={error} onRetry={retry} />}
-        {!terms && !error && <LoadingState />}
-      </Card>
-      {terms && <SignatureFields notice={terms.cancellationNotice} />}
     </FormScreen>
   );
 };
