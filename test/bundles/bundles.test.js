@@ -77,9 +77,10 @@ describe('phone bundles', { concurrency: true }, () => {
       });
 
       await t.test('hermesc compiles the bundle', async () => {
+        // Optimization takes ten times as long and reports no further source errors.
         const bytecodePath = `${bundlePath}.hbc`;
         await runCommand(HERMESC_PATH, [
-          '-O',
+          '-O0',
           '-w',
           '-emit-binary',
           '-out',

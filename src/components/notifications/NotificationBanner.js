@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     gap: 0,
+    borderColor: colors.accent,
     borderRadius: radii.largeCard,
     boxShadow: `0 6px 20px -4px ${colors.scrim}`,
   },

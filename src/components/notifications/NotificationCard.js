@@ -19,17 +19,21 @@ const NotificationCard = ({ notification, isNew, now, onPress }) => {
       <Row gap="md" style={styles.content}>
         <NotificationIcon kind={kind} />
         <View style={styles.text}>
-          <Text variant="strong">{title}</Text>
+          <Row style={styles.content}>
+            <Text variant="strong" style={styles.text}>
+              {title}
+            </Text>{' '}
+            <Row gap="xs">
+              {isNew && <View style={styles.newDot} />}
+              <Text variant="secondary">{age}</Text>
+            </Row>
+          </Row>
           {body ? (
             <Text variant="secondary" numberOfLines={3}>
               {body}
             </Text>
           ) : null}
         </View>
-        <Row gap="xs">
-          {isNew && <View style={styles.newDot} />}
-          <Text variant="secondary">{age}</Text>
-        </Row>
       </Row>
     </Card>
   );

@@ -32,8 +32,8 @@ const planReminders = ({ appointmentsById, user, storedSettings, timeZone }) =>
       });
 
 /**
- * Calls `onPlan(reminders)` at once and after each change, and `onDue(reminder)` when the time of
- * one passes while the app runs. Returns a stop function.
+ * Calls `onPlan(reminders)` at once, after each change and on foreground, and `onDue(reminder)`
+ * when the time of one passes while the app runs. Returns a stop function.
  */
 export const startReminderPlanner = (account, { onPlan, onDue }) => {
   let inputs;
@@ -67,7 +67,14 @@ export const startReminderPlanner = (account, { onPlan, onDue }) => {
   refreshPlan(account.recordStore.getState());
   const unsubscribe = account.recordStore.subscribe(refreshPlan);
   const timer = setInterval(reportDueReminders, DUE_CHECK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', reportDueReminders);
+  const subscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      reportDueReminders();
+      // Scheduling may have failed until the user granted the permission a moment ago.
+      reminders = planReminders(inputs);
+      onPlan(reminders);
+    }
+  });
   return () => {
     unsubscribe();
     clearInterval(timer);
