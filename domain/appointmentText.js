@@ -30,7 +30,7 @@ export const formatAppointmentTitle = ({ type, contactName }) =>
 export const formatDayCount = dayCount =>
   dayCount === 1 ? '1 day' : `${dayCount} days`;
 
-/** Names the appointments in `overlaps`, one to a line. */
+/** Names the appointments in `overlaps`, one to a paragraph. */
 export const describeOverlaps = (overlaps, usersById, timeZone) => {
   const lines = overlaps
     .slice(0, MAX_LISTED_OVERLAPS)
@@ -41,7 +41,7 @@ export const describeOverlaps = (overlaps, usersById, timeZone) => {
   const unlistedCount = overlaps.length - lines.length;
   return [...lines, unlistedCount > 0 && `And ${unlistedCount} more.`]
     .filter(Boolean)
-    .join('\n');
+    .join('\n\n');
 };
 
 /** `event` is 'booked', 'moved', 'delayed' or 'enRoute'. */

@@ -66,6 +66,11 @@ const assertParentUnchanged = changes => {
   }
 };
 
+// A client that sends back the whole record must not undo a status set since it read that record.
+const hasStatusCommand = ({ status, statusChangedAt }, appointment) =>
+  status !== undefined &&
+  [undefined, appointment.statusChangedAt].includes(statusChangedAt);
+
 export const updateAppointment = async (context, id, input) => {
   const appointment = await lockEditableAppointment(context, id);
   assertVersion(appointment, validateInput(versionSchema, input).version);
@@ -86,7 +91,7 @@ export const updateAppointment = async (context, id, input) => {
     version: appointment.version + 1,
   });
   await publishEdit(context, appointment, changes);
-  if (input.status !== undefined) {
+  if (hasStatusCommand(input, appointment)) {
     await applyStatusCommand(context, edited, input);
   }
   return getRecord(context, appointmentCollection, id);

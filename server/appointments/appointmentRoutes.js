@@ -7,6 +7,7 @@ import { placeAppointmentPin } from './appointmentPin.js';
 import { listAppointments } from './appointmentQueries.js';
 import { changeAppointmentStatus } from './appointmentStatus.js';
 import { bookInstall } from './installBooking.js';
+import { cancelInstall } from './jobAppointmentCancellation.js';
 import { delayInstall } from './rainDelay.js';
 
 const getAppointment = (context, { params }) =>
@@ -14,6 +15,11 @@ const getAppointment = (context, { params }) =>
 
 const handleAppointmentWrite = write =>
   handleWrite((context, { params, body }) => write(context, params.id, body));
+
+const handleInstallWrite = write =>
+  handleWrite((context, { params, body }) =>
+    write(context, { jobId: params.id, installId: params.installId }, body),
+  );
 
 export default async api => {
   api.get(
@@ -53,12 +59,10 @@ export default async api => {
   );
   api.post(
     '/jobs/:id/installs/:installId/delay',
-    handleWrite((context, { params, body }) =>
-      delayInstall(
-        context,
-        { jobId: params.id, installId: params.installId },
-        body,
-      ),
-    ),
+    handleInstallWrite(delayInstall),
+  );
+  api.post(
+    '/jobs/:id/installs/:installId/cancel',
+    handleInstallWrite(cancelInstall),
   );
 };

@@ -1,7 +1,6 @@
 // Books a crew for a run of working days in one step.
 import { randomUUID } from 'node:crypto';
 import union from 'lodash-es/union.js';
-import sql from 'sql-template-tag';
 import { formatDayCount } from '../../domain/appointmentText.js';
 import { idField } from '../../domain/fields.js';
 import {
@@ -10,24 +9,14 @@ import {
 } from '../../domain/installs.js';
 import { formatInstant } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
-import { selectRecords } from '../access/records.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { markJobScheduled } from '../jobs/jobProgress.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
 import { assertNotCancelled, lockLeadAndJob } from '../jobs/jobQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { getActiveUser } from '../team/userQueries.js';
-import appointmentCollection from './appointmentCollection.js';
+import { selectInstall } from './installQueries.js';
 import { assertNoOverlap } from './overlapCheck.js';
-
-/** Resolves to `{ id, appointments }`. `appointments` is empty for an unknown `installId`. */
-export const selectInstall = async (context, jobId, installId) => ({
-  id: installId,
-  appointments: await selectRecords(context, appointmentCollection, {
-    where: sql`t.job_id = ${jobId} AND t.install_id = ${installId}`,
-    orderBy: sql`t.start_at, t.id`,
-  }),
-});
 
 const publishInstallBooking = async (context, job, install, startAt) => {
   const schedule = `${formatDayCount(install.dayCount)} from ${formatInstant(startAt, context.company.timeZone)}`;

@@ -1,32 +1,16 @@
 // Moves the remaining days of an install together, and tells each person once.
-import keyBy from 'lodash-es/keyBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import uniqBy from 'lodash-es/uniqBy.js';
 import sql from 'sql-template-tag';
 import { isAppointmentOpen } from '../../domain/appointments.js';
-import { isUuid } from '../../domain/fields.js';
 import { rainDelaySchema } from '../../domain/installs.js';
 import { clampToPast, formatInstant } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
-import { createNotFoundError, HttpError } from '../http/errors.js';
+import { HttpError } from '../http/errors.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
-import { lockLeadAndJob } from '../jobs/jobQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { selectInstall } from './installBooking.js';
+import { lockInstall, selectInstall } from './installQueries.js';
 import { assertNoOverlap } from './overlapCheck.js';
-
-const lockInstallRows = async ({ db, company }, jobId, installId) => {
-  const rows = isUuid(installId)
-    ? await db.queryRows(sql`
-        SELECT id, assignee_id, status, start_at FROM appointments
-        WHERE company_id = ${company.id} AND job_id = ${jobId} AND install_id = ${installId}
-        ORDER BY id FOR NO KEY UPDATE`)
-    : [];
-  if (rows.length === 0) {
-    throw createNotFoundError();
-  }
-  return keyBy(rows, 'id');
-};
 
 // `previousStartAt` stops two people who report the same rain from moving the install twice.
 const resolveMove = (move, row) => {
@@ -71,8 +55,7 @@ const publishRainDelay = async (context, job, moves) => {
 };
 
 export const delayInstall = async (context, { jobId, installId }, input) => {
-  const job = await lockLeadAndJob(context, jobId);
-  const rowsById = await lockInstallRows(context, job.id, installId);
+  const { job, rowsById } = await lockInstall(context, jobId, installId);
   const delay = validateInput(rainDelaySchema, input);
   const moves = sortBy(delay.moves, 'startAt').map(move =>
     resolveMove(move, rowsById[move.id]),

@@ -1,5 +1,5 @@
 // Renders a user's appointments as iCalendar.
-import createCalendar from 'ical-generator';
+import createCalendar, { escape as escapeText } from 'ical-generator';
 import sql from 'sql-template-tag';
 import { formatAppointmentTitle } from '../../domain/appointmentText.js';
 import { formatPhone } from '../../domain/phones.js';
@@ -45,7 +45,8 @@ export const renderCalendar = async context => {
     orderBy: sql`t.start_at`,
   });
   return createCalendar({
-    name: company.name,
+    // The library escapes event text, but not the calendar's name.
+    name: escapeText(company.name, false),
     prodId: { company: 'Eavesline', product: 'Schedule' },
     ttl: REFRESH_INTERVAL_SECONDS,
     events: appointments.map(appointment =>

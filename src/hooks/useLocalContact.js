@@ -1,5 +1,5 @@
 // The contact details of a job, lead or customer, fetched when the device does not hold it.
-import { findLocalContact } from '../services/localContacts';
+import { findLocalContact } from '../services/localAppointments';
 import { useCachedRecord, useRecord } from './useRecords';
 
 /** Returns `{ contact, job, lead }`. `contact` is undefined until its record is available. */

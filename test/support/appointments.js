@@ -38,3 +38,12 @@ export const bookInstall = (account, jobId, overrides) =>
     crewIds: [account.user.id],
     ...overrides,
   });
+
+/** Returns a function that yields dates ten days apart, so tests that share a company never overlap. */
+export const createDateSequence = () => {
+  let dayOffset = 0;
+  return () => {
+    dayOffset += 10;
+    return getRelativeDate(dayOffset);
+  };
+};

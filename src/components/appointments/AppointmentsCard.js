@@ -74,7 +74,11 @@ const AppointmentsCard = ({ leadId, customerId, jobId }) => {
       <AppointmentLoadStatus
         result={result}
         isEmpty={appointments.length === 0}
-        emptyMessage="No visits booked."
+        emptyMessage={
+          result.appointments.length > 0
+            ? 'Nothing besides the install.'
+            : 'No visits booked.'
+        }
       />
     </Card>
   );

@@ -10,8 +10,8 @@ import { useAppointmentsOf } from '../../hooks/useAppointments';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import AppointmentLoadStatus from './AppointmentLoadStatus';
+import InstallActions from './InstallActions';
 import InstallDayRow from './InstallDayRow';
-import RainDelayButton from './RainDelayButton';
 
 const InstallCard = ({ job }) => {
   const navigation = useNavigation();
@@ -50,7 +50,9 @@ const InstallCard = ({ job }) => {
             ))}
           </View>
           {appointments.some(isAppointmentOpen) && (
-            <RainDelayButton appointment={appointments[0]} />
+            <InstallActions
+              openAppointments={appointments.filter(isAppointmentOpen)}
+            />
           )}
         </Fragment>
       ))}

@@ -1,79 +1,85 @@
-// The week as a list: each day's heading, then its appointments.
-import { useMemo } from 'react';
+// The week as a list of collapsible days. The current week's past days start collapsed.
+import xor from 'lodash-es/xor.js';
+import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { getFirstName } from '../../../domain/names';
-import { formatDate } from '../../../domain/time';
-import { cardSurface, colors, spacing } from '../../constants/theme';
+import { cardSurface, spacing } from '../../constants/theme';
 import { useRecordsById } from '../../hooks/useRecords';
-import { formatCount } from '../../utils/formatCount';
 import AppointmentRow from '../appointments/AppointmentRow';
-import IconButton from '../common/IconButton';
-import Row from '../common/Row';
-import Text from '../common/Text';
+import WeekDayHeading from './WeekDayHeading';
 
-// An empty week is seven headers and seven footers.
-const INITIAL_CELL_COUNT = 14;
+const INITIAL_ROW_COUNT = 6;
+// SectionList counts a header and a footer cell for every section.
+const CELLS_PER_HEADING = 2;
+
+const listPastDates = (days, today) => {
+  const dates = days.map(day => day.date);
+  return dates.includes(today) ? dates.filter(date => date < today) : [];
+};
+
+/** Counts the cells of about one screenful. */
+const countInitialCells = sections => {
+  let headingCount = 0;
+  let rowCount = 0;
+  for (const { data } of sections) {
+    headingCount += 1;
+    rowCount += data.length;
+    if (rowCount >= INITIAL_ROW_COUNT) {
+      break;
+    }
+  }
+  return headingCount * CELLS_PER_HEADING + INITIAL_ROW_COUNT - 1;
+};
 
 const WeekAgenda = ({ days, today, assigneeId, onBook }) => {
   const usersById = useRecordsById('users');
+  const [collapsedDates, setCollapsedDates] = useState(() =>
+    listPastDates(days, today),
+  );
   const sections = useMemo(
     () =>
-      days.map(({ date, appointments }) => ({ key: date, data: appointments })),
-    [days],
+      days.map(({ date, appointments }) => ({
+        key: date,
+        count: appointments.length,
+        data: collapsedDates.includes(date) ? [] : appointments,
+      })),
+    [days, collapsedDates],
   );
 
-  const renderDayHeading = ({ section: { key: date, data } }) => {
-    const title = formatDate(date, 'dddd, MMM D');
+  const renderHeading = ({ section: { key: date, count } }) => (
+    <WeekDayHeading
+      date={date}
+      count={count}
+      isToday={date === today}
+      isExpanded={!collapsedDates.includes(date)}
+      onToggle={() => setCollapsedDates(xor(collapsedDates, [date]))}
+      onBook={() => onBook({ date })}
+    />
+  );
+
+  const renderAppointment = ({ item: appointment }) => {
+    const assigneeName =
+      !assigneeId && getFirstName(usersById[appointment.assigneeId].name);
     return (
-      <Row style={styles.heading}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="strong"
-          color={date === today ? 'action' : 'title'}
-          style={styles.title}
-        >
-          {date === today ? formatDate(date, '[Today], MMM D') : title}
-        </Text>
-        <Text variant="secondary">
-          {data.length > 0 ? formatCount(data.length, 'visit') : 'Free'}
-        </Text>
-        <IconButton
-          icon="plus"
-          color="action"
-          label={`Book ${title}`}
-          onPress={() => onBook({ date })}
+      <View style={styles.row}>
+        <AppointmentRow
+          appointment={appointment}
+          detail={[assigneeName, appointment.address]
+            .filter(Boolean)
+            .join(' · ')}
         />
-      </Row>
+      </View>
     );
   };
-
-  const renderAppointment = ({ item: appointment }) => (
-    <View style={styles.row}>
-      <AppointmentRow
-        appointment={appointment}
-        detail={
-          assigneeId === null
-            ? [
-                getFirstName(usersById[appointment.assigneeId].name),
-                appointment.address,
-              ]
-                .filter(Boolean)
-                .join(' · ')
-            : undefined
-        }
-      />
-    </View>
-  );
 
   return (
     <View style={styles.card}>
       <SectionList
         stickySectionHeadersEnabled
         sections={sections}
-        renderSectionHeader={renderDayHeading}
+        renderSectionHeader={renderHeading}
         renderItem={renderAppointment}
-        initialNumToRender={INITIAL_CELL_COUNT}
+        initialNumToRender={countInitialCells(sections)}
         windowSize={5}
       />
     </View>
@@ -87,8 +93,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     overflow: 'hidden',
   },
-  heading: { paddingLeft: spacing.lg, backgroundColor: colors.surfaceTint },
-  title: { flex: 1 },
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
 

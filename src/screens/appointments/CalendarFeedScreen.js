@@ -1,25 +1,23 @@
 // Turns the user's private calendar address on or off. The address is shown only when it is made.
 import { useState } from 'react';
-import { Linking, Platform } from 'react-native';
 import { formatInstant } from '../../../domain/time';
+import CalendarLinkCard from '../../components/appointments/CalendarLinkCard';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
 import ErrorState from '../../components/common/ErrorState';
 import LoadingState from '../../components/common/LoadingState';
-import Notice from '../../components/common/Notice';
 import Text from '../../components/common/Text';
 import StackScreen from '../../components/layout/StackScreen';
 import { useAccount, useCompany } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useDevice';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import {
   createCalendarFeed,
   fetchCalendarFeedStatus,
   revokeCalendarFeed,
 } from '../../services/appointmentService';
-import { confirmAction, showToast } from '../../services/feedback';
+import { confirmAction } from '../../services/feedback';
 
 const confirmRevocation = (title, confirmLabel) =>
   confirmAction({
@@ -28,37 +26,6 @@ const confirmRevocation = (title, confirmLabel) =>
     message: 'Calendars that use your current link will stop updating.',
     isDestructive: true,
   });
-
-const CalendarLinkCard = ({ url }) => {
-  const { clipboard } = useDevice();
-  const [copyLink] = useAction(async () => {
-    await clipboard.copyText(url);
-    showToast('Link copied');
-  });
-  const [openCalendarApp] = useAction(() =>
-    Linking.openURL(url.replace(/^https?:/, 'webcal:')),
-  );
-  return (
-    <Card title="Your private link">
-      <Text selectable variant="label">
-        {url}
-      </Text>
-      <Notice
-        tone="amber"
-        message="It’s shown only now. Anyone who has it can read your appointments."
-      />
-      {/* Android has no handler for webcal links. */}
-      {Platform.OS !== 'android' && (
-        <Button label="Add to my calendar" onPress={openCalendarApp} />
-      )}
-      <Button variant="secondary" label="Copy link" onPress={copyLink} />
-      <Text variant="secondary">
-        For Google Calendar, open it on a computer and paste the link under
-        Other calendars, From URL.
-      </Text>
-    </Card>
-  );
-};
 
 const CalendarFeedScreen = () => {
   const { api } = useAccount();

@@ -4,41 +4,35 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate, toLocalDate } from '../../../domain/time';
 import TimeZoneNotice from '../../components/appointments/TimeZoneNotice';
-import FilterChip from '../../components/common/FilterChip';
 import IconButton from '../../components/common/IconButton';
-import Row from '../../components/common/Row';
 import TabScreen from '../../components/layout/TabScreen';
 import DayStrip from '../../components/schedule/DayStrip';
 import DayTimeline from '../../components/schedule/DayTimeline';
 import ScheduleLoadNotice from '../../components/schedule/ScheduleLoadNotice';
-import ScheduleSwitches from '../../components/schedule/ScheduleSwitches';
+import ScheduleToolbar from '../../components/schedule/ScheduleToolbar';
 import WeekAgenda from '../../components/schedule/WeekAgenda';
 import WeekGrid from '../../components/schedule/WeekGrid';
-import WeekNavigator from '../../components/schedule/WeekNavigator';
 import { spacing } from '../../constants/theme';
 import { useAccount, useCompany } from '../../hooks/useAccount';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useNow } from '../../hooks/useNow';
-import { useActiveUsers } from '../../hooks/useRecords';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
 
 const MIN_GRID_WIDTH = 760;
+const DEFAULT_FILTERS = { view: 'day', scope: 'mine', personId: null };
 
 const ScheduleScreen = ({ navigation }) => {
   const { userId } = useAccount();
-  const users = useActiveUsers();
   const now = useNow();
   const today = toLocalDate(now, useCompany().timeZone);
   const windowSize = useWindowDimensions();
   const [layoutSize, onLayout] = useLayoutSize();
   const { width } = layoutSize ?? windowSize;
-  const [view, setView] = useState('day');
-  const [scope, setScope] = useState('mine');
-  const [personId, setPersonId] = useState(null);
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
   // Null follows today across midnight.
   const [chosenDate, setChosenDate] = useState(null);
   const date = chosenDate ?? today;
-  const assigneeId = scope === 'mine' ? userId : personId;
+  const assigneeId = filters.scope === 'mine' ? userId : filters.personId;
   const { days, ...loadState } = useScheduleWeek(date, assigneeId);
 
   const openAppointment = useCallback(
@@ -54,7 +48,8 @@ const ScheduleScreen = ({ navigation }) => {
     [navigation, assigneeId],
   );
 
-  const WeekView = width >= MIN_GRID_WIDTH ? WeekGrid : WeekAgenda;
+  const isWide = width >= MIN_GRID_WIDTH;
+  const WeekView = isWide ? WeekGrid : WeekAgenda;
 
   return (
     <TabScreen
@@ -82,28 +77,15 @@ const ScheduleScreen = ({ navigation }) => {
       <View onLayout={onLayout} style={styles.body}>
         <View style={styles.controls}>
           <TimeZoneNotice />
-          <ScheduleSwitches
-            view={view}
-            scope={scope}
-            onChangeView={setView}
-            onChangeScope={setScope}
+          <ScheduleToolbar
+            filters={filters}
+            date={date}
+            isWide={isWide}
+            onChangeFilters={setFilters}
+            onChangeDate={setChosenDate}
           />
         </View>
-        <Row wraps style={styles.navigation}>
-          <WeekNavigator date={date} onChange={setChosenDate} />
-          {scope === 'team' && (
-            <FilterChip
-              label="Person"
-              value={personId}
-              options={[
-                { value: null, label: 'Everyone' },
-                ...users.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              onChange={setPersonId}
-            />
-          )}
-        </Row>
-        {view === 'day' ? (
+        {filters.view === 'day' ? (
           <>
             <DayStrip
               days={days}
@@ -139,7 +121,6 @@ const ScheduleScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   body: { flex: 1, padding: spacing.lg, paddingBottom: spacing.xs },
   controls: { gap: spacing.sm },
-  navigation: { justifyContent: 'space-between', rowGap: 0 },
 });
 
 export default ScheduleScreen;

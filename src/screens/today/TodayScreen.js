@@ -7,6 +7,7 @@ import Columns from '../../components/common/Columns';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabScreen from '../../components/layout/TabScreen';
 import NotificationBell from '../../components/notifications/NotificationBell';
+import FirstRunChecklist from '../../components/onboarding/FirstRunChecklist';
 import CallNextCard from '../../components/today/CallNextCard';
 import CountCard from '../../components/today/CountCard';
 import FollowUpCountsCard from '../../components/today/FollowUpCountsCard';
@@ -41,22 +42,25 @@ const TodayScreen = ({ navigation }) => {
       headerContent={<View style={styles.headerSpacer} />}
     >
       <ScrollBody style={styles.body}>
-        <Columns>
-          <CountCard
-            label="New requests"
-            count={newRequestCount}
-            color="action"
-            onPress={() => navigation.navigate('NewRequests')}
-          />
-          <CountCard
-            label="Unread messages"
-            count={unreadMessageCount}
-            color="success"
-            onPress={() => navigation.navigate('Inbox')}
-          />
-        </Columns>
+        <View style={styles.counts}>
+          <Columns>
+            <CountCard
+              label="New requests"
+              count={newRequestCount}
+              color="action"
+              onPress={() => navigation.navigate('NewRequests')}
+            />
+            <CountCard
+              label="Unread messages"
+              count={unreadMessageCount}
+              color="success"
+              onPress={() => navigation.navigate('Inbox')}
+            />
+          </Columns>
+        </View>
         <TimeZoneNotice />
         <TodayAppointmentsCard today={localTime.format(DATE_FORMAT)} />
+        <FirstRunChecklist />
         <FollowUpCountsCard now={now} />
         <CallNextCard now={now} />
       </ScrollBody>
@@ -66,7 +70,9 @@ const TodayScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   headerSpacer: { height: HEADER_OVERLAP },
-  body: { marginTop: -(HEADER_OVERLAP + spacing.lg) },
+  body: { marginTop: -HEADER_OVERLAP },
+  // Cancels the body's top padding.
+  counts: { marginTop: -spacing.lg },
 });
 
 export default TodayScreen;

@@ -1,29 +1,15 @@
-// Outbox write types for appointments and installs. An install's appointments are created and
+// Outbox write types for appointments. An install's appointments are created and
 // moved by the install's writes, so their own payloads carry `installId` as a dependency.
-import union from 'lodash-es/union.js';
 import { APPOINTMENT_STATUS_LABELS } from '../../../domain/appointments';
-import { planInstallAppointments } from '../../../domain/installs';
-import { findLocalContact } from '../localContacts';
-import { describeJob, markJobScheduledLocally } from './jobWrites';
+import { insertAppointmentLocally } from '../localAppointments';
+import { installWrites } from './installWrites';
+import { markJobScheduledLocally } from './jobWrites';
 import { advanceLeadLocally } from './leadWrites';
 
 const describeAppointment = (id, records) => {
   const contactName = records.appointments?.[id]?.contactName;
   return contactName ? `appointment with ${contactName}` : 'appointment';
 };
-
-const insertAppointmentLocally = (draft, fields) =>
-  draft.insert('appointments', {
-    contactName: '',
-    address: '',
-    ...fields,
-    ...findLocalContact(draft.get, fields),
-    status: 'scheduled',
-    version: 1,
-    canMessage: true,
-    canOpenLead: Boolean(fields.leadId),
-    canOpenJob: Boolean(fields.jobId),
-  });
 
 const APPOINTMENT_WRITE = {
   getLinkPath: ({ id }) => `/appointments/${id}`,
@@ -88,50 +74,5 @@ export const appointmentWrites = {
     applyLocally: (draft, { id, pin }) => draft.update('appointments', id, pin),
   },
 
-  'install.book': {
-    isCreate: true,
-    describe: ({ jobId }, records) =>
-      `Install days for ${describeJob(jobId, records)}`,
-    getLinkPath: ({ jobId }) => `/jobs/${jobId}`,
-    listDependencyIds: ({ jobId }) => [jobId],
-    buildRequest: data => ({
-      method: 'POST',
-      url: `/jobs/${data.jobId}/installs`,
-      data,
-    }),
-    applyLocally: (draft, install) => {
-      planInstallAppointments(install, install.timeZone).forEach(fields =>
-        insertAppointmentLocally(draft, fields),
-      );
-      draft.update('jobs', install.jobId, job => ({
-        crewIds: union(job.crewIds, install.crewIds),
-      }));
-      markJobScheduledLocally(draft, install.jobId);
-    },
-  },
-
-  'install.delay': {
-    describe: ({ jobId }, records) =>
-      `Rain delay for ${describeJob(jobId, records)}`,
-    getLinkPath: ({ jobId }) => `/jobs/${jobId}`,
-    listDependencyIds: ({ moves }) => moves.map(move => move.id),
-    buildRequest: ({ id, jobId, ...data }) => ({
-      method: 'POST',
-      url: `/jobs/${jobId}/installs/${id}/delay`,
-      data,
-    }),
-    applyLocally: (draft, { moves }) =>
-      moves.forEach(({ id, previousStartAt, startAt, endAt }) =>
-        draft.update('appointments', id, appointment =>
-          appointment.startAt === previousStartAt
-            ? {
-                startAt,
-                endAt,
-                status: 'scheduled',
-                version: appointment.version + 1,
-              }
-            : {},
-        ),
-      ),
-  },
+  ...installWrites,
 };

@@ -1,4 +1,4 @@
-// Derives on the device the contact fields that the server copies onto an appointment.
+// Derives on the device the fields that the server adds to an appointment.
 import pick from 'lodash-es/pick.js';
 
 const toContactFields = contact =>
@@ -27,3 +27,16 @@ export const findLocalContact = (getRecord, { jobId, leadId, customerId }) => {
   }
   return toContactFields(getRecord('customers', customerId));
 };
+
+export const insertAppointmentLocally = (draft, fields) =>
+  draft.insert('appointments', {
+    contactName: '',
+    address: '',
+    ...fields,
+    ...findLocalContact(draft.get, fields),
+    status: 'scheduled',
+    version: 1,
+    canMessage: true,
+    canOpenLead: Boolean(fields.leadId),
+    canOpenJob: Boolean(fields.jobId),
+  });

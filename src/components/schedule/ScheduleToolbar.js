@@ -1,0 +1,71 @@
+// The Schedule's controls: Day or Week, Mine or Team, the week, and one person.
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useActiveUsers } from '../../hooks/useRecords';
+import { toOptions } from '../../utils/toOptions';
+import Columns from '../common/Columns';
+import FilterChip from '../common/FilterChip';
+import Row from '../common/Row';
+import SegmentedControl from '../common/SegmentedControl';
+import WeekNavigator from './WeekNavigator';
+
+const VIEW_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
+const SCOPE_OPTIONS = toOptions({ mine: 'Mine', team: 'Team' });
+
+/** `filters` is `{ view, scope, personId }`. */
+const ScheduleToolbar = ({
+  filters,
+  date,
+  isWide,
+  onChangeFilters,
+  onChangeDate,
+}) => {
+  const users = useActiveUsers();
+  return (
+    <View style={isWide && styles.wideToolbar}>
+      <View style={isWide && styles.wideSwitches}>
+        <Columns minColumnWidth={80}>
+          <SegmentedControl
+            label="View"
+            value={filters.view}
+            options={VIEW_OPTIONS}
+            onChange={view => onChangeFilters({ ...filters, view })}
+          />
+          <SegmentedControl
+            label="Whose schedule"
+            value={filters.scope}
+            options={SCOPE_OPTIONS}
+            onChange={scope => onChangeFilters({ ...filters, scope })}
+          />
+        </Columns>
+      </View>
+      <Row wraps style={[styles.navigation, isWide && styles.fill]}>
+        <WeekNavigator date={date} onChange={onChangeDate} />
+        {filters.scope === 'team' && (
+          <FilterChip
+            label="Person"
+            value={filters.personId}
+            options={[
+              { value: null, label: 'Everyone' },
+              ...users.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            onChange={personId => onChangeFilters({ ...filters, personId })}
+          />
+        )}
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  wideToolbar: {
+    flexDirection: 'row',
+    gap: spacing.xl,
+    marginBottom: spacing.md,
+  },
+  wideSwitches: { width: 340 },
+  navigation: { justifyContent: 'space-between', rowGap: 0 },
+  fill: { flex: 1 },
+});
+
+export default ScheduleToolbar;
