@@ -5,9 +5,10 @@ import some from 'lodash-es/some.js';
 import { array, object } from 'yup';
 import { idField, MAX_MONEY, textField } from './fields.js';
 import { calculateSignedTotal, isNegative } from './jobLedger.js';
-import { buildTaxRow, presentLineItem } from './jobScope.js';
+import { buildTaxRow } from './jobScope.js';
 import { formatMoney } from './numbers.js';
 import { lineItemsField } from './quoteLineItems.js';
+import { presentLineItem } from './quotePresentation.js';
 import { calculateTotals } from './quoteTotals.js';
 import { InputError } from './validation.js';
 

@@ -71,7 +71,8 @@ export const CLAIM_ENTRY_SCHEMAS = {
 /**
  * The carrier first pays replacement cost less depreciation and the deductible, and later the
  * recoverable depreciation and approved supplements. Once the lead has `jobs`, the homeowner owes
- * the part of their balance that is not still to come from the carrier.
+ * the part of their balance that is not still to come from the carrier, and `contractShortfall` is
+ * how far their contracts fall below the claim.
  */
 export const calculateClaim = (claim, jobs) => {
   const replacementCost = new Big(claim.replacementCost ?? 0);
@@ -92,6 +93,10 @@ export const calculateClaim = (claim, jobs) => {
     jobs.length > 0
       ? sumDecimals(jobs.map(job => job.balance)).minus(carrierOwes)
       : claimTotal.minus(carrierShare);
+  const contractShortfall =
+    jobs.length > 0
+      ? claimTotal.minus(sumDecimals(jobs.map(job => job.contractTotal)))
+      : 0;
   return {
     firstCheck: clampToZero(
       replacementCost.minus(depreciation).minus(deductible),
@@ -101,6 +106,7 @@ export const calculateClaim = (claim, jobs) => {
     checkTotal: checkTotal.toFixed(2),
     carrierOwes: carrierOwes.toFixed(2),
     homeownerOwes: clampToZero(homeownerOwes).toFixed(2),
+    contractShortfall: clampToZero(contractShortfall).toFixed(2),
   };
 };
 

@@ -2,6 +2,7 @@
 import { findEntry } from './entryLists.js';
 import { describeInvoiceKind } from './invoices.js';
 import {
+  calculateContractTax,
   calculateSignedTotal,
   excludeVoided,
   getNetAmount,
@@ -11,12 +12,17 @@ import {
   isRefund,
   negateAmount,
 } from './jobLedger.js';
+import { summarizeScope } from './jobScope.js';
+import { formatMoney } from './numbers.js';
 import { formatDate } from './time.js';
 
 /** Returns `[{ label, amount }]` rows that add up to the job's contract total. */
 export const listContractRows = job =>
   [
-    { label: `Quote ${job.scope.quoteNumber ?? ''}`, amount: job.scope.total },
+    {
+      label: `${job.scope.quoteNumber ?? 'Quote'}: ${summarizeScope(job.scope)}`,
+      amount: job.scope.total,
+    },
     ...job.signedChanges.map(({ number, title, total }) => ({
       label: `${number ?? 'Change order'}: ${title}`,
       amount: total,
@@ -39,7 +45,7 @@ const listStatementRows = job => [
         amount: negateAmount(job.balance),
         isTotal: true,
       }
-    : { label: 'Balance on the job', amount: job.balance, isTotal: true },
+    : { label: 'Job balance', amount: job.balance, isTotal: true },
 ];
 
 const listAmountRows = invoice => {
@@ -56,7 +62,7 @@ const listAmountRows = invoice => {
     return [{ label: totalLabel, amount, isTotal: true }];
   }
   return [
-    { label: 'Invoice amount, tax included', amount },
+    { label: 'Invoice amount', amount },
     isPositive(creditedAmount) && {
       label: 'Credit notes',
       amount: negateAmount(creditedAmount),
@@ -67,6 +73,13 @@ const listAmountRows = invoice => {
     },
     { label: totalLabel, amount: openAmount, isTotal: true },
   ].filter(Boolean);
+};
+
+const describeTax = job => {
+  const tax = calculateContractTax(job);
+  return isPositive(tax)
+    ? `The contract total of ${formatMoney(job.contractTotal)} includes ${formatMoney(tax)} of sales tax.`
+    : '';
 };
 
 /** `invoice` comes from listInvoicesWithStatus. */
@@ -83,4 +96,5 @@ export const describeInvoiceDocument = (job, invoice) => ({
   ],
   amountRows: listAmountRows(invoice),
   statementRows: listStatementRows(job),
+  taxNote: describeTax(job),
 });

@@ -2,8 +2,7 @@
 import Big from 'big.js';
 import { object } from 'yup';
 import { enumField, moneyField, textField } from './fields.js';
-import { calculateSignedTotal, sumAmounts } from './jobLedger.js';
-import { roundToCents, sumDecimals } from './numbers.js';
+import { calculateContractTax, sumAmounts } from './jobLedger.js';
 
 export const COST_CATEGORY_LABELS = {
   materials: 'Materials',
@@ -24,26 +23,15 @@ export const jobCostSchema = object({
   amount: moneyField('Amount', { required: true, min: 0.01 }),
 });
 
-// Sales tax is collected for the state, so it is not revenue. A cancellation charge holds
-// tax in the same proportion as the signed contract.
-const calculateRevenue = job => {
-  const signedTotal = calculateSignedTotal(job);
-  if (signedTotal.eq(0)) {
-    return '0.00';
-  }
-  const signedSubtotal = sumDecimals(
-    [job.scope, ...job.signedChanges].map(({ subtotal }) => subtotal),
-  );
-  return roundToCents(signedSubtotal.times(job.contractTotal).div(signedTotal));
-};
-
 /** `marginPct` is profit over revenue with one decimal, or null when there is no revenue. */
 export const calculateMargin = (job, costs) => {
-  const revenue = new Big(calculateRevenue(job));
+  // Sales tax is collected for the state, so it is not revenue.
+  const tax = calculateContractTax(job);
+  const revenue = new Big(job.contractTotal).minus(tax);
   const costTotal = sumAmounts(costs);
   const profit = revenue.minus(costTotal);
   return {
-    tax: new Big(job.contractTotal).minus(revenue).toFixed(2),
+    tax,
     revenue: revenue.toFixed(2),
     costTotal: costTotal.toFixed(2),
     profit: profit.toFixed(2),

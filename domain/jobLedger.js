@@ -2,7 +2,7 @@
 // The lists are in the order in which their entries were recorded.
 import Big from 'big.js';
 import sortBy from 'lodash-es/sortBy.js';
-import { sumDecimals } from './numbers.js';
+import { roundToCents, sumDecimals } from './numbers.js';
 
 export const minDecimal = (first, second) =>
   new Big(new Big(first).lt(second) ? first : second);
@@ -37,6 +37,19 @@ const sumNetAmounts = entries =>
 /** The accepted quote plus signed change orders, whether or not the job is cancelled. */
 export const calculateSignedTotal = ({ scope, signedChanges }) =>
   sumDecimals([scope, ...signedChanges].map(({ total }) => total));
+
+/** The sales tax inside the contract total. A cancellation charge holds the signed contract's proportion. */
+export const calculateContractTax = job => {
+  const signedTotal = calculateSignedTotal(job);
+  const signedTax = signedTotal.minus(
+    sumDecimals(
+      [job.scope, ...job.signedChanges].map(({ subtotal }) => subtotal),
+    ),
+  );
+  return roundToCents(
+    signedTotal.eq(0) ? 0 : signedTax.times(job.contractTotal).div(signedTotal),
+  );
+};
 
 /**
  * Returns the invoices in force, earliest due first, each with `creditedAmount`, `paidAmount`

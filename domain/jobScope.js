@@ -1,16 +1,10 @@
 // The scope that a job keeps from its accepted quote, worded for display.
 import Big from 'big.js';
 import { isPositive, negateAmount } from './jobLedger.js';
-import { formatNumber, roundToCents } from './numbers.js';
-import { calculateLineAmount, describeQuantity } from './quoteLineItems.js';
+import { formatNumber } from './numbers.js';
+import { presentLineItem } from './quotePresentation.js';
 import { describeSection } from './quoteRoof.js';
 import { TIER_LABELS } from './quoteTiers.js';
-
-export const presentLineItem = item => ({
-  title: item.description,
-  detail: describeQuantity(item),
-  amount: roundToCents(calculateLineAmount(item)),
-});
 
 const listRoofFacts = scope =>
   [
@@ -23,6 +17,12 @@ const listRoofFacts = scope =>
       value: describeSection(section),
     })),
   ].filter(fact => fact.value);
+
+/** `24.6 squares, Architectural shingle`, or `Roof repair`. */
+export const summarizeScope = ({ squares, product }) =>
+  isPositive(squares)
+    ? [`${squares} squares`, product].filter(Boolean).join(', ')
+    : 'Roof repair';
 
 /** Returns the tax line of a priced document, or null when it has no tax. */
 export const buildTaxRow = ({ taxPct, subtotal, total }) => {

@@ -14,6 +14,7 @@ import {
 } from '../../domain/signatures.js';
 import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
+import { queueTask } from '../background/queue.js';
 import { reconcileJob } from '../billing/reconcileJob.js';
 import { updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
@@ -52,6 +53,7 @@ const saveSignature = async (context, job, id, signature) => {
     { label: 'Amount', value: formatMoney(changeOrder.total) },
   ]);
   await reconcileJob(context, job.id);
+  await queueTask(context, 'deliverSignedChangeOrder', { id });
   return changeOrder;
 };
 

@@ -15,8 +15,7 @@ import { allocateDocumentNumber } from '../database/documentNumbers.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { assertVersion } from '../http/errors.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
-import { assertNotCancelled, lockJob } from '../jobs/jobQueries.js';
-import { postOutboundMessage } from '../messages/outboundMessages.js';
+import { lockJob } from '../jobs/jobQueries.js';
 import { filterPhotoIds } from '../photos/photoStore.js';
 import changeOrderCollection from './changeOrderCollection.js';
 import {
@@ -84,34 +83,6 @@ export const updateChangeOrder = async (context, id, input) => {
     ...buildEditedState(version),
   });
   return getChangeOrder(context, id);
-};
-
-/** Resolves to `{ message, url, isMailed }`. */
-export const sendChangeOrder = async (context, id) => {
-  const { job, changeOrder } = await lockChangeOrder(context, id);
-  assertEditable(changeOrder);
-  assertNotCancelled(job);
-  assertChangeFitsContract(job, changeOrder);
-  await updateRow(context, 'change_orders', id, {
-    status: 'sent',
-    sentAt: context.now,
-    closedAt: null,
-    declineReason: null,
-  });
-  await recordChangeOrderActivity(context, changeOrder, 'sent');
-  const label = describeChangeOrder(changeOrder);
-  return postOutboundMessage(context, {
-    leadId: job.leadId,
-    subject: `${label} from ${context.company.name}`,
-    body: `Please review and sign this change to your job: ${changeOrder.title}`,
-    attachment: {
-      kind: 'changeOrder',
-      id: changeOrder.id,
-      label,
-      amount: changeOrder.total,
-      pagePath: `/change-orders/${changeOrder.id}`,
-    },
-  });
 };
 
 export const withdrawChangeOrder = async (context, id) => {

@@ -7,12 +7,14 @@ import {
 } from '../../domain/changeOrders.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { buildTotalsBlock } from '../billing/invoicePdf.js';
+import { readFile } from '../files/fileStore.js';
 import { renderPdf, sendPdf } from '../pdf/renderPdf.js';
+import { findSignedFileId } from './changeOrderQueries.js';
 
-export const sendChangeOrderPdf = async (context, reply, job, changeOrder) => {
+export const renderChangeOrderPdf = (context, job, changeOrder) => {
   const { number, title, notes, photoIds, status, signature } = changeOrder;
   const { lines, totalRows } = presentChangeOrder(job, changeOrder);
-  const pdf = await renderPdf(context, {
+  return renderPdf(context, {
     title: 'Change order',
     number,
     facts: [
@@ -44,5 +46,13 @@ export const sendChangeOrderPdf = async (context, reply, job, changeOrder) => {
       },
     ],
   });
-  return sendPdf(reply, pdf, `${number}.pdf`);
+};
+
+/** Sends the stored signed copy when there is one. */
+export const sendChangeOrderPdf = async (context, reply, job, changeOrder) => {
+  const fileId = await findSignedFileId(context, changeOrder.id);
+  const content = fileId
+    ? (await readFile(context, fileId)).content
+    : await renderChangeOrderPdf(context, job, changeOrder);
+  return sendPdf(reply, content, `${changeOrder.number}.pdf`);
 };

@@ -35,6 +35,13 @@ export const assertEditable = changeOrder => {
   }
 };
 
+export const findSignedFileId = async ({ db, company }, id) => {
+  const { signedFileId } = await db.queryRow(
+    sql`SELECT signed_file_id FROM change_orders WHERE company_id = ${company.id} AND id = ${id}`,
+  );
+  return signedFileId;
+};
+
 export const countChangeOrders = async ({ db, company }, jobId) => {
   const { count } = await db.queryRow(
     sql`SELECT count(*)::integer FROM change_orders WHERE company_id = ${company.id} AND job_id = ${jobId}`,

@@ -1,9 +1,9 @@
 import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
 import { getJob } from '../jobs/jobQueries.js';
 import { signInPerson } from './changeOrderAnswers.js';
+import { sendChangeOrder } from './changeOrderDelivery.js';
 import {
   createChangeOrder,
-  sendChangeOrder,
   updateChangeOrder,
   withdrawChangeOrder,
 } from './changeOrderEdits.js';

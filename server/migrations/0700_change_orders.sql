@@ -18,6 +18,8 @@ CREATE TABLE change_orders (
   -- When it was signed, declined or withdrawn.
   closed_at timestamptz(3),
   signature jsonb,
+  -- The PDF that was sent to the customer after signing.
+  signed_file_id uuid,
   decline_reason text,
   created_by_id uuid,
   created_at timestamptz(3) NOT NULL,
@@ -25,8 +27,10 @@ CREATE TABLE change_orders (
   UNIQUE (company_id, number),
   CHECK ((status = 'signed') = (signature IS NOT NULL)),
   FOREIGN KEY (company_id, job_id) REFERENCES jobs DEFERRABLE,
+  FOREIGN KEY (company_id, signed_file_id) REFERENCES files DEFERRABLE,
   FOREIGN KEY (company_id, created_by_id) REFERENCES users (company_id, id) DEFERRABLE
 );
 CREATE INDEX ON change_orders (company_id, job_id);
 CREATE INDEX ON change_orders (company_id, created_at DESC, id DESC);
+CREATE INDEX ON change_orders (company_id, signed_file_id) WHERE signed_file_id IS NOT NULL;
 CALL track_changes('change_orders');

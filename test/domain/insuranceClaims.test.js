@@ -58,16 +58,26 @@ test('a deductible above the cash value comes out of the depreciation', () => {
 test('the homeowner owes a carrier check until it is recorded as a payment', () => {
   const checks = [{ amount: '7000.00' }];
   const getHomeownerOwes = balance =>
-    calculateOwed({ checks }, [{ balance }]).homeowner;
+    calculateOwed({ checks }, [{ balance, contractTotal: '10000.00' }])
+      .homeowner;
   assert.equal(getHomeownerOwes('10000.00'), '7500.00');
   assert.equal(getHomeownerOwes('3000.00'), '500.00');
 });
 
 test('the homeowner owes upgrades beyond the claim', () => {
   assert.equal(
-    calculateOwed({}, [{ balance: '11200.00' }]).homeowner,
+    calculateOwed({}, [{ balance: '11200.00', contractTotal: '11200.00' }])
+      .homeowner,
     '1700.00',
   );
+});
+
+test('an approved supplement with no change order is a contract shortfall', () => {
+  const { contractShortfall } = calculateClaim(
+    { ...CLAIM, supplements: [{ amount: '640.00', status: 'approved' }] },
+    [{ balance: '10000.00', contractTotal: '10000.00' }],
+  );
+  assert.equal(contractShortfall, '640.00');
 });
 
 test('before any check, the two shares add up to the replacement cost', () => {

@@ -25,7 +25,7 @@ const TODAY = '2027-03-15';
 const buildJob = ({ total = '10000.00', scope, ...fields }) => {
   const job = {
     status: 'pending',
-    scope: { total, subtotal: total, depositPct: 0, ...scope },
+    scope: { total, subtotal: total, squares: '24.6', depositPct: 0, ...scope },
     signedChanges: [],
     invoices: [],
     payments: [],
@@ -62,11 +62,10 @@ const creditedJobArbitrary = fc
   })
   .map(({ invoices, payments, creditPct }) => {
     const totalCents = invoices.reduce((sum, [cents]) => sum + cents, 0);
+    const credit = formatCents(-Math.floor((totalCents * creditPct) / 100));
     return buildJob({
       total: formatCents(totalCents),
-      signedChanges: [
-        { total: formatCents(-Math.floor((totalCents * creditPct) / 100)) },
-      ],
+      signedChanges: [{ subtotal: credit, total: credit }],
       invoices: invoices.map(([cents, dayCount], index) =>
         buildInvoice(`i${index}`, formatCents(cents), addDays(TODAY, dayCount)),
       ),

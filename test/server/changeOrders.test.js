@@ -188,3 +188,15 @@ test('the PDF holds the items, contract totals, photo and signature', async () =
   );
   assert.equal(countPdfImages(pdf), 1);
 });
+
+test('the customer is mailed the signed PDF, which stays the same afterwards', async () => {
+  const job = await createJob(owner);
+  const { id } = await addSignedChange(owner, job, '200');
+  const mail = await server.waitForMail(job.customerEmail, /signed copy of CO/);
+  await owner.api.patch(`/customers/${job.customerId}`, { name: 'New Owner' });
+  assert.ok(
+    mail.attachments[0].content.equals(
+      await owner.api.get(`/change-orders/${id}/pdf`),
+    ),
+  );
+});

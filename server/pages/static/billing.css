@@ -4,6 +4,7 @@
   align-items: flex-start;
   justify-content: space-between;
   gap: 0 0.75rem;
+  margin-bottom: 0.75rem;
 }
 .document-heading span {
   white-space: nowrap;

@@ -7,8 +7,9 @@ import {
   negateAmount,
 } from '../../../domain/jobLedger';
 import { formatMoney } from '../../../domain/numbers';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import Columns from '../common/Columns';
+import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
 import AmountStat from './AmountStat';
 
@@ -33,10 +34,10 @@ const BalanceSummary = ({
       </Columns>
     )}
     <View style={styles.progress}>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.paid, { flex: Number(paidTotal) }]} />
-        <View style={{ flex: clampToZero(balance).toNumber() }} />
-      </View>
+      <ProgressBar
+        label="Paid"
+        fraction={isPositive(balance) ? paidTotal / contractTotal : 1}
+      />
       <Text variant="secondary">
         {formatMoney(paidTotal)} paid of {formatMoney(contractTotal)}
       </Text>
@@ -46,14 +47,6 @@ const BalanceSummary = ({
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.xs },
-  track: {
-    flexDirection: 'row',
-    height: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  paid: { backgroundColor: colors.success },
 });
 
 export default BalanceSummary;

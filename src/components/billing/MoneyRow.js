@@ -2,7 +2,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
-import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import { fonts, spacing, TOUCH_TARGET } from '../../constants/theme';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Text from '../common/Text';
@@ -24,7 +24,9 @@ const MoneyRow = ({
       {...containerProps}
     >
       <View style={styles.text}>
-        <Text color="title">{title}</Text>
+        <Text color="title" style={styles.title}>
+          {title}
+        </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}
         {Children.toArray(children).length > 0 && (
           <Row wraps gap="xs" style={styles.badges}>
@@ -47,6 +49,7 @@ const MoneyRow = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: { minHeight: TOUCH_TARGET },
+  title: { fontFamily: fonts.medium },
   text: { flex: 1 },
   badges: { marginTop: spacing.xs },
   struckOut: { textDecorationLine: 'line-through' },

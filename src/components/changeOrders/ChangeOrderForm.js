@@ -7,7 +7,7 @@ import {
 import { isNegative } from '../../../domain/jobLedger';
 import { listValidLineItems } from '../../../domain/quoteLineItems';
 import { useForm } from '../../hooks/useForm';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePickedPhotos } from '../../hooks/usePickedPhotos';
 import AmountRow from '../common/AmountRow';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -18,17 +18,16 @@ import LineItemsField from '../quotes/LineItemsField';
 import ChangeOrderPhotosField from './ChangeOrderPhotosField';
 
 const ChangeOrderForm = ({ job, title, initialContent, onSave }) => {
-  const { queuePhotos } = usePhotoPicker();
+  const pickedPhotos = usePickedPhotos();
   const form = useForm({
     schema: changeOrderSchema,
-    initialValues: { ...initialContent, pickedPhotos: [] },
+    initialValues: initialContent,
     onSubmit: async content => {
       assertChangeFitsContract(job, price);
-      await queuePhotos(form.values.pickedPhotos, {
+      await pickedPhotos.queuePhotos(content.photoIds, {
         leadId: job.leadId,
         purpose: 'change_order',
       });
-      await form.setFieldValue('pickedPhotos', [], false);
       await onSave(content);
     },
   });
@@ -52,7 +51,11 @@ const ChangeOrderForm = ({ job, title, initialContent, onSave }) => {
       }
     >
       <Card>
-        <TextField name="title" label="Title" placeholder="Rotten decking" />
+        <TextField
+          name="title"
+          label="Title"
+          hint="A few words, such as “Rotten decking”."
+        />
         <TextField name="notes" label="Details" kind="multiline" />
       </Card>
       <LineItemsField
@@ -63,7 +66,7 @@ const ChangeOrderForm = ({ job, title, initialContent, onSave }) => {
       {lineItems.some(item => isNegative(item.unitPrice)) && (
         <DeductibleNotice leadId={job.leadId} />
       )}
-      <ChangeOrderPhotosField />
+      <ChangeOrderPhotosField pickedPhotos={pickedPhotos} />
     </FormScreen>
   );
 };

@@ -1,10 +1,12 @@
 // What the carrier and the homeowner each still owe, and how the carrier's share adds up.
 import { calculateClaim } from '../../../domain/insuranceClaims';
-import { negateAmount } from '../../../domain/jobLedger';
+import { isPositive, negateAmount } from '../../../domain/jobLedger';
+import { formatMoney } from '../../../domain/numbers';
 import AmountStat from '../billing/AmountStat';
 import AmountRow from '../common/AmountRow';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
+import Notice from '../common/Notice';
 import Text from '../common/Text';
 
 const ClaimAmountsCards = ({ claim, jobs }) => {
@@ -22,10 +24,17 @@ const ClaimAmountsCards = ({ claim, jobs }) => {
             : 'Until a quote is accepted, the homeowner’s part is the deductible and any depreciation that isn’t recoverable.'}
         </Text>
       </Card>
+      {isPositive(amounts.contractShortfall) && (
+        <Notice
+          tone="amber"
+          icon="alert-outline"
+          message={`The contract is ${formatMoney(amounts.contractShortfall)} less than the claim, which lowers the homeowner’s part. Add approved work as a change order: some states forbid waiving a deductible.`}
+        />
+      )}
       <Card title="Carrier’s figures">
         <AmountRow label="Replacement cost" amount={claim.replacementCost} />
         <AmountRow
-          label={`Depreciation, ${claim.isDepreciationRecoverable ? 'recoverable' : 'not recoverable'}`}
+          label="Depreciation"
           amount={negateAmount(claim.depreciation ?? 0)}
         />
         <AmountRow
@@ -33,6 +42,12 @@ const ClaimAmountsCards = ({ claim, jobs }) => {
           amount={negateAmount(claim.deductible ?? 0)}
         />
         <AmountRow isTotal label="First check" amount={amounts.firstCheck} />
+        {claim.isDepreciationRecoverable && (
+          <AmountRow
+            label="Depreciation, once the work is done"
+            amount={claim.depreciation ?? 0}
+          />
+        )}
         <AmountRow
           label="Approved supplements"
           amount={amounts.supplementTotal}

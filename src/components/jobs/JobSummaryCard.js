@@ -14,6 +14,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
 import Notice from '../common/Notice';
+import Row from '../common/Row';
 import Select from '../forms/Select';
 import SyncBadge from '../sync/SyncBadge';
 
@@ -52,7 +53,11 @@ const JobSummaryCard = ({ job }) => {
           onChange={changeStatus}
         />
       )}
-      <SyncBadge record={job} />
+      {job.syncState && (
+        <Row>
+          <SyncBadge record={job} />
+        </Row>
+      )}
       <Columns minColumnWidth={80} gap="sm">
         {job.customerPhone && (
           <ActionTile icon="phone" label="Call" onPress={callCustomer} />

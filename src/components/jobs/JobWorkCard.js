@@ -1,25 +1,11 @@
 // Links from Job Detail to the crew, the scope sold and the change orders.
 import { useNavigation } from '@react-navigation/native';
 import { isChangeOrderOpen } from '../../../domain/changeOrders';
-import { isPositive } from '../../../domain/jobLedger';
-import {
-  formatMoney,
-  formatNumber,
-  sumDecimals,
-} from '../../../domain/numbers';
+import { summarizeScope } from '../../../domain/jobScope';
+import { formatMoney, sumDecimals } from '../../../domain/numbers';
 import { useRecordsById, useRecordsWhere } from '../../hooks/useRecords';
-import { formatCount } from '../../utils/formatCount';
 import ListGroup from '../common/ListGroup';
 import ListRow from '../common/ListRow';
-
-const describeScope = ({ squares, product, lineItems }) =>
-  [
-    isPositive(squares) && `${formatNumber(squares)} squares`,
-    product,
-    lineItems.length > 0 && formatCount(lineItems.length, 'item'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 
 const describeChanges = ({ signedChanges }, changeOrders) => {
   const signedTotal = sumDecimals(signedChanges.map(({ total }) => total));
@@ -52,7 +38,7 @@ const JobWorkCard = ({ job }) => {
       <ListRow
         icon="home-roof"
         title="Scope sold"
-        detail={describeScope(job.scope)}
+        detail={summarizeScope(job.scope)}
         onPress={() => openScreen('JobScope')}
       />
       <ListRow

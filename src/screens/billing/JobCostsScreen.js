@@ -6,7 +6,6 @@ import {
 import { isNegative, negateAmount } from '../../../domain/jobLedger';
 import MoneyRow from '../../components/billing/MoneyRow';
 import AmountRow from '../../components/common/AmountRow';
-import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
@@ -18,10 +17,7 @@ const MarginCard = ({ job, costs }) => {
   const { tax, costTotal, profit, marginPct } = calculateMargin(job, costs);
   const isLoss = isNegative(profit);
   return (
-    <Card>
-      {marginPct && (
-        <Badge tone={isLoss ? 'red' : 'green'} label={`${marginPct}% margin`} />
-      )}
+    <Card title={marginPct ? `${marginPct}% margin` : 'No revenue'}>
       <AmountRow label="Contract total" amount={job.contractTotal} />
       <AmountRow label="Sales tax" amount={negateAmount(tax)} />
       <AmountRow label="Costs" amount={negateAmount(costTotal)} />

@@ -6,6 +6,7 @@ import Columns from '../../components/common/Columns';
 import IconButton from '../../components/common/IconButton';
 import LabeledValue from '../../components/common/LabeledValue';
 import Notice from '../../components/common/Notice';
+import Row from '../../components/common/Row';
 import ContactCard from '../../components/customers/ContactCard';
 import ClaimAmountsCards from '../../components/insurance/ClaimAmountsCards';
 import ClaimEntriesCards from '../../components/insurance/ClaimEntriesCards';
@@ -51,7 +52,11 @@ const ClaimDetailScreen = ({ claim, navigation }) => {
         />
       }
     >
-      <SyncBadge record={claim} />
+      {claim.syncState && (
+        <Row>
+          <SyncBadge record={claim} />
+        </Row>
+      )}
       <Card>
         <Columns>
           <LabeledValue

@@ -3,14 +3,12 @@ import { isJobSettled } from '../../../domain/jobs';
 import TimelineCard from '../../components/activity/TimelineCard';
 import AppointmentsCard from '../../components/appointments/AppointmentsCard';
 import InstallCard from '../../components/appointments/InstallCard';
-import BalanceSummary from '../../components/billing/BalanceSummary';
+import JobBalanceCard from '../../components/billing/JobBalanceCard';
 import JobCostsCard from '../../components/billing/JobCostsCard';
-import Card from '../../components/common/Card';
-import Icon from '../../components/common/Icon';
 import Notice from '../../components/common/Notice';
-import ContactCard from '../../components/customers/ContactCard';
 import FollowUpCard from '../../components/followUps/FollowUpCard';
 import InsuranceClaimCard from '../../components/insurance/InsuranceClaimCard';
+import JobContactCard from '../../components/jobs/JobContactCard';
 import JobMenuButton from '../../components/jobs/JobMenuButton';
 import JobNextStepButton from '../../components/jobs/JobNextStepButton';
 import JobSummaryCard from '../../components/jobs/JobSummaryCard';
@@ -24,7 +22,7 @@ import { useIsOwner } from '../../hooks/useAccount';
 
 const TIMELINE_SOURCES = ['changeOrders', 'appointments'];
 
-const JobDetailScreen = ({ job, navigation }) => {
+const JobDetailScreen = ({ job }) => {
   const isOwner = useIsOwner();
   return (
     <StackScreen
@@ -37,26 +35,18 @@ const JobDetailScreen = ({ job, navigation }) => {
       {job.notes ? (
         <Notice tone="amber" icon="note-text-outline" message={job.notes} />
       ) : null}
-      <Card
-        title="Invoices and payments"
-        action={<Icon name="chevron-right" />}
-        onPress={() => navigation.navigate('JobBilling', { jobId: job.id })}
-      >
-        <BalanceSummary job={job} />
-      </Card>
+      <JobBalanceCard job={job} />
       <JobWorkCard job={job} />
-      <InstallCard job={job} />
-      <MaterialsCard job={job} />
+      {job.status !== 'cancelled' && (
+        <>
+          <InstallCard job={job} />
+          <MaterialsCard job={job} />
+        </>
+      )}
       <InsuranceClaimCard leadId={job.leadId} />
       <JobDocumentsCard job={job} />
       {isOwner && <JobCostsCard job={job} />}
-      <ContactCard
-        contact={{
-          phone: job.customerPhone,
-          email: job.customerEmail,
-          address: job.address,
-        }}
-      />
+      <JobContactCard job={job} />
       <AppointmentsCard jobId={job.id} />
       <SitePhotosCard leadId={job.leadId} />
       <FollowUpCard jobId={job.id} />

@@ -50,6 +50,21 @@ export const reconcileJobLocally = (draft, jobId, buildChanges) =>
     return { ...job, ...calculateJobTotals(job) };
   });
 
+const cancelJobLocally = (draft, { id, ...cancellation }, { at }) => {
+  reconcileJobLocally(draft, id, () =>
+    buildCancellationChanges(cancellation, at),
+  );
+  const upcomingAppointments = draft
+    .list('appointments')
+    .filter(
+      ({ jobId, status, endAt }) =>
+        jobId === id && status === 'scheduled' && endAt > at,
+    );
+  for (const appointment of upcomingAppointments) {
+    draft.update('appointments', appointment.id, { status: 'cancelled' });
+  }
+};
+
 export const describeJob = (jobId, records) => {
   const customerName = records.jobs?.[jobId]?.customerName;
   return customerName ? `${customerName}’s job` : 'a job';
@@ -92,10 +107,7 @@ export const jobWrites = {
       url: `/jobs/${id}/cancel`,
       data: { reason, charge },
     }),
-    applyLocally: (draft, payload, { at }) =>
-      reconcileJobLocally(draft, payload.id, () =>
-        buildCancellationChanges(payload, at),
-      ),
+    applyLocally: cancelJobLocally,
   },
 
   'job.reopen': {

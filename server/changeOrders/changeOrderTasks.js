@@ -1,0 +1,3 @@
+import { deliverSignedChangeOrder } from './changeOrderDelivery.js';
+
+export default { deliverSignedChangeOrder: { run: deliverSignedChangeOrder } };

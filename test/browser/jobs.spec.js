@@ -1,0 +1,179 @@
+import { createMember } from '../support/accounts.js';
+import {
+  createChangeOrder,
+  getJob,
+  issueInvoice,
+  recordPayment,
+} from '../support/jobs.js';
+import { createPhotoFile } from '../support/photos.js';
+import { createJob } from '../support/quotes.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  signIn,
+  test,
+} from './support/fixtures.js';
+import {
+  expectAmount,
+  fillDeckingChangeOrder,
+  goBack,
+  openCard,
+  signInPerson,
+} from './support/jobSteps.js';
+
+test('a member put on the crew gets the job, without its costs', async ({
+  page,
+  owner,
+  server,
+  openDevice,
+}) => {
+  const job = await createJob(owner);
+  const memberPage = await openDevice();
+  await signIn(memberPage, await createMember(server, owner), '/jobs');
+  await expect(getVisibleText(memberPage, 'No open jobs')).toBeVisible();
+
+  await signIn(page, owner, `/jobs/${job.id}/crew`);
+  await page.getByRole('switch', { name: 'Luis Ortega' }).click();
+  await getButton(page, 'Save crew').click();
+
+  await openCard(memberPage, 'Theo Brandt');
+  await expectAmount(memberPage, 'Balance', '$9,840.00');
+  await expect(getVisibleText(memberPage, 'Costs and margin')).toBeHidden();
+});
+
+test('a mis-tapped status is taken back from its toast', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, `/jobs/${(await createJob(owner)).id}`);
+  await getButton(page, 'Start job').click();
+  await getButton(page, 'Undo').click();
+  await expect(getVisibleText(page, 'Moved to Pending')).toBeVisible();
+  await expect(getButton(page, 'Status: Pending')).toBeVisible();
+});
+
+test('a change order signed and paid with no signal arrives whole', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await signIn(page, owner, `/jobs/${job.id}`);
+  await context.setOffline(true);
+
+  await fillDeckingChangeOrder(page);
+  await getButton(page, 'Add photos').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (await fileChooser).setFiles(await createPhotoFile());
+  await expect(getButton(page, 'Remove photo 1')).toBeVisible();
+  await getButton(page, 'Save change order').click();
+  await signInPerson(page, 'Sign change order');
+  await expect(getVisibleText(page, 'Signed by Theo Brandt')).toBeVisible();
+  await goBack(page);
+  await goBack(page);
+  await openCard(page, 'Invoices and payments');
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('$1,000');
+  await getButton(page, 'Save payment').click();
+  await expectAmount(page, 'Balance', '$9,180.00');
+  await expect(
+    getVisibleText(page, 'Waiting to send', { exact: true }),
+  ).toBeVisible();
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => getJob(owner, job))
+    .toMatchObject({ balance: '9180.00' });
+  const { items } = await owner.api.get(`/change-orders?jobId=${job.id}`);
+  expect(items).toMatchObject([
+    { status: 'signed', photoIds: [expect.any(String)] },
+  ]);
+});
+
+test('the customer signs a change order by link', async ({ page, owner }) => {
+  const job = await createJob(owner);
+  const { id } = await createChangeOrder(owner, job);
+  await page.goto((await owner.api.post(`/change-orders/${id}/send`)).url);
+  await getField(page, 'Full name').fill('Theo Brandt');
+  await page.getByRole('checkbox').check();
+  await getButton(page, 'Sign change order').click();
+  await expect(getVisibleText(page, 'Signed by Theo Brandt')).toBeVisible();
+  expect((await getJob(owner, job)).contractTotal).toBe('10180.00');
+});
+
+test('cancelling a job with a deposit leads to a refund', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await recordPayment(owner, job, '3000');
+  await signIn(page, owner, `/jobs/${job.id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Cancel job').click();
+  await getField(page, 'Reason').fill('House sold');
+  await getField(page, 'Amount to keep').fill('450');
+  await getButton(page, 'Cancel this job').click();
+  await expectAmount(page, 'Refund owed', '$2,550.00');
+  await getButton(page, 'Record refund').click();
+  await getButton(page, 'Save refund').click();
+  await expect
+    .poll(() => getJob(owner, job))
+    .toMatchObject({ status: 'cancelled', balance: '0.00' });
+});
+
+test('voiding a bounced check makes its invoice due again', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await issueInvoice(owner, job, '3000');
+  await recordPayment(owner, job, '1000');
+  await signIn(page, owner, '/money-owed');
+  await openCard(page, 'Theo Brandt');
+  await openCard(page, 'Invoices and payments');
+  await openCard(page, 'Check');
+  await getButton(page, 'Void payment').click();
+  await getField(page, 'Reason').fill('Check bounced');
+  await getButton(page, 'Void this payment').click();
+  await expectAmount(page, 'Due now', '$3,000.00');
+});
+
+test('a carrier’s check that is handed over leaves the homeowner owing the deductible', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, `/jobs/${(await createJob(owner)).id}`);
+  await openCard(page, 'Insurance claim');
+  await getField(page, 'Carrier').fill('Lone Oak Mutual');
+  await getField(page, 'Replacement cost').fill('9,840');
+  await getField(page, 'Depreciation').fill('2,500');
+  await getField(page, 'Deductible').fill('500');
+  await getButton(page, 'Save claim').click();
+  await getButton(page, 'Add check').click();
+  await getField(page, 'Amount').fill('6,840');
+  await page.getByRole('switch', { name: 'Handed over to us' }).click();
+  await getButton(page, 'Save check').click();
+  await expectAmount(page, 'Carrier owes', '$2,500.00');
+  await expect(getVisibleText(page, /Waiting to send|Not sent/)).toBeHidden();
+  await expectAmount(page, 'Homeowner owes', '$500.00');
+});
+
+test('an owner adds a cost and removes it again', async ({ page, owner }) => {
+  const job = await createJob(owner);
+  await signIn(page, owner, `/jobs/${job.id}/costs`);
+  await getButton(page, 'Add cost').click();
+  await getField(page, 'Amount').fill('6,396');
+  await getButton(page, 'Save cost').click();
+  await expect(getVisibleText(page, '35.0% margin')).toBeVisible();
+  await openCard(page, 'Materials');
+  await getField(page, 'Description').fill('Wrong job');
+  await getButton(page, 'Remove cost').click();
+  await getButton(page, 'Remove').click();
+  await expect(getVisibleText(page, 'No costs yet')).toBeVisible();
+  await expect
+    .poll(() => owner.api.get(`/job-costs/${job.id}`))
+    .toMatchObject({ items: [] });
+});
