@@ -12,14 +12,14 @@ const MAX_ANSWER_COUNT = 200;
 const MAX_TOTAL_LENGTH = 100000;
 const MAX_NESTING_DEPTH = 10;
 const MAX_LABEL_LENGTH = 200;
-// PostgreSQL rejects NUL and unpaired surrogates.
-const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+// Control characters other than white space, and unpaired surrogates. PostgreSQL rejects some of them.
+const UNPRINTABLE_PATTERN = /(?!\s)\p{Cc}|[\ud800-\udfff]/gu;
 
 const isObject = value => value !== null && typeof value === 'object';
 
 const cleanText = value =>
   String(value ?? '')
-    .replace(UNSTORABLE_PATTERN, '')
+    .replace(UNPRINTABLE_PATTERN, '')
     .replace(/\r\n?/g, '\n')
     .trim();
 

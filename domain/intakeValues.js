@@ -20,7 +20,8 @@ const URGENCY_SYNONYMS = [
 
 const createParser =
   (schema, synonyms = []) =>
-  text => {
+  answer => {
+    const text = answer.normalize('NFKC').replace(/[.!]{1,5}$/, '');
     const synonym = synonyms.find(([pattern]) => pattern.test(text));
     return parseOrNull(schema, synonym?.[1] ?? text);
   };

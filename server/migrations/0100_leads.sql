@@ -62,10 +62,9 @@ CREATE TABLE leads (
   FOREIGN KEY (company_id, assignee_id) REFERENCES users (company_id, id) DEFERRABLE
 );
 CREATE INDEX ON leads (company_id, score DESC, created_at DESC, id DESC);
-CREATE INDEX ON leads (company_id, status, score DESC, created_at DESC, id DESC) INCLUDE (assignee_id);
-CREATE INDEX ON leads (company_id, score DESC, created_at DESC, id DESC)
-  WHERE status IN ('new', 'contacted', 'scheduled', 'quoted');
-CREATE INDEX ON leads (company_id, assignee_id);
+CREATE INDEX ON leads (company_id, status, score DESC, created_at DESC, id DESC);
+CREATE INDEX ON leads (company_id, source, status);
+CREATE INDEX ON leads (company_id, assignee_id, status);
 CREATE INDEX ON leads (company_id, updated_at DESC) WHERE read_at IS NULL;
 CREATE INDEX ON leads (company_id, phone) WHERE phone IS NOT NULL;
 CREATE INDEX ON leads (company_id, email) WHERE email IS NOT NULL;

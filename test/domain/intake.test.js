@@ -106,6 +106,11 @@ for (const [answers, expectedFields] of [
     { latitude: 30.2672, lng: '-97.7431' },
     { lat: 30.2672, lng: -97.7431 },
   ],
+  [
+    { urgency: 'Emergency!!', storm: 'Yes.' },
+    { urgency: 'emergency', stormDamage: true },
+  ],
+  [{ urgency: 'ｓｏｏｎ' }, { urgency: 'soon' }],
   [{ lat: 0, lng: 0 }, {}],
   [
     {

@@ -37,7 +37,7 @@ const ContactCard = ({
 };
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
 
 export default ContactCard;

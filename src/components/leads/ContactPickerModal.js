@@ -17,14 +17,14 @@ import CustomerCard from '../customers/CustomerCard';
 import SearchInput from '../forms/SearchInput';
 import LeadCard from './LeadCard';
 
-const TITLE = 'Choose a lead or customer';
 const KIND_OPTIONS = toOptions({ leads: 'Leads', customers: 'Customers' });
 
 /** Mount it to show it. `onPick` receives `{ lead }` or `{ customer }`, and the caller unmounts it. */
-const ContactPickerModal = ({ onPick, onClose }) => {
+const ContactPickerModal = ({ isLeadOnly = false, onPick, onClose }) => {
+  const title = isLeadOnly ? 'Choose a lead' : 'Choose a lead or customer';
   const { top } = useSafeAreaInsets();
   const [q, setQuery] = useState('');
-  const [chosenKind, setChosenKind] = useState(null);
+  const [chosenKind, setChosenKind] = useState(isLeadOnly ? 'leads' : null);
   const leadList = useLeadList(useMemo(() => ({ q }), [q]));
   const customerList = useCustomerList(q);
   const matchesOnlyCustomers =
@@ -49,14 +49,14 @@ const ContactPickerModal = ({ onPick, onClose }) => {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={TITLE}
+      aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
           <IconButton icon="close" label="Close" onPress={onClose} />
           <Text role="heading" variant="heading" style={styles.title}>
-            {TITLE}
+            {title}
           </Text>
         </Row>
         <ListToolbar
@@ -68,12 +68,14 @@ const ContactPickerModal = ({ onPick, onClose }) => {
                 value={q}
                 onChangeText={setQuery}
               />
-              <SegmentedControl
-                label="Show"
-                value={kind}
-                options={KIND_OPTIONS}
-                onChange={setChosenKind}
-              />
+              {!isLeadOnly && (
+                <SegmentedControl
+                  label="Show"
+                  value={kind}
+                  options={KIND_OPTIONS}
+                  onChange={setChosenKind}
+                />
+              )}
             </>
           }
         />

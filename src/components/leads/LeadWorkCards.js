@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import TimelineCard from '../activity/TimelineCard';
 import AppointmentsCard from '../appointments/AppointmentsCard';
 import FollowUpCard from '../followUps/FollowUpCard';
+import InsuranceClaimCard from '../insurance/InsuranceClaimCard';
 import SitePhotosCard from '../photos/SitePhotosCard';
 import LeadQuotesCard from '../quotes/LeadQuotesCard';
 
@@ -17,6 +18,7 @@ const LeadWorkCards = ({ lead }) => {
         <AppointmentsCard leadId={lead.id} />
         <FollowUpCard leadId={lead.id} />
         <SitePhotosCard leadId={lead.id} />
+        <InsuranceClaimCard leadId={lead.id} />
         <TimelineCard
           collectionName="leads"
           id={lead.id}

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });
 
 export default CopyableValue;

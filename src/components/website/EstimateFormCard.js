@@ -13,8 +13,9 @@ import Columns from '../common/Columns';
 import Text from '../common/Text';
 import CopyableValue from './CopyableValue';
 
+// A frame taller than the window would leave the receipt, or an error, scrolled out of sight.
 const buildEmbedCode = formUrl =>
-  `<iframe src="${formUrl}" title="Request an estimate" width="100%" height="1500" style="border:0"></iframe>`;
+  `<iframe src="${formUrl}" title="Request an estimate" style="width:100%;height:85vh;border:0"></iframe>`;
 
 const EstimateFormCard = ({ formKey }) => {
   const { serverUrl, share } = useDevice();

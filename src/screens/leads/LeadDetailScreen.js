@@ -14,6 +14,7 @@ import LeadProjectCard from '../../components/leads/LeadProjectCard';
 import LeadScoreCard from '../../components/leads/LeadScoreCard';
 import LeadStatusFields from '../../components/leads/LeadStatusFields';
 import LeadWorkCards from '../../components/leads/LeadWorkCards';
+import OtherOpenLeadsNotice from '../../components/leads/OtherOpenLeadsNotice';
 import { useLeadCustomer } from '../../hooks/useLeadCustomer';
 import { useLeadStatus } from '../../hooks/useLeadStatus';
 import { useMarkLeadRead } from '../../hooks/useMarkLeadRead';
@@ -85,6 +86,7 @@ const LeadDetail = ({ lead, navigation }) => {
           suggestedCustomers={suggestedCustomers}
           onLink={linkCustomer}
         />
+        <OtherOpenLeadsNotice lead={lead} />
       </ContactCard>
       <LeadProjectCard lead={lead} />
       <LeadWorkCards lead={lead} />

@@ -1,5 +1,4 @@
 // The Leads tab: every lead, highest score first, with search, filters and bulk assignment.
-import isEmpty from 'lodash-es/isEmpty.js';
 import { useState } from 'react';
 import { formatNumber } from '../../../domain/numbers';
 import EmptyState from '../../components/common/EmptyState';
@@ -12,12 +11,12 @@ import { useSyncStatus } from '../../hooks/useAccount';
 import { useLeadList } from '../../hooks/useLeadList';
 import { useLeadSelection } from '../../hooks/useLeadSelection';
 import { useOpenLeadCount } from '../../hooks/useOpenLeadCount';
-import { useRecordsById } from '../../hooks/useRecords';
 
 const NO_FILTERS = { q: '', status: null, source: null, assigneeId: null };
+const ALL_STATUSES = { status: 'all' };
 
 const LeadsEmptyState = ({ filters, onChangeFilters, onAddLead }) => {
-  const hasClosedLeads = !isEmpty(useRecordsById('leads'));
+  const hasClosedLeads = useLeadList(ALL_STATUSES).matchCount > 0;
   if (Object.values(filters).some(Boolean)) {
     return (
       <EmptyState
