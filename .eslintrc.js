@@ -64,6 +64,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    { files: ['test/app/**'], env: { jest: true } },
     {
       files: ['server/**', 'dev/server/**', 'test/**', 'bench/**', '*.mjs'],
       env: { node: true },
@@ -104,6 +105,11 @@ module.exports = {
                 name: 'react-native',
                 importNames: ['Alert'],
                 message: 'Use confirmAction.',
+              },
+              {
+                name: 'react-native',
+                importNames: ['StatusBar'],
+                message: 'Use the statusBarStyle screen option.',
               },
             ],
           },

@@ -78,6 +78,7 @@ const PWA_OPTIONS = {
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('web', import.meta.url)),
+  publicDir: fileURLToPath(new URL('web/public', import.meta.url)),
   plugins: [
     createReactNativePlugin(),
     react(),

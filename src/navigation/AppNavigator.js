@@ -14,9 +14,9 @@ import { SUPPORTS_PANES } from '../hooks/usePane';
 import { createLinking } from './linking';
 import { navigationTheme } from './navigationTheme';
 import OfficeLayout from './office/OfficeLayout';
-import { createPaneRouter } from './office/panes';
 import { signedInScreens } from './screens';
 import { signedOutScreens } from './screens/signedOutScreens';
+import { createRouterOverride } from './stackRouter';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -34,10 +34,8 @@ const SCREEN_OPTIONS = {
 const DOCUMENT_TITLE = { enabled: false };
 
 const navigationRef = createNavigationContainerRef();
-const PANE_NAVIGATOR_PROPS = {
-  layout: layoutProps => <OfficeLayout {...layoutProps} />,
-  UNSTABLE_router: createPaneRouter(navigationRef.getRootState),
-};
+const overrideRouter = createRouterOverride(navigationRef.getRootState);
+const renderOfficeLayout = layoutProps => <OfficeLayout {...layoutProps} />;
 
 const listScreensForUser = user =>
   user
@@ -52,7 +50,10 @@ const listScreensForUser = user =>
 /** With `shouldResumeLink`, a link that was opened while signed out is followed after sign-in. */
 const AppNavigator = ({ account, shouldResumeLink, children }) => {
   const { serverUrl } = useDevice();
-  const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
+  const linking = useMemo(
+    () => createLinking(serverUrl, shouldResumeLink),
+    [serverUrl, shouldResumeLink],
+  );
   const user = useStore(
     account?.recordStore ?? emptyRecordStore,
     records => records.users?.[account.userId],
@@ -65,7 +66,8 @@ const AppNavigator = ({ account, shouldResumeLink, children }) => {
       linking={linking}
     >
       <Stack.Navigator
-        {...(SUPPORTS_PANES && PANE_NAVIGATOR_PROPS)}
+        layout={SUPPORTS_PANES ? renderOfficeLayout : undefined}
+        UNSTABLE_router={overrideRouter}
         screenOptions={SCREEN_OPTIONS}
         UNSTABLE_routeNamesChangeBehavior={
           shouldResumeLink ? 'lastUnhandled' : 'firstMatch'

@@ -7,7 +7,6 @@ import { loadMessageDrafts } from './messageDrafts';
 import { createOutbox } from './outbox/outbox';
 import { applyOutboxEntries } from './outbox/overlay';
 import { createSynchronizer } from './sync/synchronizer';
-import { startSyncTriggers } from './sync/syncTriggers';
 import { createWorkingSet } from './sync/workingSet';
 import { writeTypes } from './writes';
 
@@ -78,8 +77,9 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
     outbox,
     synchronizer,
     messageDrafts,
-    start: () => {
-      stopSyncTriggers = startSyncTriggers({
+    /** `startTriggers` begins synchronizing, and returns a function that ends it. */
+    start: startTriggers => {
+      stopSyncTriggers = startTriggers({
         device,
         token,
         api,

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { openAccount } from './account';
 import { createApiClient } from './apiClient';
 import { removePersistedRecords } from './sync/recordPersistence';
+import { startSyncTriggers } from './sync/syncTriggers';
 
 // The iOS keychain survives a reinstall and this key does not, so a token counts only beside it.
 const ACTIVE_ACCOUNT_KEY = 'activeAccount';
@@ -54,7 +55,7 @@ export const createSession = device => {
     await account.workingSet.addRecords('users', [user]);
     await account.workingSet.addRecords('companies', [company]);
     store.setState({ status: 'signedIn', account, notice: null });
-    account.start();
+    account.start(startSyncTriggers);
   };
 
   return {

@@ -1,4 +1,4 @@
-import { generateEmail } from './accounts.js';
+import { generateEmail } from './registration.js';
 import { listNotifications } from './notifications.js';
 
 export const createLead = (account, overrides) =>

@@ -2,6 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import ErrorState from './ErrorState';
@@ -56,7 +57,7 @@ const RecordList = ({
       onEndReachedThreshold={1}
       onRefresh={refresh}
       refreshing={isRefreshing}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={[
         hasTopPadding && styles.topPadding,

@@ -1,7 +1,7 @@
 // An import's progress, then its result, with Undo.
 import { formatNumber } from '../../../domain/numbers';
 import { useAction } from '../../hooks/useAction';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import { useOnlineCall } from '../../hooks/useWrites';
 import { confirmAction } from '../../services/feedback';
 import { undoImport } from '../../services/importService';
@@ -25,7 +25,7 @@ const ImportResult = ({ contactImport }) => {
     importedCount,
     removedCount,
   } = contactImport;
-  const openLink = useOpenLink();
+  const openPath = useOpenPath();
   const callOnline = useOnlineCall();
   const expectedCount = rowCount - skippedCount;
   const keptCount = importedCount - removedCount;
@@ -59,7 +59,7 @@ const ImportResult = ({ contactImport }) => {
             icon="check"
             title={`${formatImportCount(importedCount, kind)} imported`}
             actionLabel={`See your ${kind}`}
-            onAction={() => openLink(`/${kind}`)}
+            onAction={() => openPath(`/${kind}`)}
           />
         </Card>
       )}

@@ -8,7 +8,7 @@ import { JOB_STATUS_LABELS } from '../../../domain/jobs';
 import { LEAD_STATUS_LABELS } from '../../../domain/leads';
 import { formatMoney } from '../../../domain/numbers';
 import { useGlobalSearch } from '../../hooks/useGlobalSearch';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import ListGroup from '../common/ListGroup';
@@ -46,7 +46,7 @@ const GROUPS = [
 ];
 
 const SearchResults = ({ query }) => {
-  const openLink = useOpenLink();
+  const openPath = useOpenPath();
   const search = useGlobalSearch(query);
   if (!search) {
     return (
@@ -85,7 +85,7 @@ const SearchResults = ({ query }) => {
                   .filter(Boolean)
                   .join(' · ')}
                 trailing={record.syncState && <SyncBadge record={record} />}
-                onPress={() => openLink(`/${collectionName}/${record.id}`)}
+                onPress={() => openPath(`/${collectionName}/${record.id}`)}
               />
             ))}
           </ListGroup>

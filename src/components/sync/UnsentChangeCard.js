@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { formatInstant } from '../../../domain/time';
 import { spacing } from '../../constants/theme';
 import { useAccount, useCompany, useIsOnline } from '../../hooks/useAccount';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import { useUnsentEntryActions } from '../../hooks/useUnsentEntryActions';
 import { writeTypes } from '../../services/writes';
 import Button from '../common/Button';
@@ -18,7 +18,7 @@ const STALE_EDIT_MESSAGE =
   'Someone else changed this first. Keep your changes to apply them on top of theirs, or discard yours.';
 
 const UnsentChangeCard = ({ entry }) => {
-  const openLink = useOpenLink();
+  const openPath = useOpenPath();
   const { timeZone } = useCompany();
   const { describe, getLinkPath } = writeTypes[entry.type];
   const description = useStore(useAccount().recordStore, records =>
@@ -36,7 +36,7 @@ const UnsentChangeCard = ({ entry }) => {
       <ListRow
         title={description}
         detail={formatInstant(entry.createdAt, timeZone)}
-        onPress={linkPath ? () => openLink(linkPath) : undefined}
+        onPress={linkPath ? () => openPath(linkPath) : undefined}
       />
       {entry.state === 'failed' && (
         <Notice

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/common/EmptyState';
 import { colors } from '../../constants/theme';
 import { PaneContext, useIsOfficeLayout } from '../../hooks/usePane';
-import { getListRouteIndex } from './panes';
+import { getListRouteIndex } from '../stackRouter';
 import SideNavigation from './SideNavigation';
 
 // These use the whole width, and keep the larger share of it beside a detail.

@@ -10,7 +10,7 @@ import Text from '../../components/common/Text';
 import StackScreen from '../../components/layout/StackScreen';
 import SaveCsvButton from '../../components/reports/SaveCsvButton';
 import { usePagedQuery } from '../../hooks/useServerQuery';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import {
   getReportRecordsCsvPath,
   getReportRecordsPath,
@@ -21,7 +21,7 @@ const describeRecord = ({ date, statusLabel, address }) =>
 
 const ReportRecordsScreen = ({ route }) => {
   const { reportName, label, from, to, figureKey } = route.params;
-  const openLink = useOpenLink();
+  const openPath = useOpenPath();
   const params = { from, to, key: figureKey };
   const { query, items } = usePagedQuery({
     path: getReportRecordsPath(reportName),
@@ -65,7 +65,7 @@ const ReportRecordsScreen = ({ route }) => {
                   <Text variant="strong">{formatMoney(record.amount)}</Text>
                 ) : undefined
               }
-              onPress={() => openLink(record.path)}
+              onPress={() => openPath(record.path)}
             />
           </ListGroup>
         )}

@@ -1,0 +1,45 @@
+// Device services for a simulated phone that talks to the in-memory server.
+import { createFakeSocket } from '../../support/fakeSocket';
+import { signUpWithAxios } from '../../support/memoryServer/axiosAccounts';
+import { createMemoryServer } from '../../support/memoryServer/memoryServer';
+import { createMemoryStorage } from '../../support/memoryStorage';
+
+const createMemoryTokenStore = () => {
+  let storedToken = null;
+  return {
+    readToken: async () => storedToken,
+    saveToken: async token => {
+      storedToken = token;
+    },
+    clearToken: async () => {
+      storedToken = null;
+    },
+  };
+};
+
+/** Resolves to `{ server, socket, device, owner, signUp }`. Nobody is signed in on the device yet. */
+export const createTestEnvironment = async deviceOverrides => {
+  const server = createMemoryServer();
+  const socket = createFakeSocket();
+  const signUp = () => signUpWithAxios({ adapter: server.httpAdapter });
+  const device = {
+    serverUrl: 'https://eavesline.test',
+    deviceName: 'Test phone',
+    httpAdapter: server.httpAdapter,
+    storage: createMemoryStorage(),
+    tokenStore: createMemoryTokenStore(),
+    openSocket: () => socket,
+    network: { subscribe: () => () => {} },
+    fileCache: { clear: jest.fn(async () => {}) },
+    photoFiles: { removeAll: jest.fn(async () => {}) },
+    location: { getCurrentPosition: async () => null },
+    permissions: {
+      getNotificationStatus: async () => 'granted',
+      requestNotifications: async () => 'granted',
+    },
+    biometrics: null,
+    PinMap: null,
+    ...deviceOverrides,
+  };
+  return { server, socket, device, signUp, owner: await signUp() };
+};
