@@ -23,17 +23,20 @@ const QuoteAnswerCard = ({ form, quote }) => {
         <ActionTile
           icon="draw-pen"
           label="Sign in person"
+          disabled={form.isSubmitting}
           onPress={() => form.submit(startSigning)}
         />
         <ActionTile
           icon="check-circle-outline"
           label="Mark Accepted"
+          disabled={form.isSubmitting}
           onPress={() => form.submit(askToAcceptQuote)}
         />
         {quote?.status !== 'declined' && (
           <ActionTile
             icon="close-circle-outline"
             label="Mark Declined"
+            disabled={form.isSubmitting}
             onPress={() => form.submit(askToDecline)}
           />
         )}

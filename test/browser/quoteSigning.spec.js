@@ -1,0 +1,106 @@
+import {
+  createQuote,
+  createSentQuote,
+  editQuote,
+  getQuote,
+  PROPOSAL,
+} from '../support/quotes.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  signIn,
+  test,
+} from './support/fixtures.js';
+import { fillSignature } from './support/quotes.js';
+
+const listContractTotals = async owner =>
+  (await owner.api.get('/jobs')).items.map(job => job.contractTotal);
+
+const chooseBestWithRidgeVent = async page => {
+  await page.getByRole('radio', { name: /Best/ }).click();
+  await page.getByRole('checkbox', { name: /Ridge vent/ }).click();
+};
+
+const signOffline = async (page, owner) => {
+  const quote = await createQuote(owner, PROPOSAL);
+  await signIn(page, owner, `/quotes/${quote.id}`);
+  await getButton(page, 'Sign in person').waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, 'Sign in person').click();
+  await getButton(page, 'Continue to sign').waitFor();
+  await chooseBestWithRidgeVent(page);
+  await getButton(page, 'Continue to sign').click();
+  await fillSignature(page, 'Theo Brandt');
+  await getButton(page, 'Sign and accept').click();
+  await expect(getButton(page, 'Open job')).toBeVisible();
+  return quote;
+};
+
+test('the customer sees the total follow their choices and signs by link', async ({
+  page,
+  owner,
+}) => {
+  await page.goto((await createSentQuote(owner, PROPOSAL)).pageUrl);
+  await chooseBestWithRidgeVent(page);
+  await fillSignature(page, 'Theo Brandt');
+  await getButton(page, 'Sign and accept for $13,172.00').click();
+  await expect(
+    page.getByRole('img', { name: 'Signature of Theo Brandt' }),
+  ).toBeVisible();
+  expect(await listContractTotals(owner)).toEqual(['13172.00']);
+});
+
+test('without JavaScript, the customer is shown the new total before a signature counts', async ({
+  openDevice,
+  owner,
+}) => {
+  const page = await openDevice({ javaScriptEnabled: false });
+  await page.goto((await createSentQuote(owner, PROPOSAL)).pageUrl);
+  await page.getByRole('radio', { name: /Good/ }).click();
+  await getButton(page, 'Update total').click();
+  await expect(page.getByRole('status')).toHaveText('Your total $8,610.00');
+
+  await chooseBestWithRidgeVent(page);
+  await getField(page, 'Full name').fill('Theo Brandt');
+  await page.getByRole('checkbox', { name: /agree to sign/ }).click();
+  await getButton(page, 'Sign and accept for $8,610.00').click();
+  await expect(page.getByRole('alert')).toContainText('Not signed yet');
+  await getButton(page, 'Sign and accept for $13,172.00').click();
+  await expect(page.getByRole('status')).toContainText('Accepted');
+  expect(await listContractTotals(owner)).toEqual(['13172.00']);
+});
+
+test('a signature taken offline reaches the server with its drawing', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const quote = await signOffline(page, owner);
+  await context.setOffline(false);
+  await expect.poll(() => listContractTotals(owner)).toEqual(['13172.00']);
+  const { signatures } = await getQuote(owner, quote);
+  const signature = await owner.api.get(
+    `/quotes/${quote.id}/signatures/${signatures[0].id}`,
+  );
+  expect(signature.strokes).toHaveLength(1);
+});
+
+test('an offline signature that meets another edit is put to the user', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const quote = await signOffline(page, owner);
+  await editQuote(owner, quote, { wastePct: 20 });
+  await context.setOffline(false);
+  await expect(
+    getVisibleText(page, 'Theo Brandt signed for $13,172.00'),
+  ).toBeVisible();
+  expect(await listContractTotals(owner)).toEqual([]);
+  await getButton(page, 'Use the signed version').click();
+  await getButton(page, 'Create the job').click();
+  await expect(getButton(page, 'Open job')).toBeVisible();
+  expect(await listContractTotals(owner)).toEqual(['13172.00']);
+});
