@@ -5,7 +5,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 // iOS refuses to present a Modal while another is presented.
 const WindowCover = ({ children }) =>
   Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{children}</FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+      {children}
+    </FullWindowOverlay>
   ) : (
     <Modal
       statusBarTranslucent
