@@ -29,7 +29,7 @@ const INTERNAL_TABLES = [
   'sessions',
   'unread_messages',
 ];
-const INTERNAL_COLUMN_PATTERN = /^company_id$|^search_text$|_hash$|_secret$/;
+const INTERNAL_COLUMN_PATTERN = /^company_id$|search_text$|_hash$|_secret$/;
 
 /** Resolves to `[{ name, columns, keyColumns }]`. */
 export const listExportedTables = async context =>
