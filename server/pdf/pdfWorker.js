@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import cloneDeepWith from 'lodash-es/cloneDeepWith.js';
 import pdfmake from 'pdfmake';
 import { layOutDocument } from './documentLayout.js';
+import { toPrintableText } from './printableText.js';
 
 const getFontPath = name =>
   fileURLToPath(new URL(`../../src/assets/fonts/${name}.ttf`, import.meta.url));
@@ -15,10 +16,12 @@ pdfmake.setFonts({ Inter: FONT_PATHS });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(path => Object.values(FONT_PATHS).includes(path));
 
-const prepareValue = value => {
+const prepareValue = (value, key) => {
+  if (key === 'drawing') {
+    return value;
+  }
   if (typeof value === 'string') {
-    // Text pasted from a Mac can hold accents as separate characters.
-    return value.normalize('NFC');
+    return toPrintableText(value);
   }
   // A Buffer arrives from the main thread as a plain Uint8Array.
   return value instanceof Uint8Array ? Buffer.from(value) : undefined;

@@ -68,6 +68,7 @@ const layOutBlankLines = label => ({
 
 /** `signature` comes from describeSignature. Without one, the lines are left blank for a pen. */
 export const layOutSignature = ({
+  text,
   notice,
   signature,
   label = 'Customer’s signature',
@@ -75,6 +76,7 @@ export const layOutSignature = ({
   {
     unbreakable: true,
     stack: [
+      ...(text ? [{ text, marginBottom: 8 }] : []),
       ...(notice ? [{ text: notice, style: 'strong', marginBottom: 8 }] : []),
       ...(signature
         ? [

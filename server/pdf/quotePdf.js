@@ -45,8 +45,15 @@ export const renderQuotePdf = (
   context,
   { content, selection, status, issuedAt, signature },
 ) => {
-  const { sections, tierOptions, optionalItems, lines, summaryRows, warranty } =
-    presentQuote(content, selection);
+  const {
+    sections,
+    tierOptions,
+    optionalItems,
+    lines,
+    summaryRows,
+    warranty,
+    total,
+  } = presentQuote(content, selection);
   const isOffer = status !== 'accepted';
   const offersTiers = isOffer && tierOptions.length > 0;
   const selectedTier = tierOptions.find(option => option.isSelected);
@@ -100,6 +107,9 @@ export const renderQuotePdf = (
       {
         type: 'signature',
         heading: 'Acceptance',
+        text: offersTiers
+          ? `Circle your choice: ${tierOptions.map(option => `${option.label} ${formatMoney(option.total)}`).join('  /  ')}`
+          : `For the work in this quote, at a total of ${formatMoney(total)}.`,
         notice: content.cancellationNotice,
         signature,
       },

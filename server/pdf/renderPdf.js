@@ -10,12 +10,16 @@ import { readFile } from '../files/fileStore.js';
 
 export const LONG_DATE_FORMAT = 'MMMM D, YYYY';
 
+// Aborting ends the thread, so one document cannot hold the pool.
+const RENDER_TIMEOUT_MS = MINUTE_MS;
+
 // Threads start on demand, and an idle one does not keep the process alive.
 const workerPool = new Piscina({
   filename: new URL('./pdfWorker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
-  idleTimeout: 5 * MINUTE_MS,
+  idleTimeout: MINUTE_MS,
+  resourceLimits: { maxOldGenerationSizeMb: 512 },
 });
 
 const describeCompany = ({ name, address, phone, licenseNumber }) => ({
@@ -62,7 +66,7 @@ const readImages = async (context, photos) => {
  * - `totals`: `rows: [{ label, value, isTotal? }]`
  * - `options`: `options: [{ name, price, lines, badge? }]`
  * - `photos`: `photos: [{ id, caption?, annotations? }]`, two to a row. The caller has checked access.
- * - `signature`: `notice?`, `signature?`, and `label?` for the blank line
+ * - `signature`: `text?`, `notice?`, `signature?`, and `label?` for the blank line
  */
 export const renderPdf = async (context, description) => {
   const blocks = description.blocks.filter(Boolean);
@@ -79,12 +83,15 @@ export const renderPdf = async (context, description) => {
       signature && describeSignature(signature, context.company.timeZone),
   });
   return Buffer.from(
-    await workerPool.run({
-      ...description,
-      company: describeCompany(context.company),
-      blocks: blocks.map(resolveBlock),
-      images,
-    }),
+    await workerPool.run(
+      {
+        ...description,
+        company: describeCompany(context.company),
+        blocks: blocks.map(resolveBlock),
+        images,
+      },
+      { signal: AbortSignal.timeout(RENDER_TIMEOUT_MS) },
+    ),
   );
 };
 

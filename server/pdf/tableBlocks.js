@@ -1,6 +1,5 @@
 // Lays out the tabular blocks of a PDF description as pdfmake nodes.
 import chunk from 'lodash-es/chunk.js';
-import range from 'lodash-es/range.js';
 import { COLORS, CONTENT_WIDTH, createTableLayout } from './pdfTheme.js';
 
 const CELL_PADDING = 8;
@@ -8,6 +7,13 @@ const PANEL_PADDING = 12;
 const NUMERIC_COLUMN_WIDTH = 76;
 const TOTALS_WIDTH = 290;
 const PANEL_GAP = 8;
+// By the number of facts. The first is a name and an address, which need the most room.
+const FACT_COLUMN_FRACTIONS = {
+  1: [1],
+  2: [0.5, 0.5],
+  3: [0.42, 0.29, 0.29],
+  4: [0.5, 0.5],
+};
 
 // Widths are explicit, because pdfmake widens a `*` column past the page to fit one long word.
 const divideWidth = (width, columnCount, padding) =>
@@ -24,18 +30,19 @@ export const layOutFacts = ({ facts }) => {
   if (cells.length === 0) {
     return [];
   }
-  const columnIndexes = range(
-    cells.length === 4 ? 2 : Math.min(cells.length, 3),
-  );
-  const rows = chunk(cells, columnIndexes.length);
+  const columnFractions =
+    FACT_COLUMN_FRACTIONS[cells.length] ?? FACT_COLUMN_FRACTIONS[3];
+  const rows = chunk(cells, columnFractions.length);
   return [
     {
       unbreakable: true,
       table: {
-        widths: columnIndexes.map(() =>
-          divideWidth(CONTENT_WIDTH, columnIndexes.length, PANEL_PADDING),
+        widths: columnFractions.map(
+          fraction => CONTENT_WIDTH * fraction - 2 * PANEL_PADDING,
         ),
-        body: rows.map(row => columnIndexes.map(index => row[index] ?? '')),
+        body: rows.map(row =>
+          columnFractions.map((fraction, index) => row[index] ?? ''),
+        ),
       },
       layout: createTableLayout({
         paddingX: PANEL_PADDING,

@@ -4,7 +4,9 @@ import { buildAnnotationSvg } from '../../domain/photoAnnotations.js';
 import { HttpError } from '../http/errors.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-const MAX_MEGAPIXELS = 120;
+// A baseline JPEG is shrunk as it is read. Other images may be decoded whole, in memory.
+const MAX_BASELINE_JPEG_MEGAPIXELS = 210;
+const MAX_OTHER_MEGAPIXELS = 52;
 const FULL_SIZE = { maxEdge: 2048, quality: 82 };
 const PRINT_SIZE = { maxEdge: 900, quality: 74 };
 const THUMBNAIL_SIZE = { maxEdge: 480, quality: 70 };
@@ -32,11 +34,15 @@ const assertSupportedImage = async content => {
       'That photo is in HEIC format, which can’t be read here. Save it as a JPEG and send it again.',
     );
   }
-  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
+  const maxMegapixels =
+    metadata.format === 'jpeg' && !metadata.isProgressive
+      ? MAX_BASELINE_JPEG_MEGAPIXELS
+      : MAX_OTHER_MEGAPIXELS;
+  if (metadata.width * metadata.height > maxMegapixels * 1e6) {
     throw new HttpError(
       413,
       'too_large',
-      `That photo is too big. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+      `That photo is too big. The limit is ${maxMegapixels} megapixels.`,
     );
   }
 };

@@ -29,7 +29,9 @@ export const usePhotoPicker = () => {
       const photos = chosenSource
         ? await photoPicker.pickPhotos({ source: chosenSource, limit, userId })
         : [];
-      return photos.map(photo => ({ ...photo, id: createId() }));
+      // Ascending ids keep the picked order among photos that share a `takenAt`.
+      const ids = photos.map(() => createId()).sort();
+      return photos.map((photo, index) => ({ ...photo, id: ids[index] }));
     },
 
     /** `fields` is `{ leadId, customerId, purpose, stage? }`. Resolves to the photos' ids. */

@@ -17,6 +17,7 @@ import {
   uploadPhoto,
   uploadSharedPhoto,
 } from '../support/photos.js';
+import { createJob, createQuote, sendQuote } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -234,4 +235,35 @@ test('choosing too many photos for the customer is refused', async () => {
     MAX_SHARED_PHOTO_COUNT - 1,
   );
   await assert.rejects(uploadSharedPhoto(owner, { leadId }), /up to 60 photos/);
+});
+
+test('a job’s crew can add photos although its lead is hidden from them', async () => {
+  const member = await createMember(server, owner);
+  const leadId = await createLeadId({ assigneeId: owner.user.id });
+  const job = await createJob(owner, { leadId });
+  await owner.api.patch(`/jobs/${job.id}`, { crewIds: [member.user.id] });
+  assert.equal((await uploadPhoto(member, { leadId })).leadId, leadId);
+});
+
+test('the customer sees an arrow where it was drawn', async () => {
+  const quote = await createQuote(owner);
+  const annotations = [{ kind: 'arrow', x1: 0.1, y1: 0.5, x2: 0.9, y2: 0.5 }];
+  const photo = await uploadSharedPhoto(owner, {
+    leadId: quote.leadId,
+    annotations,
+  });
+  const html = await (await fetch((await sendQuote(owner, quote)).url)).text();
+  const [, imagePath] = new RegExp(`src="([^"]*${photo.id}[^"]*)"`).exec(html);
+  const image = sharp(
+    await (await fetch(server.url + imagePath)).arrayBuffer(),
+  );
+  const { width, height } = await image.metadata();
+  const [red, , blue] = await image
+    .extract({ left: width / 2, top: height / 2, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  assert.ok(
+    red > 200 && blue < 100,
+    `center pixel has red=${red}, blue=${blue}`,
+  );
 });

@@ -30,7 +30,7 @@ const ExtraItemFields = ({ soldItems }) => {
               <TextField
                 name={`extraItems[${index}].description`}
                 label={`Item ${index + 1}`}
-                placeholder="Pipe boots, 3 in"
+
                 trailing={
                   <IconButton
                     icon="trash-can-outline"

@@ -73,7 +73,7 @@ const MaterialOrderForm = ({ job, navigation }) => {
           name="deliveryNote"
           label="Note"
           kind="multiline"
-          placeholder="Load on the roof. Gate code 4412."
+          hint="Where to drop it, a gate code, who to call."
         />
       </Card>
       <OrderItems items={items} />

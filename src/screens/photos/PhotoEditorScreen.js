@@ -36,7 +36,7 @@ const PhotoForm = ({ photo, navigation }) => {
         <TextField
           name="caption"
           label="Caption"
-          placeholder="Hail hits on the north slope"
+          placeholder="What does this show?"
         />
         <SegmentedField
           name="stage"
