@@ -2,7 +2,8 @@
 // valid, so no error is ever hidden inside a closed row.
 import { getIn, setNestedObjectValues, useFormikContext } from 'formik';
 import isEqual from 'lodash-es/isEqual.js';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { validateListItem } from '../../domain/listField';
 
 const NO_INDEX = -1;
@@ -11,8 +12,9 @@ const NO_INDEX = -1;
 export const useListEditor = ({ name, itemSchema, blankItem }) => {
   const form = useFormikContext();
   const items = getIn(form.values, name);
-  const parsedItems = items.map(
-    item => validateListItem(itemSchema, item).value,
+  const parsedItems = useMemo(
+    () => items.map(item => validateListItem(itemSchema, item).value),
+    [items, itemSchema],
   );
   const [openIndex, setOpenIndex] = useState(parsedItems.indexOf(null));
   const error = getIn(form.errors, name);
@@ -39,18 +41,14 @@ export const useListEditor = ({ name, itemSchema, blankItem }) => {
     }
   };
 
-  const openItemRef = useRef(null);
-  useLayoutEffect(() => {
-    openItemRef.current = index =>
-      leaveOpenItem(keptItems, keptItems.indexOf(items[index]));
-  });
-
   return {
     parsedItems,
     openIndex,
     listError:
       typeof error === 'string' && getIn(form.touched, name) ? error : null,
-    openItem: useCallback(index => openItemRef.current(index), []),
+    openItem: useLatestCallback(index =>
+      leaveOpenItem(keptItems, keptItems.indexOf(items[index])),
+    ),
     addItem: () =>
       leaveOpenItem([...keptItems, { ...blankItem }], keptItems.length),
     closeItem: () => leaveOpenItem(keptItems, NO_INDEX),

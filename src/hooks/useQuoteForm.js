@@ -1,6 +1,7 @@
 // The Quote Builder's form. It saves through the outbox and follows other people's edits,
 // but never replaces what the user has typed.
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { buildQuoteDefaults } from '../../domain/priceBook';
 import {
   hasSameFields,
@@ -18,7 +19,8 @@ export const STALE_QUOTE_MESSAGE = 'Changed by someone else — reload';
 
 /**
  * `quote` is undefined until the first save, and `lead` is needed only until then.
- * `form.submit(afterSave)` saves any changes and calls `afterSave` with the saved quote.
+ * `saveQuote(afterSave)` saves any changes and calls `afterSave` with the saved quote. Its identity
+ * is stable, so memoized parts of the screen do not render on a keystroke.
  */
 export const useQuoteForm = ({ quoteId, quote, lead, sourceQuote }) => {
   const { recordStore } = useAccount();
@@ -85,7 +87,7 @@ export const useQuoteForm = ({ quoteId, quote, lead, sourceQuote }) => {
     onSubmit: async (fields, afterSave) => {
       await (quote ? saveChanges(fields) : createDraft(fields));
       const savedQuote = recordStore.getState().quotes[quoteId];
-      const latestValues = latestValuesRef.current;
+      const latestValues = getLatestValues();
       setBaseQuote(savedQuote);
       form.resetForm({ values: form.values });
       // Anything typed while a slow save was under way stays in the form, unsaved.
@@ -93,22 +95,20 @@ export const useQuoteForm = ({ quoteId, quote, lead, sourceQuote }) => {
       await afterSave(savedQuote);
     },
   });
-  const latestValuesRef = useRef(initialValues);
-  useEffect(() => {
-    latestValuesRef.current = form.values;
-  }, [form.values]);
+  const getLatestValues = useLatestCallback(() => form.values);
 
   const isStale = hasChangedElsewhere && !form.isSubmitting;
   const shouldReload = isStale && !form.dirty;
-  const followStoredQuote = useEffectEvent(reloadForm);
+  const followStoredQuote = useLatestCallback(reloadForm);
   useEffect(() => {
     if (shouldReload) {
       followStoredQuote();
     }
-  }, [shouldReload]);
+  }, [shouldReload, followStoredQuote]);
 
   return {
     form,
+    saveQuote: useLatestCallback(form.submit),
     defaults,
     reloadForm,
     hasConflict: form.dirty && (isStale || quote?.status === 'accepted'),

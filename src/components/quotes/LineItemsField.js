@@ -1,4 +1,5 @@
 // A card that edits a list of line items in the enclosing form. `editorProps` are LineItemEditor's.
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import {
   creditableLineItemSchema,
@@ -35,6 +36,8 @@ const LineItemsField = ({
       ? creditableLineItemSchema
       : lineItemSchema,
   });
+  // A long list draws its first rows with the screen, and the rest in an interruptible render.
+  const rowLimit = useDeferredValue(Infinity, LONG_LIST_ITEM_COUNT);
 
   const renderItem = (item, index) =>
     index === editor.openIndex ? (
@@ -58,7 +61,7 @@ const LineItemsField = ({
       {editor.parsedItems.length === 0 ? (
         <Text variant="secondary">{emptyMessage}</Text>
       ) : (
-        <View>{editor.parsedItems.map(renderItem)}</View>
+        <View>{editor.parsedItems.slice(0, rowLimit).map(renderItem)}</View>
       )}
       {editor.parsedItems.length > LONG_LIST_ITEM_COUNT &&
         renderAddButton('Add another item')}

@@ -1,4 +1,5 @@
 // Records the customer's answer. Each button saves the form first.
+import { memo } from 'react';
 import { formatInstant } from '../../../domain/time';
 import { useAcceptQuote } from '../../hooks/useAcceptQuote';
 import { useCompany } from '../../hooks/useAccount';
@@ -8,7 +9,7 @@ import Card from '../common/Card';
 import Columns from '../common/Columns';
 import Text from '../common/Text';
 
-const QuoteAnswerCard = ({ form, quote }) => {
+const QuoteAnswerCard = ({ quote, saveQuote, isSaving }) => {
   const { timeZone } = useCompany();
   const { startSigning, askToDecline } = useQuoteActions();
   const { askToAcceptQuote } = useAcceptQuote();
@@ -23,21 +24,21 @@ const QuoteAnswerCard = ({ form, quote }) => {
         <ActionTile
           icon="draw-pen"
           label="Sign in person"
-          disabled={form.isSubmitting}
-          onPress={() => form.submit(startSigning)}
+          disabled={isSaving}
+          onPress={() => saveQuote(startSigning)}
         />
         <ActionTile
           icon="check-circle-outline"
           label="Mark Accepted"
-          disabled={form.isSubmitting}
-          onPress={() => form.submit(askToAcceptQuote)}
+          disabled={isSaving}
+          onPress={() => saveQuote(askToAcceptQuote)}
         />
         {quote?.status !== 'declined' && (
           <ActionTile
             icon="close-circle-outline"
             label="Mark Declined"
-            disabled={form.isSubmitting}
-            onPress={() => form.submit(askToDecline)}
+            disabled={isSaving}
+            onPress={() => saveQuote(askToDecline)}
           />
         )}
       </Columns>
@@ -45,4 +46,4 @@ const QuoteAnswerCard = ({ form, quote }) => {
   );
 };
 
-export default QuoteAnswerCard;
+export default memo(QuoteAnswerCard);

@@ -1,5 +1,5 @@
 // The Quote Builder's form. It gives way to the read-only view once the quote is accepted.
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import {
   describeQuoteSite,
   getQuoteTitle,
@@ -17,16 +17,19 @@ import AcceptedQuote from './AcceptedQuote';
 import CustomerDetailsCard from './CustomerDetailsCard';
 import DiscountAndTaxCard from './DiscountAndTaxCard';
 import LineItemsField from './LineItemsField';
+import LiveTotals from './LiveTotals';
 import MaterialCard from './MaterialCard';
 import QuoteAnswerCard from './QuoteAnswerCard';
-import QuoteFooter from './QuoteFooter';
 import QuoteHeaderActions from './QuoteHeaderActions';
 import QuoteStatusNotice from './QuoteStatusNotice';
 import QuoteSyncNotices from './QuoteSyncNotices';
 import RoofCard from './RoofCard';
+import SaveAndSendButtons from './SaveAndSendButtons';
+
+const MemoizedFollowUpCard = memo(FollowUpCard);
 
 const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
-  const { form, defaults, hasConflict, reloadForm } = useQuoteForm({
+  const { form, saveQuote, defaults, hasConflict, reloadForm } = useQuoteForm({
     quoteId,
     quote,
     lead,
@@ -44,7 +47,11 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
   const isExpired =
     form.values.validUntil < today || (status === 'expired' && !form.dirty);
   const answerCard = !isExpired && (
-    <QuoteAnswerCard form={form} quote={quote} />
+    <QuoteAnswerCard
+      quote={quote}
+      saveQuote={saveQuote}
+      isSaving={form.isSubmitting}
+    />
   );
 
   return (
@@ -54,8 +61,17 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
       subtitle={describeQuoteSite(
         quote ?? { ...lead, customerName: lead.name },
       )}
-      actions={<QuoteHeaderActions quote={quote} runWithQuote={form.submit} />}
-      footer={<QuoteFooter form={form} preview={preview} status={status} />}
+      actions={<QuoteHeaderActions quote={quote} runWithQuote={saveQuote} />}
+      footer={
+        <>
+          <LiveTotals preview={preview} />
+          <SaveAndSendButtons
+            saveQuote={saveQuote}
+            isSaving={form.isSubmitting}
+            isUnchangedSinceSent={status === 'sent' && !form.dirty}
+          />
+        </>
+      }
     >
       {hasConflict && (
         <Notice tone="red" message={STALE_QUOTE_MESSAGE}>
@@ -86,7 +102,7 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
       <DiscountAndTaxCard leadId={leadId} />
       <CustomerDetailsCard leadId={leadId} currentTermsId={defaults.termsId} />
       {status !== 'sent' && answerCard}
-      {quote && <FollowUpCard quoteId={quote.id} />}
+      {quote && <MemoizedFollowUpCard quoteId={quote.id} />}
     </FormScreen>
   );
 };

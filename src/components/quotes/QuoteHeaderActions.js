@@ -1,5 +1,5 @@
 // A quote's status and its menu. `runWithQuote(action)` calls `action` with the saved quote.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useQuoteActions } from '../../hooks/useQuoteActions';
 import { showActionMenu } from '../../services/feedback';
 import IconButton from '../common/IconButton';
@@ -56,4 +56,4 @@ const QuoteHeaderActions = ({ quote, runWithQuote }) => {
   );
 };
 
-export default QuoteHeaderActions;
+export default memo(QuoteHeaderActions);
