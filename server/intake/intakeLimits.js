@@ -9,6 +9,17 @@ const CONTACT_LIMIT = 30;
 const ADDRESS_LIMIT = 400;
 const DAILY_ADDRESS_LIMIT = 3000;
 const KEY_LIMIT = 5000;
+const UPLOAD_LIMIT = 600;
+const MESSAGE = 'Too many requests. Please try again later, or call us.';
+
+/** Bounds photo processing, which happens before a request's contact is known. */
+export const consumeUploadLimit = (context, { key, clientIp }) =>
+  consumeRateLimit(context, {
+    key: `intake:${key}:upload:${clientIp}`,
+    limit: UPLOAD_LIMIT,
+    windowMs: WINDOW_MS,
+    message: MESSAGE,
+  });
 
 export const consumeIntakeLimits = async (
   context,
@@ -35,7 +46,7 @@ export const consumeIntakeLimits = async (
       key: `intake:${key}:${scope}`,
       limit,
       windowMs,
-      message: 'Too many requests. Please try again later, or call us.',
+      message: MESSAGE,
     });
   }
 };

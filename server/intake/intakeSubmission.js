@@ -6,7 +6,7 @@ import { getClientIp } from '../limits/clientIp.js';
 import { readPhotoForm } from '../photos/photoStore.js';
 import { findCompanyByKey } from './intakeKeys.js';
 import { saveIntakeRequest } from './intakeLeads.js';
-import { consumeIntakeLimits } from './intakeLimits.js';
+import { consumeIntakeLimits, consumeUploadLimit } from './intakeLimits.js';
 
 export const MAX_INTAKE_PHOTO_COUNT = 5;
 // No browser or password manager autofills a field of this name.
@@ -19,11 +19,18 @@ export const findIntakeContext = async (request, key) => {
   return company && { ...context, company };
 };
 
-export const readSubmission = async (request, key) => ({
-  key,
-  clientIp: getClientIp(request),
-  ...(await readPhotoForm(request, { maxPhotoCount: MAX_INTAKE_PHOTO_COUNT })),
-});
+export const readSubmission = async (request, key) => {
+  const sender = { key, clientIp: getClientIp(request) };
+  if (request.isMultipart()) {
+    await consumeUploadLimit(createRequestContext(request), sender);
+  }
+  return {
+    ...sender,
+    ...(await readPhotoForm(request, {
+      maxPhotoCount: MAX_INTAKE_PHOTO_COUNT,
+    })),
+  };
+};
 
 /** A refused file is noted on the lead and never refuses the request. `options` go to parseIntakeRequest. */
 export const acceptSubmission = async (

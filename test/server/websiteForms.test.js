@@ -3,7 +3,10 @@ import { after, test } from 'node:test';
 import countBy from 'lodash-es/countBy.js';
 import times from 'lodash-es/times.js';
 import { createContext } from '../../server/context.js';
-import { consumeIntakeLimits } from '../../server/intake/intakeLimits.js';
+import {
+  consumeIntakeLimits,
+  consumeUploadLimit,
+} from '../../server/intake/intakeLimits.js';
 import { createOwner, generateEmail } from '../support/accounts.js';
 import { EMERGENCY_REQUEST } from '../support/intake.js';
 import { listAllLeads } from '../support/leads.js';
@@ -148,4 +151,18 @@ test('one address can send a storm’s requests, and its excess does not block a
   );
   assert.deepEqual(countBy(results, 'status'), { fulfilled: 400, rejected: 5 });
   await assert.doesNotReject(consumeFrom('203.0.113.10'));
+});
+
+test('an address past the upload limit is refused before its body is validated', async () => {
+  const { formKey, webhookUrl } = await createWebsite();
+  const context = createContext(server.app.services);
+  await Promise.all(
+    times(600, () =>
+      consumeUploadLimit(context, { key: formKey, clientIp: '127.0.0.1' }),
+    ),
+  );
+  assert.equal(
+    (await postBody(webhookUrl, buildFormData({ name: '' }))).status,
+    429,
+  );
 });
