@@ -56,6 +56,18 @@ export const readCustomerLink = async request => {
   };
 };
 
+/** Renders as the page that offers a fresh link. `unsentText` is shown there, to be copied. */
+export const createExpiredLinkError = (
+  { context, contact, basePath },
+  unsentText,
+) =>
+  new HttpError(410, 'link_expired', 'This link has expired', {
+    template: 'customerPage/expired',
+    company: context.company,
+    renewalPath: contact.email && `${basePath}/renewal`,
+    unsentText,
+  });
+
 /**
  * Call first in every page under `/c/:token`. Resolves to `{ context, thread, contact, basePath }`.
  * `context` sees the whole company, so the page must limit its queries to `thread.leadId`.
@@ -63,11 +75,7 @@ export const readCustomerLink = async request => {
 export const resolveCustomerLink = async request => {
   const link = await readCustomerLink(request);
   if (link.isExpired) {
-    throw new HttpError(410, 'link_expired', 'This link has expired', {
-      template: 'customerPage/expired',
-      company: link.context.company,
-      renewalPath: link.contact.email && `${link.basePath}/renewal`,
-    });
+    throw createExpiredLinkError(link);
   }
   return link;
 };

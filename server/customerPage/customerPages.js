@@ -11,7 +11,11 @@ import { sendPage } from '../pages/templates.js';
 import { readPhotoForm, sendPhoto } from '../photos/photoStore.js';
 import { listSharedPhotos } from '../photos/sharedPhotos.js';
 import { isPhotoInConversation, listCustomerMessages } from './conversation.js';
-import { readCustomerLink, resolveCustomerLink } from './customerLinks.js';
+import {
+  createExpiredLinkError,
+  readCustomerLink,
+  resolveCustomerLink,
+} from './customerLinks.js';
 import { readReplyText, saveCustomerReply } from './customerReplies.js';
 import { mailFreshLink } from './linkRenewal.js';
 import { summarizeProject } from './projectSummary.js';
@@ -52,10 +56,13 @@ const showPage = async (request, reply) =>
   });
 
 const receiveReply = async (request, reply) => {
-  const link = await resolveCustomerLink(request);
+  const link = await readCustomerLink(request);
   const form = await readPhotoForm(request, {
     maxPhotoCount: MAX_MESSAGE_PHOTOS,
   });
+  if (link.isExpired) {
+    throw createExpiredLinkError(link, readReplyText(form.fields));
+  }
   try {
     await saveCustomerReply(link.context, link.thread, form);
   } catch (error) {

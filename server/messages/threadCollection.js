@@ -1,6 +1,15 @@
 import sql from 'sql-template-tag';
 import { buildRecentThreadsQuery, whereThreadVisible } from './threadAccess.js';
 
+export const THREAD_CONTACT_FIELDS = [
+  'companyId',
+  'leadId',
+  'customerId',
+  'name',
+  'phone',
+  'email',
+  'address',
+];
 const RECENT_UNREAD_MESSAGE_COUNT = 1000;
 const IN_THIS_THREAD = sql`company_id = t.company_id AND thread_id = t.id`;
 
@@ -16,13 +25,7 @@ export default {
   table: 'threads',
   fields: [
     'id',
-    'companyId',
-    'leadId',
-    'customerId',
-    'name',
-    'phone',
-    'email',
-    'address',
+    ...THREAD_CONTACT_FIELDS,
     'lastMessageAt',
     'lastSequence',
     'lastUserId',

@@ -13,19 +13,11 @@ import { findRecord, selectRecords } from '../access/records.js';
 import { insertRow, lockRow } from '../database/rows.js';
 import { createNotFoundError } from '../http/errors.js';
 import { whereThreadVisible } from './threadAccess.js';
-import threadCollection from './threadCollection.js';
+import threadCollection, { THREAD_CONTACT_FIELDS } from './threadCollection.js';
 
 const threadContacts = {
   table: 'thread_contacts',
-  fields: [
-    'companyId',
-    'leadId',
-    'customerId',
-    'name',
-    'phone',
-    'email',
-    'address',
-  ],
+  fields: THREAD_CONTACT_FIELDS,
   whereVisible: whereThreadVisible,
 };
 

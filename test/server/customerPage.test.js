@@ -176,6 +176,22 @@ describe('replies', () => {
     assert.match(await response.text(), /up to 5 photos[^]*>Hail<\/textarea>/);
   });
 
+  it('keeps the text of the 41st reply in an hour', async () => {
+    await Promise.all(
+      range(40).map(() => replyAsCustomer(pageUrl, { body: 'Hi' })),
+    );
+    const response = await replyAsCustomer(pageUrl, { body: 'One more' });
+    assert.equal(response.status, 429);
+    assert.match(await response.text(), />One more<\/textarea>/);
+  });
+
+  it('shows the text back when the link expired while it was typed', async () => {
+    server.clock.advance(91 * DAY_MS);
+    const response = await replyAsCustomer(pageUrl, { body: 'Still dripping' });
+    assert.equal(response.status, 410);
+    assert.match(await response.text(), />Still dripping<\/textarea>/);
+  });
+
   it('counts a submitted line break as one character', async () => {
     await replyAsCustomer(pageUrl, { body: `${'a\r\n'.repeat(999)}aa` });
     const [message] = await listMessages(owner, lead.id);

@@ -7,21 +7,21 @@ import { retryMessageMail } from '../../services/messageService';
 import Button from '../common/Button';
 import MessageActions from './MessageActions';
 
-const MailActions = ({ message, thread }) => {
+const MailActions = ({ message, contact }) => {
   const callOnline = useOnlineCall();
   const textCustomer = useTextCustomer();
   const [sendMail, isMailing] = useAction(() =>
     callOnline(retryMessageMail, message.id),
   );
   const [sendText] = useAction(() =>
-    textCustomer(thread, message.body, message.id),
+    textCustomer(contact, message.body, message.id),
   );
 
   return (
     <MessageActions
       failureMessage={MAIL_FAILURE_MESSAGES[message.failureReason]}
     >
-      {thread.email ? (
+      {contact.email ? (
         <Button
           variant="text"
           label={message.isMailed ? 'Retry' : 'E-mail it'}
@@ -31,7 +31,7 @@ const MailActions = ({ message, thread }) => {
       ) : null}
       <Button
         variant="text"
-        label={thread.phone ? 'Text it' : 'Share it'}
+        label={contact.phone ? 'Text it' : 'Share it'}
         onPress={sendText}
       />
     </MessageActions>

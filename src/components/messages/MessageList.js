@@ -1,6 +1,6 @@
 // A thread's messages, opening at the newest, with earlier ones paged in at the top.
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
@@ -16,6 +16,9 @@ const MessageList = ({ thread, history }) => {
   const { messages, error, loadEarlierMessages } = history;
   const now = useNow();
   const listRef = useRef(null);
+  // Rows get only these fields, so that a new message does not render them all again.
+  const { id, phone, email } = thread;
+  const contact = useMemo(() => ({ id, phone, email }), [id, phone, email]);
   const lastMessage = messages.at(-1);
   const lastQueuedId = lastMessage.sequence ? null : lastMessage.id;
 
@@ -29,6 +32,7 @@ const MessageList = ({ thread, history }) => {
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={messages}
       keyExtractor={message => message.id}
       getItemType={message => (message.internal ? 'note' : message.sender)}
@@ -36,7 +40,7 @@ const MessageList = ({ thread, history }) => {
         <MessageRow
           message={item}
           previousCreatedAt={messages[index - 1]?.createdAt}
-          thread={thread}
+          contact={contact}
           now={now}
         />
       )}

@@ -12,7 +12,7 @@ import MessageBubble from './MessageBubble';
 import NoteCard from './NoteCard';
 import UnsentMessageActions from './UnsentMessageActions';
 
-const MessageRow = ({ message, previousCreatedAt, thread, now }) => {
+const MessageRow = ({ message, previousCreatedAt, contact, now }) => {
   const { timeZone } = useCompany();
   const { createdAt, internal, sequence } = message;
   const isFirstOfDay =
@@ -34,7 +34,7 @@ const MessageRow = ({ message, previousCreatedAt, thread, now }) => {
       />
       {sequence === null && <UnsentMessageActions message={message} />}
       {needsDelivery(message) && (
-        <MailActions key={message.id} message={message} thread={thread} />
+        <MailActions key={message.id} message={message} contact={contact} />
       )}
     </View>
   );
