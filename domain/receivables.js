@@ -1,6 +1,5 @@
 // Who owes what, and for how long.
 import Big from 'big.js';
-import moment from 'moment';
 import {
   clampToZero,
   isPositive,
@@ -8,6 +7,7 @@ import {
   negateAmount,
 } from './jobLedger.js';
 import { sumDecimals } from './numbers.js';
+import { DAY_MS } from './time.js';
 
 const AGEING_BUCKETS = [
   { label: 'Not late yet', maxDaysLate: 0 },
@@ -34,9 +34,9 @@ export const OWED_FILTERS = {
   },
 };
 
-/** Zero on the due date, and negative before it. */
+/** Zero on the due date, and negative before it. `YYYY-MM-DD` parses as UTC, so days are equal in length. */
 export const countDaysLate = (dueDate, today) =>
-  moment.utc(today).diff(moment.utc(dueDate), 'days');
+  (Date.parse(today) - Date.parse(dueDate)) / DAY_MS;
 
 /** Sums `openInvoices` (`[{ dueDate, openAmount }]`) into `[{ label, amount }]`. */
 export const summarizeAgeing = (openInvoices, today) => {

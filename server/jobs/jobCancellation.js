@@ -1,5 +1,4 @@
 // Cancelling and reopening a job, which change its contract total.
-import sql from 'sql-template-tag';
 import {
   assertCancellationCharge,
   buildCancellationChanges,
@@ -8,22 +7,11 @@ import {
 } from '../../domain/jobs.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { validateInput } from '../../domain/validation.js';
-import { applyStatusCommand } from '../appointments/appointmentStatus.js';
+import { cancelJobAppointments } from '../appointments/jobAppointmentCancellation.js';
 import { reconcileJob } from '../billing/reconcileJob.js';
 import { updateRow } from '../database/rows.js';
 import { notifyStaffAndOwners, recordJobActivity } from './jobEvents.js';
 import { assertNotCancelled, lockJob } from './jobQueries.js';
-
-const cancelUpcomingAppointments = async (context, job) => {
-  const { db, company, now } = context;
-  const appointments = await db.queryRows(sql`
-    SELECT * FROM appointments
-    WHERE company_id = ${company.id} AND job_id = ${job.id} AND status = 'scheduled' AND end_at > ${now}
-    ORDER BY id FOR NO KEY UPDATE`);
-  for (const appointment of appointments) {
-    await applyStatusCommand(context, appointment, { status: 'cancelled' });
-  }
-};
 
 const saveContractStatus = async (context, jobId, changes, activity) => {
   await updateRow(context, 'jobs', jobId, changes);
@@ -38,7 +26,7 @@ export const cancelJob = async (context, jobId, input) => {
   const cancellation = validateInput(jobCancellationSchema, input);
   assertNotCancelled(job);
   assertCancellationCharge(job, cancellation);
-  await cancelUpcomingAppointments(context, job);
+  await cancelJobAppointments(context, job.id);
   return saveContractStatus(
     context,
     job.id,

@@ -20,7 +20,7 @@ import {
   fillDeckingChangeOrder,
   goBack,
   openCard,
-  signInPerson,
+  submitSignature,
 } from './support/jobSteps.js';
 
 test('a member put on the crew gets the job, without its costs', async ({
@@ -70,7 +70,8 @@ test('a change order signed and paid with no signal arrives whole', async ({
   await (await fileChooser).setFiles(await createPhotoFile());
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();
   await getButton(page, 'Save change order').click();
-  await signInPerson(page, 'Sign change order');
+  await getButton(page, 'Sign in person').click();
+  await submitSignature(page, 'Sign change order');
   await expect(getVisibleText(page, 'Signed by Theo Brandt')).toBeVisible();
   await goBack(page);
   await goBack(page);

@@ -13,7 +13,7 @@ import {
   fillDeckingChangeOrder,
   goBack,
   openCard,
-  signInPerson,
+  submitSignature,
 } from './support/jobSteps.js';
 
 const recordSuggestedPayment = async (page, expectedAmount) => {
@@ -33,7 +33,9 @@ test('a job goes from signature to a balance of zero', async ({
   await signIn(page, owner, `/quotes/${quote.id}`);
 
   await test.step('signature', async () => {
-    await signInPerson(page, 'Sign and accept');
+    await getButton(page, 'Sign in person').click();
+    await getButton(page, 'Continue to sign').click();
+    await submitSignature(page, 'Sign and accept');
     await getButton(page, 'Open job').click();
     await expectAmount(page, 'Balance', '$10,651.80');
   });
@@ -63,7 +65,8 @@ test('a job goes from signature to a balance of zero', async ({
     await getButton(page, 'Start job').click();
     await fillDeckingChangeOrder(page);
     await getButton(page, 'Save change order').click();
-    await signInPerson(page, 'Sign change order');
+    await getButton(page, 'Sign in person').click();
+    await submitSignature(page, 'Sign change order');
     await expect(getVisibleText(page, 'Signed by Theo Brandt')).toBeVisible();
     await goBack(page);
     await goBack(page);

@@ -12,8 +12,7 @@ export const expectAmount = (page, label, amount) =>
     page.getByRole('group', { name: `${label}: ${amount}` }),
   ).toBeVisible();
 
-export const signInPerson = async (page, submitLabel) => {
-  await getButton(page, 'Sign in person').click();
+export const submitSignature = async (page, submitLabel) => {
   await getField(page, 'Full name').fill('Theo Brandt');
   await page.getByRole('checkbox', { name: /agree to sign/ }).click();
   await getButton(page, submitLabel).click();
