@@ -1,8 +1,9 @@
 // Runs the tasks of every *Tasks.js file on graphile-worker. A task is
 // `{ cron?, run(context, payload, job) }` and opens its own transactions.
-import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
+import { Logger, parseCronItems, runOnce } from 'graphile-worker';
 import mapValues from 'lodash-es/mapValues.js';
 import { createContext, scopeToCompany } from '../context.js';
+import { startSupervisedRunner } from './supervisedRunner.js';
 import { loadSubjectModules } from '../subjectModules.js';
 
 const CONCURRENCY = 4;
@@ -56,11 +57,14 @@ export const createWorker = async services => {
     /** Runs queued tasks until none is due. */
     runQueuedTasks: () => runOnce(options),
     start: async () => {
-      runner = await run({
-        ...options,
-        concurrency: CONCURRENCY,
-        parsedCronItems: listCronItems(tasks),
-      });
+      runner = await startSupervisedRunner(
+        {
+          ...options,
+          concurrency: CONCURRENCY,
+          parsedCronItems: listCronItems(tasks),
+        },
+        services.logger,
+      );
     },
     stop: () => runner?.stop(),
   };

@@ -22,6 +22,7 @@ CREATE TABLE imports (
   FOREIGN KEY (company_id, file_id) REFERENCES files DEFERRABLE,
   FOREIGN KEY (company_id, assignee_id) REFERENCES users (company_id, id) DEFERRABLE
 );
+CREATE INDEX ON imports (company_id, file_id) WHERE file_id IS NOT NULL;
 CALL track_changes('imports');
 
 CREATE TABLE import_rows (
