@@ -79,7 +79,7 @@ export const priceChangeOrder = (lineItems, taxPct) => {
   return { taxPct, subtotal, total };
 };
 
-export const calculateTotalAfterChange = (job, { total }) =>
+const calculateTotalAfterChange = (job, { total }) =>
   calculateSignedTotal(job).plus(total).toFixed(2);
 
 export const assertChangeFitsContract = (job, price) => {

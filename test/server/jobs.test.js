@@ -1,15 +1,28 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { addMilliseconds, HOUR_MS } from '../../domain/time.js';
-import { createMember, createOwner } from '../support/accounts.js';
+import { after, afterEach, test } from 'node:test';
+import sql, { raw } from 'sql-template-tag';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time.js';
+import {
+  createMember,
+  createOwner,
+  TEST_PASSWORD,
+} from '../support/accounts.js';
 import { bookInstall } from '../support/appointments.js';
-import { getJob, saveClaim } from '../support/jobs.js';
+import {
+  addSignedChange,
+  getJob,
+  issueInvoice,
+  recordPayment,
+  saveClaim,
+} from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import { createJob } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
+import { readZipEntries } from '../support/zip.js';
 
 const server = await startTestServer();
 after(server.close);
+afterEach(server.clock.reset);
 const owner = await createOwner(server);
 const member = await createMember(server, owner);
 
@@ -195,4 +208,48 @@ test('a member cannot read or edit the claim on a colleague’s lead', async () 
   await saveClaim(owner, lead.id);
   await assert.rejects(member.api.get(`/insurance-claims/${lead.id}`), /404/);
   await assert.rejects(saveClaim(member, lead.id), /404/);
+});
+
+const AMOUNTS_BY_TABLE = {
+  invoices: '9840.00',
+  payments: '1111.11',
+  change_orders: '222.22',
+  job_costs: '3333.33',
+  insurance_claims: '444.44',
+};
+
+const createCompanyWithLedger = async () => {
+  const account = await createOwner(server);
+  const job = await createJob(account);
+  await issueInvoice(account, job, AMOUNTS_BY_TABLE.invoices);
+  await recordPayment(account, job, AMOUNTS_BY_TABLE.payments);
+  await addSignedChange(account, job, `-${AMOUNTS_BY_TABLE.change_orders}`);
+  await account.api.post(`/job-costs/${job.id}/items`, {
+    amount: AMOUNTS_BY_TABLE.job_costs,
+  });
+  await saveClaim(account, job.leadId, {
+    deductible: AMOUNTS_BY_TABLE.insurance_claims,
+  });
+  return account;
+};
+
+test('the export holds every kind of record on a job', async () => {
+  const account = await createCompanyWithLedger();
+  const entries = await readZipEntries(await account.api.get('/export'));
+  for (const [table, amount] of Object.entries(AMOUNTS_BY_TABLE)) {
+    assert.ok(entries[`${table}.csv`].includes(amount), table);
+  }
+});
+
+test('the purge removes every kind of record on a job', async () => {
+  const { api, company } = await createCompanyWithLedger();
+  await api.post('/deletion-request', { password: TEST_PASSWORD });
+  server.clock.advance(29 * DAY_MS);
+  await server.worker.runTask('purgeDeletedData');
+  for (const table of Object.keys(AMOUNTS_BY_TABLE)) {
+    const rows = await server.db.queryRows(
+      sql`SELECT id FROM ${raw(table)} WHERE company_id = ${company.id}`,
+    );
+    assert.deepEqual(rows, [], table);
+  }
 });

@@ -1,5 +1,5 @@
 // Fixtures for a job's money. test/support/quotes.js creates the job.
-export const SIGNATURE = {
+const SIGNATURE = {
   signerName: 'Theo Brandt',
   strokes: [[40, 200, 120, 80, 220, 190]],
   consent: true,

@@ -8,8 +8,8 @@ import {
 } from '../../../domain/jobLedger';
 import { formatMoney } from '../../../domain/numbers';
 import { spacing } from '../../constants/theme';
-import Columns from '../common/Columns';
 import ProgressBar from '../common/ProgressBar';
+import Row from '../common/Row';
 import Text from '../common/Text';
 import AmountStat from './AmountStat';
 
@@ -24,14 +24,14 @@ const BalanceSummary = ({
         color="danger"
       />
     ) : (
-      <Columns>
+      <Row wraps gap="md">
         <AmountStat label="Balance" amount={balance} />
         <AmountStat
           label="Due now"
           amount={clampToZero(dueNow)}
           color={isPositive(dueNow) ? 'warning' : 'title'}
         />
-      </Columns>
+      </Row>
     )}
     <View style={styles.progress}>
       <ProgressBar

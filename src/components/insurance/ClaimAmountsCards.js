@@ -5,8 +5,8 @@ import { formatMoney } from '../../../domain/numbers';
 import AmountStat from '../billing/AmountStat';
 import AmountRow from '../common/AmountRow';
 import Card from '../common/Card';
-import Columns from '../common/Columns';
 import Notice from '../common/Notice';
+import Row from '../common/Row';
 import Text from '../common/Text';
 
 const ClaimAmountsCards = ({ claim, jobs }) => {
@@ -14,10 +14,10 @@ const ClaimAmountsCards = ({ claim, jobs }) => {
   return (
     <>
       <Card>
-        <Columns>
+        <Row wraps gap="md">
           <AmountStat label="Carrier owes" amount={amounts.carrierOwes} />
           <AmountStat label="Homeowner owes" amount={amounts.homeownerOwes} />
-        </Columns>
+        </Row>
         <Text variant="secondary">
           {jobs.length > 0
             ? 'The homeowner owes the rest of the job’s balance, including carrier checks they haven’t handed over.'

@@ -58,7 +58,7 @@ const JobSummaryCard = ({ job }) => {
           <SyncBadge record={job} />
         </Row>
       )}
-      <Columns minColumnWidth={80} gap="sm">
+      <Columns minColumnWidth={72} gap="sm">
         {job.customerPhone && (
           <ActionTile icon="phone" label="Call" onPress={callCustomer} />
         )}

@@ -66,6 +66,15 @@ const InvoiceFormScreen = ({ job, navigation }) => {
       form={form}
       submitLabel="Issue invoice"
     >
+      {isOnline ? (
+        <Notice message="Once issued, it shows on the customer’s page and can’t be edited." />
+      ) : (
+        <Notice
+          tone="amber"
+          icon="cloud-off-outline"
+          message="Issuing an invoice needs signal. You can record a payment without one."
+        />
+      )}
       <Card>
         <SegmentedField
           name="kind"
@@ -87,15 +96,6 @@ const InvoiceFormScreen = ({ job, navigation }) => {
           hint="What it covers, and how to pay."
         />
       </Card>
-      {isOnline ? (
-        <Notice message="An issued invoice shows on the customer’s page and can’t be edited. An owner can void it." />
-      ) : (
-        <Notice
-          tone="amber"
-          icon="cloud-off-outline"
-          message="Issuing an invoice needs signal. You can record a payment without one."
-        />
-      )}
     </FormScreen>
   );
 };

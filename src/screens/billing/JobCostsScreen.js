@@ -39,7 +39,6 @@ const JobCostsScreen = ({ job, jobCosts, navigation }) => {
     <StackScreen
       title="Costs and margin"
       subtitle={job.customerName}
-      actions={<SyncBadge record={jobCosts} />}
       footer={<Button icon="plus" label="Add cost" onPress={openForm} />}
     >
       {jobCosts.items.length === 0 ? (
@@ -51,7 +50,7 @@ const JobCostsScreen = ({ job, jobCosts, navigation }) => {
       ) : (
         <>
           <MarginCard job={job} costs={jobCosts.items} />
-          <Card title="Costs">
+          <Card title="Costs" action={<SyncBadge record={jobCosts} />}>
             {jobCosts.items.map(cost => (
               <MoneyRow
                 key={cost.id}

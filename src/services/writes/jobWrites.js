@@ -1,4 +1,5 @@
 // Outbox write types for jobs.
+import { OPEN_APPOINTMENT_STATUSES } from '../../../domain/appointments';
 import { calculateJobTotals, planCreditNotes } from '../../../domain/jobLedger';
 import {
   buildCancellationChanges,
@@ -58,7 +59,9 @@ const cancelJobLocally = (draft, { id, ...cancellation }, { at }) => {
     .list('appointments')
     .filter(
       ({ jobId, status, endAt }) =>
-        jobId === id && status === 'scheduled' && endAt > at,
+        jobId === id &&
+        OPEN_APPOINTMENT_STATUSES.includes(status) &&
+        endAt > at,
     );
   for (const appointment of upcomingAppointments) {
     draft.update('appointments', appointment.id, { status: 'cancelled' });
