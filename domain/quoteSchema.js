@@ -121,18 +121,11 @@ export const hasSameFields = (first, second) =>
 export const pickQuoteChanges = (quote, fields) =>
   pickBy(fields, (value, key) => !isEqual(value, quote[key]));
 
-/**
- * Parses a half-filled form into `{ quote, roof, message }`. `quote` and `roof` are each null until
- * the fields that they need are valid, and `message` then says what is missing.
- */
+/** Parses a half-filled form. `quote` is null until it has a valid price, and `message` then says why. */
 export const previewQuote = values => {
   const { value, fields } = tryValidateInput(pricedFieldsSchema, values);
   const message = value
     ? findPriceError(value)?.message
     : Object.values(fields)[0];
-  return {
-    quote: message ? null : value,
-    roof: value ?? tryValidateInput(roofSchema, values).value,
-    message,
-  };
+  return { quote: message ? null : value, message };
 };

@@ -24,7 +24,10 @@ export const useTierFields = () => {
       tier =>
         typedOptionsByTier.current[tier] ?? getBookTierOption(pricing, tier),
     );
-    setValues({ ...values, ...buildTierFields(offeredOptions, mainTier) });
+    setValues(current => ({
+      ...current,
+      ...buildTierFields(offeredOptions, mainTier),
+    }));
   };
 
   const getPathPrefix = tier =>

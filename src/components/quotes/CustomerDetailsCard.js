@@ -9,6 +9,7 @@ import Columns from '../common/Columns';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import DateTimeField from '../forms/DateTimeField';
+import { memoizeOnFields } from '../forms/memoizeOnFields';
 import TextField from '../forms/TextField';
 
 const CustomerDetailsCard = ({ leadId, currentTermsId }) => {
@@ -55,4 +56,9 @@ const CustomerDetailsCard = ({ leadId, currentTermsId }) => {
   );
 };
 
-export default CustomerDetailsCard;
+export default memoizeOnFields(CustomerDetailsCard, [
+  'notes',
+  'validUntil',
+  'depositPct',
+  'termsId',
+]);

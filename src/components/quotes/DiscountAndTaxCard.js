@@ -3,6 +3,7 @@ import { useFormikContext } from 'formik';
 import { parseTypedNumber } from '../../../domain/numbers';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
+import { memoizeOnFields } from '../forms/memoizeOnFields';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
 import DeductibleNotice from '../insurance/DeductibleNotice';
@@ -25,4 +26,9 @@ const DiscountAndTaxCard = ({ leadId }) => {
   );
 };
 
-export default DiscountAndTaxCard;
+export default memoizeOnFields(DiscountAndTaxCard, [
+  'discount',
+  'taxPct',
+  'roofTaxed',
+  'kind',
+]);

@@ -1,7 +1,12 @@
-// The material tier and its price, or all three tiers as a proposal. `pricedQuote` is null until the form has a price.
+// The material tier and its price, or all three tiers as a proposal. `pricedProposal` is null
+// unless the form is a proposal with a valid price.
 import { Fragment, useState } from 'react';
 import { formatMoney } from '../../../domain/numbers';
-import { TIER_LABELS, TIERS } from '../../../domain/quoteTiers';
+import {
+  TIER_LABELS,
+  tierOptionFields,
+  TIERS,
+} from '../../../domain/quoteTiers';
 import { calculateQuote } from '../../../domain/quoteTotals';
 import { useTierFields } from '../../hooks/useTierFields';
 import Button from '../common/Button';
@@ -10,22 +15,22 @@ import Notice from '../common/Notice';
 import SegmentedControl from '../common/SegmentedControl';
 import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
+import { memoizeOnFields } from '../forms/memoizeOnFields';
 import TextField from '../forms/TextField';
 import ProductFields from './ProductFields';
 
-const MaterialCard = ({ pricedQuote }) => {
+const MaterialCard = ({ pricedProposal }) => {
   const { isProposal, mainTier, options, setMainTier, setIsProposal } =
     useTierFields();
   const [showsProducts, setShowsProducts] = useState(false);
   const choosableTiers = isProposal ? options.map(({ tier }) => tier) : TIERS;
-  const totals =
-    isProposal && pricedQuote
-      ? options.map(({ tier }) =>
-          formatMoney(
-            calculateQuote(pricedQuote, { tier, optionalIndexes: [] }).total,
-          ),
-        )
-      : [];
+  const totals = pricedProposal
+    ? options.map(({ tier }) =>
+        formatMoney(
+          calculateQuote(pricedProposal, { tier, optionalIndexes: [] }).total,
+        ),
+      )
+    : [];
 
   const renderOption = ({ tier, product, pathPrefix }, index) => (
     <Fragment key={tier}>
@@ -84,4 +89,7 @@ const MaterialCard = ({ pricedQuote }) => {
   );
 };
 
-export default MaterialCard;
+export default memoizeOnFields(MaterialCard, [
+  ...Object.keys(tierOptionFields),
+  'alternatives',
+]);

@@ -13,6 +13,7 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import FollowUpCard from '../followUps/FollowUpCard';
 import FormScreen from '../forms/FormScreen';
+import { memoizeOnFields } from '../forms/memoizeOnFields';
 import AcceptedQuote from './AcceptedQuote';
 import CustomerDetailsCard from './CustomerDetailsCard';
 import DiscountAndTaxCard from './DiscountAndTaxCard';
@@ -27,6 +28,7 @@ import RoofCard from './RoofCard';
 import SaveAndSendButtons from './SaveAndSendButtons';
 
 const MemoizedFollowUpCard = memo(FollowUpCard);
+const MemoizedLineItemsField = memoizeOnFields(LineItemsField, ['lineItems']);
 
 const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
   const { form, saveQuote, defaults, hasConflict, reloadForm } = useQuoteForm({
@@ -94,11 +96,15 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
         />
       )}
       {status === 'sent' && answerCard}
-      <RoofCard roof={preview.roof} />
+      <RoofCard />
       {form.values.kind !== 'repair' && (
-        <MaterialCard pricedQuote={preview.quote} />
+        <MaterialCard
+          pricedProposal={
+            form.values.alternatives.length > 0 ? preview.quote : null
+          }
+        />
       )}
-      <LineItemsField />
+      <MemoizedLineItemsField />
       <DiscountAndTaxCard leadId={leadId} />
       <CustomerDetailsCard leadId={leadId} currentTermsId={defaults.termsId} />
       {status !== 'sent' && answerCard}

@@ -1,12 +1,14 @@
 // The roof's measurements: one footprint, several sections, or none for a repair.
 import { useFormikContext } from 'formik';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sectionSchema } from '../../../domain/quoteRoof';
+import { tryValidateInput } from '../../../domain/listField';
+import { roofSchema, sectionSchema } from '../../../domain/quoteRoof';
 import { spacing } from '../../constants/theme';
 import { chooseOption } from '../../services/feedback';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
+import { memoizeOnFields } from '../forms/memoizeOnFields';
 import TextField from '../forms/TextField';
 import SectionsField from './SectionsField';
 import SquaresSummary from './SquaresSummary';
@@ -29,7 +31,7 @@ const FIELDS_BY_KIND = {
   sections: [{ name: 'wastePct', label: 'Waste', suffix: '%', width: 74 }],
 };
 
-const RoofCard = ({ roof }) => {
+const RoofCard = () => {
   const { values, setValues } = useFormikContext();
   const { fontScale } = useWindowDimensions();
   const kindLabel = KIND_OPTIONS.find(
@@ -49,9 +51,9 @@ const RoofCard = ({ roof }) => {
         areaSqft: values.footprintSqft,
         pitchRise: values.pitchRise,
       };
-      setValues({ ...values, kind, sections: [mainSection] });
+      setValues(current => ({ ...current, kind, sections: [mainSection] }));
     } else if (kind) {
-      setValues({ ...values, kind });
+      setValues(current => ({ ...current, kind }));
     }
   };
 
@@ -84,7 +86,7 @@ const RoofCard = ({ roof }) => {
               </View>
             ))}
           </View>
-          <SquaresSummary roof={roof} />
+          <SquaresSummary roof={tryValidateInput(roofSchema, values).value} />
         </>
       )}
     </Card>
@@ -97,4 +99,4 @@ const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 1 },
 });
 
-export default RoofCard;
+export default memoizeOnFields(RoofCard, Object.keys(roofSchema.fields));
