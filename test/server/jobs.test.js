@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import kebabCase from 'lodash-es/kebabCase.js';
 import sql, { raw } from 'sql-template-tag';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time.js';
 import {
@@ -237,7 +238,7 @@ test('the export holds every kind of record on a job', async () => {
   const account = await createCompanyWithLedger();
   const entries = await readZipEntries(await account.api.get('/export'));
   for (const [table, amount] of Object.entries(AMOUNTS_BY_TABLE)) {
-    assert.ok(entries[`${table}.csv`].includes(amount), table);
+    assert.ok(entries[`${kebabCase(table)}.csv`].includes(amount), table);
   }
 });
 
