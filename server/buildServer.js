@@ -6,6 +6,7 @@ import { createWorker } from './background/worker.js';
 import { createDatabase } from './database/database.js';
 import { migrateDatabase } from './database/migrate.js';
 import { registerApi } from './http/api.js';
+import { drainConnections } from './http/drainConnections.js';
 import { sendErrorResponse } from './http/errorResponses.js';
 import { addSecurityHeaders } from './http/securityHeaders.js';
 import { refusePlainHttp } from './http/securityProxy.js';
@@ -65,7 +66,10 @@ export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
     app.addHook('onRequest', refusePlainHttp);
   }
   app.addHook('onResponse', logResponse);
-  app.addHook('preClose', async () => services.realtime.closeConnections());
+  app.addHook('preClose', async () => {
+    services.realtime.closeConnections();
+    drainConnections(app.server);
+  });
   app.addHook('onClose', async () => {
     await app.worker.stop();
     await services.realtime.close();

@@ -5,10 +5,12 @@ import { buildServer } from './buildServer.js';
 import { systemClock } from './clock.js';
 import { readConfig } from './config.js';
 import { createPool } from './database/pool.js';
+import { DRAIN_TIMEOUT_MS } from './http/drainConnections.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 
-const SHUTDOWN_TIMEOUT_MS = 25000;
+// Leaves running tasks 10 seconds after the last request.
+const SHUTDOWN_TIMEOUT_MS = DRAIN_TIMEOUT_MS + 10000;
 
 const startServer = async () => {
   const config = readConfig(process.env);

@@ -8,7 +8,8 @@ import {
 } from '../company/companyTables.js';
 import { formatCsv, formatCsvRows } from '../files/csv.js';
 
-const BATCH_SIZE = 500;
+// Small enough that formatting one batch does not delay other requests.
+const BATCH_SIZE = 200;
 
 // Credentials and bookkeeping. Every other table with a company_id is exported.
 const INTERNAL_TABLES = [

@@ -10,8 +10,8 @@ import {
   generateEmail,
   getTokenState,
   signInAgain,
-  TEST_PASSWORD,
 } from '../support/accounts.js';
+import { buildRegistration } from '../support/registration.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -34,15 +34,8 @@ const buildProxyHeaders = ip => ({
   'x-forwarded-for': ip,
   'x-forwarded-proto': 'https',
 });
-const buildSignUp = overrides => ({
-  name: 'Dana Reyes',
-  companyName: 'Reyes Roofing',
-  email: generateEmail(),
-  password: TEST_PASSWORD,
-  ...overrides,
-});
 const attemptSignUp = overrides =>
-  publicApi.request('POST', '/auth/sign-up', buildSignUp(overrides));
+  publicApi.request('POST', '/auth/sign-up', buildRegistration(overrides));
 const signInFrom = (ip, account, overrides) =>
   attemptSignIn(proxiedServer, account, overrides, buildProxyHeaders(ip));
 const failSignInsFrom = (ip, account, attemptCount) =>
@@ -183,7 +176,7 @@ test('sign-ups from one IPv6 network share a limit', async () => {
     createApiClient(proxiedServer.url).request(
       'POST',
       '/auth/sign-up',
-      buildSignUp(),
+      buildRegistration(),
       buildProxyHeaders(ip),
     );
   assert.equal((await signUpFrom('2001:db8::1')).status, 201);

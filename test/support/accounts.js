@@ -1,14 +1,17 @@
 // Creates signed-in users. Each is `{ api, token, user, company }`.
-import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { URI } from 'otpauth';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { insertRow } from '../../server/database/rows.js';
+import {
+  buildRegistration,
+  generateEmail,
+  TEST_PASSWORD,
+} from './registration.js';
 
-export const TEST_PASSWORD = 'ridge-cap-flashing-42';
+export { generateEmail, TEST_PASSWORD };
+
 const TOTP_STEP_MS = 30000;
-
-export const generateEmail = () => `${randomUUID()}@example.com`;
 
 const attachApiClient = (server, session) => ({
   ...session,
@@ -16,14 +19,10 @@ const attachApiClient = (server, session) => ({
 });
 
 export const createOwner = async (server, overrides) => {
-  const session = await createApiClient(server.url).post('/auth/sign-up', {
-    name: 'Dana Reyes',
-    companyName: 'Reyes Roofing',
-    email: generateEmail(),
-    password: TEST_PASSWORD,
-    timeZone: 'America/Chicago',
-    ...overrides,
-  });
+  const session = await createApiClient(server.url).post(
+    '/auth/sign-up',
+    buildRegistration(overrides),
+  );
   return attachApiClient(server, session);
 };
 

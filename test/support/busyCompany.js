@@ -1,6 +1,12 @@
 // A company with records of most kinds, for export, purge and backup tests.
 import { createMember, createOwner } from './accounts.js';
 import { createAppointment } from './appointments.js';
+import {
+  addSignedChange,
+  issueInvoice,
+  recordPayment,
+  saveClaim,
+} from './jobs.js';
 import { createLead } from './leads.js';
 import { sendMessage } from './messages.js';
 import { buildPhotoForm, createJpeg, uploadPhoto } from './photos.js';
@@ -17,10 +23,10 @@ export const createBusyCompany = async server => {
   await sendQuote(member, await createQuote(member, { leadId }));
   const job = await createJob(member, { leadId });
   await owner.api.patch(`/jobs/${job.id}`, { crewIds: [assigneeId] });
-  await member.api.post(`/jobs/${job.id}/payments`, {
-    amount: '1,000',
-    method: 'check',
-  });
+  await addSignedChange(member, job, '160');
+  await issueInvoice(member, job, '2,000');
+  await recordPayment(member, job, '1,000');
+  await saveClaim(member, leadId);
   const followUp = await member.api.post('/follow-ups', {
     jobId: job.id,
     assigneeId,

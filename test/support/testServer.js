@@ -1,11 +1,11 @@
 // Starts the real server on a temporary database, with real SMTP and a controllable clock.
+import { createAdjustableClock } from '../../dev/server/adjustableClock.js';
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { startMailCatcher } from '../../dev/server/mailCatcher.js';
 import { buildServer } from '../../server/buildServer.js';
 import { createPool } from '../../server/database/pool.js';
 import { createLogger } from '../../server/logger.js';
 import { createSmtpMailer } from '../../server/mail/smtpMailer.js';
-import { createTestClock } from './testClock.js';
 import { waitUntil } from './waitUntil.js';
 
 /** With `peer`, another test server, the two share a database, mail catcher and clock. */
@@ -17,7 +17,7 @@ export const startTestServer = async ({
 } = {}) => {
   const database = peer?.database ?? (await createTemporaryDatabase());
   const mailCatcher = peer?.mailCatcher ?? (await startMailCatcher());
-  const clock = peer?.clock ?? createTestClock();
+  const clock = peer?.clock ?? createAdjustableClock();
   const pool = createPool(database.url, { max: 10 });
   const mailer = createSmtpMailer({
     url: mailCatcher.url,

@@ -1,8 +1,7 @@
 // Hands the secret to an authenticator app, and checks the first code that it shows.
 import { Linking } from 'react-native';
 import { authenticatorCodeSchema, formatCode } from '../../../domain/accounts';
-import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useDevice';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useForm } from '../../hooks/useForm';
 import { enableTwoStep } from '../../services/accountService';
 import { showToast } from '../../services/feedback';
@@ -15,15 +14,11 @@ import FormScreen from '../forms/FormScreen';
 import QrCode from './QrCode';
 
 const AuthenticatorForm = ({ secret, uri, onRequest }) => {
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const form = useForm({
     schema: authenticatorCodeSchema,
     initialValues: { code: '' },
     onSubmit: ({ code }) => onRequest(enableTwoStep, code),
-  });
-  const [copySecret] = useAction(async () => {
-    await clipboard.copyText(secret);
-    showToast('Key copied');
   });
   const openAuthenticator = () =>
     Linking.openURL(uri).catch(() =>
@@ -44,7 +39,11 @@ const AuthenticatorForm = ({ secret, uri, onRequest }) => {
             label="Open the app"
             onPress={openAuthenticator}
           />
-          <Button variant="secondary" label="Copy key" onPress={copySecret} />
+          <Button
+            variant="secondary"
+            label="Copy key"
+            onPress={() => copyText(secret, 'Key copied')}
+          />
         </Columns>
       </Card>
       <Card title="2. Enter the code it shows">

@@ -1,9 +1,7 @@
 // New recovery codes, which are shown only this once.
 import { StyleSheet } from 'react-native';
 import { formatCode } from '../../../domain/accounts';
-import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useDevice';
-import { showToast } from '../../services/feedback';
+import { useCopyText } from '../../hooks/useCopyText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
@@ -12,12 +10,8 @@ import Text from '../common/Text';
 import StackScreen from '../layout/StackScreen';
 
 const RecoveryCodes = ({ recoveryCodes, onDone }) => {
-  const { clipboard } = useDevice();
+  const copyText = useCopyText();
   const formattedCodes = recoveryCodes.map(code => formatCode(code, 5, '-'));
-  const [copyCodes] = useAction(async () => {
-    await clipboard.copyText(formattedCodes.join('\n'));
-    showToast('Codes copied');
-  });
   return (
     <StackScreen
       title="Recovery codes"
@@ -40,7 +34,7 @@ const RecoveryCodes = ({ recoveryCodes, onDone }) => {
           variant="secondary"
           icon="content-copy"
           label="Copy codes"
-          onPress={copyCodes}
+          onPress={() => copyText(formattedCodes.join('\n'), 'Codes copied')}
         />
       </Card>
     </StackScreen>

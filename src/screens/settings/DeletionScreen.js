@@ -47,7 +47,7 @@ const DeletionScreen = ({ navigation }) => {
       if (isConfirmed) {
         // The sync that follows is answered with account_closed, which erases this device's data.
         await callOnline(requestDeletion, fields);
-        showToast('Deletion requested. Look for our confirming e-mail.');
+        showToast('Deletion requested. Check your e-mail.');
       }
     },
   });

@@ -1,1 +1,0 @@
-export { createAdjustableClock as createTestClock } from '../../dev/server/adjustableClock.js';
