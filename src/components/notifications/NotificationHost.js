@@ -2,13 +2,14 @@
 import differenceBy from 'lodash-es/differenceBy.js';
 import { useEffect, useMemo } from 'react';
 import { useIsAppVisible } from '../../hooks/useAppLock';
+import { useCurrentPath } from '../../hooks/useCurrentPath';
 import { useDevice } from '../../hooks/useDevice';
 import { useNotificationArrivals } from '../../hooks/useNotificationArrivals';
 import {
   useMarkSeen,
   useUnseenNotifications,
 } from '../../hooks/useNotifications';
-import { useCurrentPath, useOpenPath } from '../../hooks/useOpenPath';
+import { useOpenPath } from '../../hooks/useOpenPath';
 import { getPushGateway } from '../../services/notifications/pushGateway';
 import NotificationBanner from './NotificationBanner';
 
