@@ -1,13 +1,12 @@
 // Where an appointment is: the address, the pin where there is a map, the distance and Navigate.
 import { useNavigation } from '@react-navigation/native';
 import { convertDistance, getDistance } from 'geolib';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPin } from '../../../domain/appointments';
 import { radii } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { useDevice } from '../../hooks/useDevice';
-import { buildDirectionsUrl } from '../../utils/buildDirectionsUrl';
+import { useOpenDirections } from '../../hooks/useOpenDirections';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
@@ -21,14 +20,7 @@ const AppointmentSiteCard = ({ appointment, canEdit }) => {
   const { PinMap } = useDevice();
   const pin = getPin(appointment);
   const position = useCurrentPosition(Boolean(pin));
-
-  const [openDirections] = useAction(() =>
-    Linking.openURL(buildDirectionsUrl({ pin, address }, Platform.OS)).catch(
-      cause => {
-        throw new Error('No maps app could open this address.', { cause });
-      },
-    ),
-  );
+  const openDirections = useOpenDirections();
 
   return (
     <Card
@@ -61,7 +53,7 @@ const AppointmentSiteCard = ({ appointment, canEdit }) => {
           variant="secondary"
           icon="navigation-variant"
           label="Navigate"
-          onPress={openDirections}
+          onPress={() => openDirections({ pin, address })}
         />
       ) : null}
     </Card>

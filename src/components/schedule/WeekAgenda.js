@@ -2,36 +2,32 @@
 import xor from 'lodash-es/xor.js';
 import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { getFirstName } from '../../../domain/names';
 import { cardSurface, spacing } from '../../constants/theme';
+import { useCompany } from '../../hooks/useAccount';
 import { useRecordsById } from '../../hooks/useRecords';
-import AppointmentRow from '../appointments/AppointmentRow';
+import WeekAgendaRow from './WeekAgendaRow';
 import WeekDayHeading from './WeekDayHeading';
 
-const INITIAL_ROW_COUNT = 6;
-// SectionList counts a header and a footer cell for every section.
-const CELLS_PER_HEADING = 2;
+const LINES_PER_SCREEN = 11;
 
 const listPastDates = (days, today) => {
   const dates = days.map(day => day.date);
   return dates.includes(today) ? dates.filter(date => date < today) : [];
 };
 
-/** Counts the cells of about one screenful. */
+/** Counts the cells of one screenful: its headings and rows, plus SectionList's empty footer cells. */
 const countInitialCells = sections => {
-  let headingCount = 0;
-  let rowCount = 0;
+  let lineCount = 0;
+  let footerCount = 0;
   for (const { data } of sections) {
-    headingCount += 1;
-    rowCount += data.length;
-    if (rowCount >= INITIAL_ROW_COUNT) {
-      break;
-    }
+    lineCount += 1 + data.length;
+    footerCount += lineCount < LINES_PER_SCREEN ? 1 : 0;
   }
-  return headingCount * CELLS_PER_HEADING + INITIAL_ROW_COUNT - 1;
+  return LINES_PER_SCREEN + footerCount;
 };
 
-const WeekAgenda = ({ days, today, assigneeId, onBook }) => {
+const WeekAgenda = ({ days, today, assigneeId, onOpen, onBook }) => {
+  const { timeZone } = useCompany();
   const usersById = useRecordsById('users');
   const [collapsedDates, setCollapsedDates] = useState(() =>
     listPastDates(days, today),
@@ -57,20 +53,14 @@ const WeekAgenda = ({ days, today, assigneeId, onBook }) => {
     />
   );
 
-  const renderAppointment = ({ item: appointment }) => {
-    const assigneeName =
-      !assigneeId && getFirstName(usersById[appointment.assigneeId].name);
-    return (
-      <View style={styles.row}>
-        <AppointmentRow
-          appointment={appointment}
-          detail={[assigneeName, appointment.address]
-            .filter(Boolean)
-            .join(' · ')}
-        />
-      </View>
-    );
-  };
+  const renderAppointment = ({ item: appointment }) => (
+    <WeekAgendaRow
+      appointment={appointment}
+      assignee={assigneeId ? null : usersById[appointment.assigneeId]}
+      timeZone={timeZone}
+      onOpen={onOpen}
+    />
+  );
 
   return (
     <View style={styles.card}>
@@ -93,7 +83,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     overflow: 'hidden',
   },
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
 
 export default WeekAgenda;

@@ -49,9 +49,7 @@ const WeekDayHeading = ({
 };
 
 const styles = StyleSheet.create({
-  // The negative margin merges this border with the first row's.
   heading: {
-    marginBottom: -1,
     paddingLeft: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

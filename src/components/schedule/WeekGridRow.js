@@ -1,4 +1,5 @@
 // One person's week. The free part of each day books that person on that day.
+// Keys are indexes, so that changing week updates the views instead of mounting new ones.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { APPOINTMENT_TYPE_LABELS } from '../../../domain/appointments';
@@ -18,11 +19,11 @@ const WeekGridRow = ({ user, days, onOpen, onBook }) => {
       <Text variant="label" color="title" style={styles.name}>
         {user.name}
       </Text>
-      {days.map(({ date, title, isToday, appointmentsByUserId }) => (
-        <View key={date} style={[styles.cell, isToday && styles.today]}>
-          {appointmentsByUserId[user.id]?.map(appointment => (
+      {days.map(({ date, title, isToday, appointmentsByUserId }, dayIndex) => (
+        <View key={dayIndex} style={[styles.cell, isToday && styles.today]}>
+          {appointmentsByUserId[user.id]?.map((appointment, index) => (
             <AppointmentBlock
-              key={appointment.id}
+              key={index}
               appointment={appointment}
               detail={`${formatClockTime(appointment.startAt, timeZone)} · ${APPOINTMENT_TYPE_LABELS[appointment.type]}`}
               onOpen={onOpen}

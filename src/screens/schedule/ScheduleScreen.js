@@ -104,7 +104,8 @@ const ScheduleScreen = ({ navigation }) => {
           </>
         ) : (
           <WeekView
-            key={`${days[0].date}:${assigneeId}`}
+            // The list starts afresh each week; the grid keeps its scroll position.
+            key={isWide ? 'grid' : days[0].date}
             days={days}
             today={today}
             assigneeId={assigneeId}
