@@ -8,7 +8,7 @@ import { depositField, roofTaxedField, taxField } from './quoteSchema.js';
 import { MAX_PRICE_PER_SQUARE, tierOptionFields, TIERS } from './quoteTiers.js';
 import { addDays } from './time.js';
 
-export const MAX_SAVED_ITEM_COUNT = 300;
+const MAX_SAVED_ITEM_COUNT = 300;
 const DEFAULT_TIER = 'better';
 
 /** Stored on the company. */

@@ -117,9 +117,17 @@ export const pickQuoteFields = quote => pick(quote, QUOTE_FIELD_NAMES);
 export const hasSameFields = (first, second) =>
   isEqual(pickQuoteFields(first), pickQuoteFields(second));
 
+/** A repair stores zeros for these fields, which must not become the price of a roof. */
+export const clearRepairZeros = quote =>
+  quote.kind === 'repair'
+    ? { ...quote, pricePerSquare: null, wastePct: null }
+    : quote;
+
 /** Compares structurally, because jsonb does not keep the key order of line items. */
-export const pickQuoteChanges = (quote, fields) =>
-  pickBy(fields, (value, key) => !isEqual(value, quote[key]));
+export const pickQuoteChanges = (quote, fields) => {
+  const stored = quote.kind === fields.kind ? quote : clearRepairZeros(quote);
+  return pickBy(fields, (value, key) => !isEqual(value, stored[key]));
+};
 
 /** Parses a half-filled form. `quote` is null until it has a valid price, and `message` then says why. */
 export const previewQuote = values => {

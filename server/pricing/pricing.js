@@ -1,7 +1,7 @@
 // Reads and saves the pricing defaults, the price book and the terms as one set of settings.
 import isEqual from 'lodash-es/isEqual.js';
 import isPlainObject from 'lodash-es/isPlainObject.js';
-import merge from 'lodash-es/merge.js';
+import mapValues from 'lodash-es/mapValues.js';
 import pick from 'lodash-es/pick.js';
 import {
   EMPTY_PRICE_BOOK,
@@ -50,6 +50,12 @@ const insertTerms = async ({ db, company, now }, terms) => {
   return row.id;
 };
 
+const mergeTiers = (tiers, changesByTier) =>
+  mapValues(tiers, (fields, tier) => {
+    const changes = changesByTier[tier] ?? {};
+    return isPlainObject(changes) ? { ...fields, ...changes } : changes;
+  });
+
 export const updatePricing = async (context, input) => {
   const company = await lockRow(context, 'companies', context.company.id);
   const priceBook = await getPriceBook(context);
@@ -58,7 +64,7 @@ export const updatePricing = async (context, input) => {
     ...current,
     ...input,
     ...(isPlainObject(input.tiers) && {
-      tiers: merge({}, current.tiers, input.tiers),
+      tiers: mergeTiers(current.tiers, input.tiers),
     }),
   });
 

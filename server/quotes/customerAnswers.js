@@ -15,7 +15,7 @@ import { getCustomerOffer } from './customerQuotes.js';
 import { recordDecline } from './quoteAnswers.js';
 import { notifyQuoteStaff } from './quoteNotifications.js';
 import { lockQuote } from './quoteQueries.js';
-import { completeSale } from './quoteSale.js';
+import { completeSignedSale } from './quoteSale.js';
 import { insertSignature } from './signatureStore.js';
 
 const declineSchema = object({ reason: declineReasonField });
@@ -69,7 +69,7 @@ export const signAsCustomer = async (context, thread, quoteId, form) => {
     selection,
     state: 'accepted',
   });
-  await completeSale(context, quote, { ...signature, at: context.now });
+  await completeSignedSale(context, quote, signature);
 };
 
 export const declineAsCustomer = async (context, thread, quoteId, form) => {

@@ -1,34 +1,27 @@
 // Signatures taken on a team member's device, which may arrive days later. One that conflicts
 // with what happened meanwhile is stored all the same, and a user decides what it means.
-import { formatMoney } from '../../domain/numbers.js';
-import { parseSelection, saleFields } from '../../domain/quoteAcceptance.js';
 import { idField } from '../../domain/fields.js';
+import { parseSelection, saleFields } from '../../domain/quoteAcceptance.js';
 import { findSignature } from '../../domain/quotes.js';
 import {
   findSignatureConflict,
   shownContentSchema,
-  SIGNATURE_CONFLICT_MESSAGES,
 } from '../../domain/quoteSigning.js';
 import { signatureSchema } from '../../domain/signatures.js';
 import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { filterPhotoIds } from '../photos/photoStore.js';
-import { assertNotAccepted, createExpiredError } from './quoteErrors.js';
-import { notifyQuoteStaff } from './quoteNotifications.js';
+import { createExpiredError } from './quoteErrors.js';
 import {
   getCompanyDate,
   getQuote,
   isLeadWon,
   lockQuote,
-  recordQuoteActivity,
 } from './quoteQueries.js';
 import { buildQuoteContent } from './quoteRevisions.js';
-import { completeSale } from './quoteSale.js';
-import {
-  getSignature,
-  insertSignature,
-  setSignatureState,
-} from './signatureStore.js';
+import { completeSignedSale } from './quoteSale.js';
+import { reportConflict } from './signatureConflicts.js';
+import { insertSignature } from './signatureStore.js';
 
 const signingSchema = signatureSchema.shape({
   ...saleFields,
@@ -47,33 +40,6 @@ const parseShownContent = async (context, quote, input) => {
     { ...quote, ...shown },
     shown.photos.filter(photo => storedPhotoIds.includes(photo.id)),
   );
-};
-
-const completeSignedSale = (context, quote, signature) =>
-  completeSale(context, quote, {
-    ...signature,
-    at: signature.signedAt,
-    customerId: signature.proposedCustomerId,
-  });
-
-const reportConflict = async (context, quote, signature) => {
-  const { signerName, total, conflictReason } = signature;
-  const title = `${signerName}’s signature on ${quote.number} needs a look`;
-  const body = SIGNATURE_CONFLICT_MESSAGES[conflictReason];
-  await recordQuoteActivity(context, quote, {
-    kind: 'quote_signature_conflict',
-    summary: title,
-    details: [
-      { label: 'Signed for', value: formatMoney(total) },
-      { label: 'Why', value: body },
-    ],
-  });
-  // The witness left believing that the sale was made, so the acting user is notified too.
-  await notifyQuoteStaff({ ...context, user: null }, quote, {
-    title,
-    body,
-    extraUserId: signature.witnessId,
-  });
 };
 
 const chooseSignatureState = (quote, conflictReason) => {
@@ -123,32 +89,6 @@ export const signQuoteInPerson = async (context, quoteId, input) => {
     await reportConflict(context, quote, signature);
   } else if (quote.status !== 'accepted') {
     await completeSignedSale(context, quote, signature);
-  }
-  return getQuote(context, quote.id);
-};
-
-/** Resolves a conflict in favor of the signed content. */
-export const acceptSignature = async (context, quoteId, signatureId) => {
-  const quote = await lockQuote(context, quoteId);
-  const signature = await getSignature(context, quote, signatureId);
-  if (signature.state === 'accepted') {
-    return quote;
-  }
-  assertNotAccepted(quote);
-  await setSignatureState(context, signature, 'accepted');
-  return completeSignedSale(context, quote, signature);
-};
-
-/** Resolves a conflict in favor of the stored quote. The signature stays on file. */
-export const dismissSignature = async (context, quoteId, signatureId) => {
-  const quote = await lockQuote(context, quoteId);
-  const signature = await getSignature(context, quote, signatureId);
-  if (signature.state === 'conflict') {
-    await setSignatureState(context, signature, 'dismissed');
-    await recordQuoteActivity(context, quote, {
-      kind: 'quote_signature_dismissed',
-      summary: `${signature.signerName}’s signature on ${quote.number} was set aside`,
-    });
   }
   return getQuote(context, quote.id);
 };

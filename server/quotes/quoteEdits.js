@@ -5,7 +5,11 @@ import { enumField, idField, versionField } from '../../domain/fields.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { buildQuoteDefaults } from '../../domain/priceBook.js';
 import { EDITED_QUOTE_STATE } from '../../domain/quotes.js';
-import { pickQuoteChanges, quoteSchema } from '../../domain/quoteSchema.js';
+import {
+  clearRepairZeros,
+  pickQuoteChanges,
+  quoteSchema,
+} from '../../domain/quoteSchema.js';
 import { TIERS } from '../../domain/quoteTiers.js';
 import { calculateStoredTotals } from '../../domain/quoteTotals.js';
 import { validateInput } from '../../domain/validation.js';
@@ -87,9 +91,7 @@ export const updateQuote = async (context, quoteId, input) => {
   assertNotAccepted(quote);
   assertVersion(quote, version);
   const fields = validateInput(quoteSchema, {
-    ...quote,
-    // A repair stores zeros for these, which must not become the price of a roof.
-    ...(quote.kind === 'repair' && { pricePerSquare: null, wastePct: null }),
+    ...clearRepairZeros(quote),
     kind: inferKind(quote, input),
     ...input,
   });

@@ -74,13 +74,14 @@ const whereStatusOnDate = (status, date) => {
 };
 
 const whereQuoteMatches = ({ company }, query) => {
-  const matchingLeadIds = sql`
-    SELECT lead.id FROM leads lead
-    WHERE lead.company_id = ${company.id} AND ${whereSearchMatches(query, sql`lead.search_text`)}`;
   const number = parseQuoteNumber(query);
-  return number
-    ? sql`t.number = ${number} OR t.lead_id = ANY(ARRAY(${matchingLeadIds}))`
-    : sql`t.lead_id IN (${matchingLeadIds})`;
+  const matchesLead = whereSearchMatches(query, sql`lead.search_text`);
+  const numberedLeadId = sql`SELECT lead_id FROM quotes WHERE company_id = ${company.id} AND number = ${number}`;
+  // The last condition alone is enough. The one before it lets the planner start from the search index.
+  return sql`EXISTS (
+    SELECT FROM leads lead WHERE lead.company_id = t.company_id AND lead.id = t.lead_id
+      AND ((${matchesLead}) OR lead.id = (${numberedLeadId}))
+      AND ((${matchesLead}) OR t.number = ${number}))`;
 };
 
 export const listQuotes = async (context, query) => {

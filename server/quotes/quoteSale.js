@@ -70,3 +70,11 @@ export const completeSale = async (
   }
   return acceptedQuote;
 };
+
+/** `signature` is a quote_signatures row. */
+export const completeSignedSale = (context, quote, signature) =>
+  completeSale(context, quote, {
+    ...signature,
+    at: signature.signedAt,
+    customerId: signature.proposedCustomerId,
+  });

@@ -66,8 +66,7 @@ export const useQuoteForm = ({ quoteId, quote, lead, sourceQuote }) => {
           id: quoteId,
           leadId: quote.leadId,
           version: baseQuote.version,
-          // Another kind needs fields that the stored kind left unset.
-          changes: changes.kind ? fields : changes,
+          changes,
         },
         { waitForServer: true },
       );

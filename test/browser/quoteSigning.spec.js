@@ -1,3 +1,4 @@
+import { createLead } from '../support/leads.js';
 import {
   createQuote,
   createSentQuote,
@@ -85,6 +86,29 @@ test('a signature taken offline reaches the server with its drawing', async ({
     `/quotes/${quote.id}/signatures/${signatures[0].id}`,
   );
   expect(signature.strokes).toHaveLength(1);
+});
+
+test('a quote both drafted and signed offline is sold without a conflict', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await owner.api.patch('/pricing', {
+    cancellationNotice: 'You may cancel within three days.',
+  });
+  const lead = await createLead(owner, { footprintSqft: 2000 });
+  await signIn(page, owner, `/leads/${lead.id}`);
+  await getButton(page, 'Create quote').waitFor();
+  await context.setOffline(true);
+  await getButton(page, 'Create quote').click();
+  await getField(page, 'Pitch').fill('6');
+  await getButton(page, 'Sign in person').click();
+  await getButton(page, 'Continue to sign').click();
+  await expect(getVisibleText(page, 'You may cancel')).toBeVisible();
+  await fillSignature(page, 'Theo Brandt');
+  await getButton(page, 'Sign and accept').click();
+  await context.setOffline(false);
+  await expect.poll(() => listContractTotals(owner)).toEqual(['9840.00']);
 });
 
 test('an offline signature that meets another edit is put to the user', async ({

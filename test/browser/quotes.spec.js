@@ -135,6 +135,23 @@ test('a colleague’s edit leaves typed text alone until the user reloads', asyn
   await expect(getField(page, 'Waste')).toHaveValue('12');
 });
 
+test('a second section is added to the roof that was already typed', async ({
+  page,
+  owner,
+}) => {
+  await startQuote(page, owner, { footprintSqft: 2000 });
+  await getField(page, 'Discount').fill('960');
+  await getButton(page, 'Quote type: One roof').click();
+  await page.getByRole('radio', { name: 'Several sections' }).click();
+  await getButton(page, 'Add section').click();
+  await page.getByRole('radio', { name: 'Length × width' }).click();
+  await getField(page, 'Length').fill('20');
+  await getField(page, 'Width').fill('22.5');
+  await getField(page, 'Pitch').fill('4');
+  await expect(getVisibleText(page, '29.9 squares')).toBeVisible();
+  await expect(getTotals(page)).toContainText('Total$11,000.00');
+});
+
 test('discounting an insurance claim warns about the deductible', async ({
   page,
   owner,

@@ -74,7 +74,6 @@
 }
 .quote-tiers {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(12rem, 100%), 1fr));
   gap: 0.5rem;
 }
 .quote-tier {
@@ -175,4 +174,14 @@
 }
 .quote-replies form {
   padding-bottom: 0.5rem;
+}
+@media (min-width: 42rem) {
+  .quote-tiers {
+    grid-auto-columns: 1fr;
+    grid-auto-flow: column;
+  }
+  .quote-tier b {
+    width: 100%;
+    font-size: 1.25rem;
+  }
 }

@@ -1,6 +1,5 @@
 // A lead's quotes. It is absent until there is one, because the lead's main button creates the first.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { formatQuoteDate, getQuoteTitle } from '../../../domain/quotes';
 import { useCompany } from '../../hooks/useAccount';
 import { useQuoteList } from '../../hooks/useQuoteList';
@@ -20,20 +19,18 @@ const LeadQuotesCard = ({ lead }) => {
   }
   return (
     <Card title="Quotes">
-      <View>
-        {list.items.map(quote => (
-          <PriceLine
-            key={quote.id}
-            title={getQuoteTitle(quote)}
-            detail={formatQuoteDate(quote, timeZone)}
-            badges={<QuoteBadges quote={quote} />}
-            amount={quote.total}
-            onPress={() =>
-              navigation.navigate('QuoteBuilder', { quoteId: quote.id })
-            }
-          />
-        ))}
-      </View>
+      {list.items.map(quote => (
+        <PriceLine
+          key={quote.id}
+          title={getQuoteTitle(quote)}
+          detail={formatQuoteDate(quote, timeZone)}
+          badges={<QuoteBadges quote={quote} />}
+          amount={quote.total}
+          onPress={() =>
+            navigation.navigate('QuoteBuilder', { quoteId: quote.id })
+          }
+        />
+      ))}
       {list.matchCount > list.items.length && (
         <Button label="Show earlier" variant="text" onPress={list.loadMore} />
       )}

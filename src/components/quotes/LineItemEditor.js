@@ -41,7 +41,7 @@ const LineItemEditor = ({
           }
         />
       )}
-      <Columns minColumnWidth={88} gap="sm">
+      <Columns gap="sm">
         <TextField name={`${name}.qty`} label="Quantity" kind="decimal" />
         <TextField
           name={`${name}.unit`}

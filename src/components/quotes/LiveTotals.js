@@ -13,7 +13,11 @@ const LiveTotals = ({ preview: { quote, message } }) => {
   if (!quote) {
     return (
       <View role="group" aria-label="Totals">
-        {showsDetail && <Text variant="secondary">{message}</Text>}
+        {showsDetail && (
+          <Text variant="secondary" numberOfLines={1}>
+            {message}
+          </Text>
+        )}
         <Row style={styles.pendingTotal}>
           <Text variant="strong">Total</Text>
           <Text variant="title">—</Text>

@@ -1,65 +1,15 @@
 // Outbox write types for quotes.
 import {
-  buildAcceptedChanges,
-  buildJobFields,
-  isSelectionOffered,
-} from '../../../domain/quoteAcceptance';
-import {
   buildDeclinedChanges,
   EDITED_QUOTE_STATE,
 } from '../../../domain/quotes';
 import { previewQuote } from '../../../domain/quoteSchema';
-import {
-  calculateQuote,
-  calculateStoredTotals,
-} from '../../../domain/quoteTotals';
-import { ensureLeadCustomerLocally } from './customerWrites';
-import { insertJobLocally } from './jobWrites';
-import { advanceLeadLocally } from './leadWrites';
+import { calculateStoredTotals } from '../../../domain/quoteTotals';
+import { acceptQuoteLocally, signQuoteLocally } from './localQuoteSale';
 
 const describeQuote = (quoteId, records) => {
   const customerName = records.quotes?.[quoteId]?.customerName;
   return customerName ? `${customerName}’s quote` : 'a quote';
-};
-
-/** An accepted quote never changes, so a queued write has no effect on one. */
-const findUnacceptedQuote = (draft, quoteId) => {
-  const quote = draft.get('quotes', quoteId);
-  return quote?.status === 'accepted' ? undefined : quote;
-};
-
-/** Mirrors the server's completeSale. */
-const completeSaleLocally = (
-  draft,
-  quote,
-  { content, selection, at, sale },
-) => {
-  const changes = buildAcceptedChanges(content, selection, at);
-  draft.update('quotes', quote.id, changes);
-  draft
-    .list('quotes')
-    .filter(
-      other => other.leadId === quote.leadId && other.customerStatus === 'sent',
-    )
-    .forEach(other =>
-      draft.update('quotes', other.id, {
-        status: 'expired',
-        customerStatus: 'expired',
-        supersededAt: at,
-      }),
-    );
-  advanceLeadLocally(draft, quote.leadId, 'won', at);
-  const customerId = ensureLeadCustomerLocally(
-    draft,
-    quote.leadId,
-    sale.customerId,
-    at,
-  );
-  insertJobLocally(
-    draft,
-    buildJobFields({ ...quote, ...changes }, customerId),
-    at,
-  );
 };
 
 const QUOTE_WRITE = {
@@ -125,18 +75,7 @@ export const quoteWrites = {
       url: `/quotes/${id}/accept`,
       data: { ...selection, ...sale, total, at },
     }),
-    applyLocally: (draft, payload) => {
-      const { id, selection, total } = payload;
-      const quote = findUnacceptedQuote(draft, id);
-      draft.update('quotes', id, {});
-      if (
-        quote &&
-        isSelectionOffered(quote, selection) &&
-        calculateQuote(quote, selection).total === total
-      ) {
-        completeSaleLocally(draft, quote, { ...payload, content: quote });
-      }
-    },
+    applyLocally: acceptQuoteLocally,
   },
 
   'quote.decline': {
@@ -175,28 +114,6 @@ export const quoteWrites = {
       url: `/quotes/${id}/signatures`,
       data: { ...signature, ...selection, ...sale, id: signatureId, content },
     }),
-    applyLocally: (draft, payload) => {
-      const { id, signatureId, content, selection, signature } = payload;
-      const quote = draft.get('quotes', id);
-      if (!quote || quote.signatures.some(other => other.id === signatureId)) {
-        return;
-      }
-      const localSignature = {
-        ...signature,
-        id: signatureId,
-        method: 'in_person',
-        state: 'accepted',
-        total: calculateQuote(content, selection).total,
-      };
-      draft.update('quotes', id, {
-        signatures: [...quote.signatures, localSignature],
-      });
-      if (findUnacceptedQuote(draft, id)) {
-        completeSaleLocally(draft, quote, {
-          ...payload,
-          at: signature.signedAt,
-        });
-      }
-    },
+    applyLocally: signQuoteLocally,
   },
 };
