@@ -46,25 +46,44 @@ export const useSitePhotoActions = (leadId, sitePhotos) => {
         throw new Error(SHARED_PHOTO_LIMIT_MESSAGE);
       }
     }
-    for (const photo of photos) {
-      const changes = pickChangedFields(photo, fields);
-      if (Object.keys(changes).length > 0) {
-        await outbox.submit('photo.update', { id: photo.id, leadId, changes });
-      }
-    }
+    const payloads = photos
+      .map(photo => ({
+        id: photo.id,
+        leadId,
+        changes: pickChangedFields(photo, fields),
+      }))
+      .filter(({ changes }) => Object.keys(changes).length > 0);
+    await Promise.all(
+      payloads.map(payload => outbox.submit('photo.update', payload)),
+    );
   };
 
-  const deletePhoto = async ({ id }) => {
-    const unsentEntries = outbox.store
-      .getState()
-      .entries.filter(entry => entry.recordId === id && entry.state !== 'sent');
+  const listUnsentEntries = () =>
+    outbox.store.getState().entries.filter(entry => entry.state !== 'sent');
+
+  const queueDeletions = async photos => {
+    const photoIds = new Set(photos.map(photo => photo.id));
     // Sent even for a queued photo, whose upload may have arrived without being acknowledged.
-    await outbox.submit('photo.delete', { id, leadId });
-    await outbox.removeEntries(unsentEntries);
+    await Promise.all(
+      photos.map(({ id }) => outbox.submit('photo.delete', { id, leadId })),
+    );
+    const supersededEntries = listUnsentEntries().filter(
+      ({ recordId, type }) => photoIds.has(recordId) && type !== 'photo.delete',
+    );
+    await outbox.removeEntries(supersededEntries);
+    outbox.flush();
   };
 
   /** Resolves to true when the user confirmed. */
   const deletePhotos = async photos => {
+    const requiredIds = new Set(
+      listUnsentEntries().flatMap(entry => entry.dependencyIds),
+    );
+    if (photos.some(photo => requiredIds.has(photo.id))) {
+      throw new Error(
+        'A signed quote that hasn’t been sent yet shows this photo. Delete it once you have signal.',
+      );
+    }
     const isConfirmed = await confirmAction({
       title: `Delete ${photos.length === 1 ? 'this photo' : formatCount(photos.length, 'photo')}?`,
       message:
@@ -73,9 +92,7 @@ export const useSitePhotoActions = (leadId, sitePhotos) => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      for (const photo of photos) {
-        await deletePhoto(photo);
-      }
+      await queueDeletions(photos);
     }
     return isConfirmed;
   };

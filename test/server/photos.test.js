@@ -252,7 +252,9 @@ test('the customer sees an arrow where it was drawn', async () => {
     leadId: quote.leadId,
     annotations,
   });
-  const html = await (await fetch((await sendQuote(owner, quote)).url)).text();
+  await sendQuote(owner, quote);
+  const { url } = await owner.api.post(`/quotes/${quote.id}/links`);
+  const html = await (await fetch(url)).text();
   const [, imagePath] = new RegExp(`src="([^"]*${photo.id}[^"]*)"`).exec(html);
   const image = sharp(
     await (await fetch(server.url + imagePath)).arrayBuffer(),

@@ -38,6 +38,7 @@ const DrawingSurface = ({ label, style, onStroke, children }) => {
 
   // With no minimum distance, the gesture activates natively before an enclosing ScrollView can.
   const gesture = Gesture.Pan()
+    .withTestId('drawing')
     .enabled(size !== null)
     .minDistance(0)
     .maxPointers(1)

@@ -13,7 +13,8 @@ const PhotoGrid = ({ photoIds, tileSize = 96 }) => {
         {photoIds.map((id, index) => (
           <PhotoTile
             key={id}
-            photo={photosById[id] ?? { id }}
+            // Customers see this grid when they sign, so it leaves out the team's sharing marker.
+            photo={{ ...photosById[id], id, isShared: false }}
             label={`Photo ${index + 1}`}
             onPress={() =>
               navigation.navigate('PhotoViewer', {

@@ -1,10 +1,10 @@
 // A recycled grid of thumbnails. With `selectedIds`, a Set, the tiles are checkboxes.
+// `onPressPhoto` must be stable, or every tile renders again on each change.
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import PhotoMarker from './PhotoMarker';
-import PhotoTile from './PhotoTile';
+import SitePhotoCell, { CELL_PADDING } from './SitePhotoCell';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 180;
@@ -13,28 +13,14 @@ const SCROLL_ANCHORING = { disabled: true };
 const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
   const [size, onLayout] = useLayoutSize();
 
-  const renderTile = ({ item: photo, index }) => {
-    const isSelected = selectedIds?.has(photo.id);
-    return (
-      <View style={styles.cell}>
-        <PhotoTile
-          photo={photo}
-          label={`Photo ${index + 1}`}
-          role={selectedIds ? 'checkbox' : 'button'}
-          aria-checked={isSelected}
-          onPress={() => onPressPhoto(photo)}
-        >
-          {selectedIds && (
-            <PhotoMarker
-              corner="topRight"
-              icon={isSelected && 'check'}
-              fill={isSelected ? 'actionFill' : 'scrim'}
-            />
-          )}
-        </PhotoTile>
-      </View>
-    );
-  };
+  const renderTile = ({ item, index }) => (
+    <SitePhotoCell
+      photo={item}
+      index={index}
+      isSelected={selectedIds?.has(item.id)}
+      onPress={onPressPhoto}
+    />
+  );
 
   return (
     <View onLayout={onLayout} style={styles.container}>
@@ -55,15 +41,12 @@ const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
   );
 };
 
-const CELL_PADDING = spacing.xs / 2;
-
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: {
     paddingHorizontal: spacing.lg - CELL_PADDING,
     paddingBottom: spacing.lg,
   },
-  cell: { padding: CELL_PADDING },
 });
 
 export default SitePhotoList;

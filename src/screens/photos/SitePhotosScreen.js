@@ -1,6 +1,6 @@
 // Every photo of a lead and its job, by stage. Select mode changes many at once.
 import xor from 'lodash-es/xor.js';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PHOTO_STAGE_LABELS } from '../../../domain/photos';
 import Button from '../../components/common/Button';
@@ -35,14 +35,19 @@ const SitePhotosScreen = ({ navigation, route }) => {
   const selectedPhotos = photos.filter(photo => selectedIds?.has(photo.id));
 
   const endSelection = () => setSelectedIds(null);
-  const togglePhoto = ({ id }) =>
-    setSelectedIds(new Set(xor([...selectedIds], [id])));
-  const openPhoto = ({ id }) =>
-    navigation.navigate('SitePhotoViewer', {
-      leadId,
-      photoId: id,
-      ...(stage && { stage }),
-    });
+  const togglePhoto = useCallback(
+    ({ id }) => setSelectedIds(ids => new Set(xor([...ids], [id]))),
+    [],
+  );
+  const openPhoto = useCallback(
+    ({ id }) =>
+      navigation.navigate('SitePhotoViewer', {
+        leadId,
+        photoId: id,
+        ...(stage && { stage }),
+      }),
+    [navigation, leadId, stage],
+  );
 
   const selectModeProps = {
     title: `${selectedPhotos.length} selected`,
