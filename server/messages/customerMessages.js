@@ -29,11 +29,10 @@ const listRecipientIds = async (context, thread) => {
     .map(viewer => viewer.id);
 };
 
-/** Pass `shouldNotify: false` when the caller sends its own notification. */
 export const postCustomerMessage = async (
   context,
   thread,
-  { id, body, photoIds, shouldNotify = true },
+  { id, body, photoIds },
 ) => {
   const message = await appendMessage(
     context,
@@ -41,13 +40,11 @@ export const postCustomerMessage = async (
     { id, sender: 'customer', body, photoIds },
   );
   await markMessageUnread(context, message);
-  if (shouldNotify) {
-    await notifyUsers(context, {
-      userIds: await listRecipientIds(context, thread),
-      kind: 'customer_message',
-      title: `Message from ${thread.name}`,
-      body: buildPreview(message),
-      path: `/threads/${thread.id}`,
-    });
-  }
+  await notifyUsers(context, {
+    userIds: await listRecipientIds(context, thread),
+    kind: 'customer_message',
+    title: `Message from ${thread.name}`,
+    body: buildPreview(message),
+    path: `/threads/${thread.id}`,
+  });
 };

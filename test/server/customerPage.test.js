@@ -102,7 +102,7 @@ describe('content', () => {
       ...buildTimeRange('09:00', '10:00', '2040-03-15'),
     });
     const html = await fetchText();
-    assert.match(html, /Thursday, Mar 15 at 9:00 AM CDT/);
+    assert.match(html, /Thu, Mar 15 at 9:00 AM CDT/);
     assert.doesNotMatch(html, /Dog bites/);
   });
 

@@ -81,7 +81,7 @@ figure {
   align-items: center;
   gap: 0.5rem;
   min-height: 3rem;
-  padding: 0.25rem 0;
+  padding: 0.5rem 0;
   color: var(--title);
   text-decoration: none;
 }

@@ -14,7 +14,10 @@ import Row from '../common/Row';
 import Text from '../common/Text';
 
 const AttachmentCard = ({ message }) => {
-  const { label, amount } = message.attachment;
+  const { kind, label, amount } = message.attachment;
+  const amountText = amount && formatMoney(amount);
+  // Only a quote's label is short enough to share a line with its amount.
+  const isSingleLine = kind === 'quote';
   const { api } = useAccount();
   const { clipboard, share } = useDevice();
   const openAttachment = useOpenAttachment(message.attachment);
@@ -34,7 +37,8 @@ const AttachmentCard = ({ message }) => {
       <ListRow
         icon="file-document-outline"
         title={label}
-        trailing={amount && <Text variant="strong">{formatMoney(amount)}</Text>}
+        detail={isSingleLine ? null : amountText}
+        trailing={isSingleLine && <Text variant="strong">{amountText}</Text>}
         onPress={openAttachment}
       />
       <Row wraps style={styles.actions}>
