@@ -14,8 +14,9 @@ const matchAssignee = (viewer, lead) =>
 const matchSellerOrCrew = (viewer, job) =>
   sql`(${job}.sold_by_id = ${viewer.id} OR ${job}.crew_ids @> ARRAY[${viewer.id}]::uuid[])`;
 
+// OFFSET 0 keeps the subquery correlated; otherwise PostgreSQL hashes every lead of the company.
 const existsLead = condition =>
-  sql`EXISTS (SELECT FROM leads access_lead WHERE access_lead.company_id = t.company_id AND ${condition})`;
+  sql`EXISTS (SELECT FROM leads access_lead WHERE access_lead.company_id = t.company_id AND ${condition} OFFSET 0)`;
 
 const existsOwnLead = (viewer, condition) =>
   existsLead(sql`${condition} AND ${matchAssignee(viewer, sql`access_lead`)}`);

@@ -1,7 +1,10 @@
 // Formik bound to a domain schema. `onSubmit` receives normalized values; an error that it
 // throws is shown beside its field when the form has that field, and as a toast otherwise.
 import { getIn, setIn, setNestedObjectValues, useFormik } from 'formik';
-import { InputError, validateInput } from '../../domain/validation';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { tryValidateInput } from '../../domain/listField';
+import { validateInput } from '../../domain/validation';
 import { showError } from '../services/feedback';
 import { useAction } from './useAction';
 
@@ -13,20 +16,18 @@ const toFormikErrors = fields =>
 
 /** Returns the Formik bag plus `submit(...args)`, which passes `args` on to `onSubmit` after the values. */
 export const useForm = ({ schema, initialValues, onSubmit }) => {
+  // Formik's own validation is asynchronous, and renders the whole form twice per keystroke.
   const formik = useFormik({
     initialValues,
-    validate: values => {
-      try {
-        validateInput(schema, values);
-        return {};
-      } catch (error) {
-        if (error instanceof InputError) {
-          return toFormikErrors(error.fields);
-        }
-        throw error;
-      }
-    },
+    validateOnChange: false,
+    validateOnBlur: false,
   });
+  const validateValues = useLatestCallback(values =>
+    formik.setErrors(toFormikErrors(tryValidateInput(schema, values).fields)),
+  );
+  useEffect(() => {
+    validateValues(formik.values);
+  }, [formik.values, validateValues]);
 
   const showSubmitError = error => {
     const fieldPaths = Object.keys(error.fields ?? {});

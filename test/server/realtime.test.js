@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { io } from 'socket.io-client';
 import { createMember, createOwner } from '../support/accounts.js';
 import { createLead } from '../support/leads.js';
+import { connectSocket } from '../support/sockets.js';
 import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -12,21 +12,6 @@ after(async () => {
   await secondServer.close();
   await server.close();
 });
-
-const connectSocket = async (serverUrl, token) => {
-  const socket = io(serverUrl, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnection: false,
-    forceNew: true,
-  });
-  const collectionNames = [];
-  socket.on('changes', event => collectionNames.push(...event.collections));
-  await new Promise((resolve, reject) =>
-    socket.on('connect', resolve).on('connect_error', reject),
-  );
-  return { socket, collectionNames };
-};
 
 test('a socket with an unknown token is refused', async () => {
   await assert.rejects(connectSocket(server.url, 'unknown'), {

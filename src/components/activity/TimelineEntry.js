@@ -16,7 +16,7 @@ const TimelineEntry = ({ activity: { summary, details, actorId, at } }) => {
       </Text>
       {details.map(({ label, value }, index) => (
         <Text key={index} variant="secondary" color="body" selectable>
-          {label}: {value}
+          {/[?:]$/.test(label) ? label : `${label}:`} {value}
         </Text>
       ))}
       <Text variant="secondary">

@@ -1,5 +1,6 @@
 // A text field of the enclosing form. `kind` selects the keyboard and autofill.
 import { useField } from 'formik';
+import { memo } from 'react';
 import FieldFrame from './FieldFrame';
 import Input from './Input';
 
@@ -24,22 +25,41 @@ const INPUT_PROPS_BY_KIND = {
   money: { inputMode: 'decimal', selectTextOnFocus: true, prefix: '$' },
 };
 
-const TextField = ({ name, label, hint, kind = 'text', ...inputProps }) => {
-  const [{ value }, { touched, error }, { setValue, setTouched }] =
-    useField(name);
-  const visibleError = touched ? error : undefined;
-  return (
-    <FieldFrame label={label} error={visibleError} hint={hint}>
+// Every field reads the form's context, so this keeps a keystroke from rendering the other inputs.
+const FramedInput = memo(
+  ({
+    label,
+    hint,
+    error,
+    kind = 'text',
+    setValue,
+    setTouched,
+    ...inputProps
+  }) => (
+    <FieldFrame label={label} error={error} hint={hint}>
       <Input
         label={label}
-        value={String(value ?? '')}
-        isInvalid={Boolean(visibleError)}
+        isInvalid={Boolean(error)}
         onChangeText={text => setValue(text)}
         onBlur={() => setTouched(true)}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
       />
     </FieldFrame>
+  ),
+);
+
+const TextField = ({ name, ...inputProps }) => {
+  const [{ value }, { touched, error }, { setValue, setTouched }] =
+    useField(name);
+  return (
+    <FramedInput
+      value={String(value ?? '')}
+      error={touched ? error : undefined}
+      setValue={setValue}
+      setTouched={setTouched}
+      {...inputProps}
+    />
   );
 };
 
