@@ -10,6 +10,7 @@ import { InputError } from './validation.js';
 
 const MAX_ANSWER_COUNT = 200;
 const MAX_TOTAL_LENGTH = 100000;
+const MAX_NODE_COUNT = 5000;
 const MAX_NESTING_DEPTH = 10;
 const MAX_LABEL_LENGTH = 200;
 // Control characters other than white space, and unpaired surrogates. PostgreSQL rejects some of them.
@@ -31,26 +32,34 @@ const findQuestion = item =>
       )
     : undefined;
 
-const listLeaves = (node, keys) => {
-  if (keys.length > MAX_NESTING_DEPTH) {
-    throw new InputError({
-      body: `Answers can be nested up to ${MAX_NESTING_DEPTH} levels deep.`,
-    });
-  }
-  if (!isObject(node)) {
-    return [{ keys, value: cleanText(node) }];
-  }
-  if (!Array.isArray(node)) {
-    return Object.entries(node).flatMap(([key, child]) =>
-      listLeaves(child, [...keys, key]),
+const listChildren = node =>
+  Array.isArray(node)
+    ? node.map(item => {
+        const question = findQuestion(item);
+        return question ? [question, item.value ?? item.values] : ['', item];
+      })
+    : Object.entries(node);
+
+const listLeaves = body => {
+  const leaves = [];
+  let nodeCount = 0;
+  const visitNode = (node, keys) => {
+    if (!isObject(node)) {
+      leaves.push({ keys, value: cleanText(node) });
+      return;
+    }
+    nodeCount += (Array.isArray(node) ? node : Object.keys(node)).length;
+    if (nodeCount > MAX_NODE_COUNT || keys.length >= MAX_NESTING_DEPTH) {
+      throw new InputError({
+        body: `A body can hold up to ${MAX_NODE_COUNT.toLocaleString('en-US')} values, nested up to ${MAX_NESTING_DEPTH} levels deep.`,
+      });
+    }
+    listChildren(node).forEach(([key, child]) =>
+      visitNode(child, [...keys, key]),
     );
-  }
-  return node.flatMap(item => {
-    const question = findQuestion(item);
-    return question
-      ? listLeaves(item.value ?? item.values, [...keys, question])
-      : listLeaves(item, [...keys, '']);
-  });
+  };
+  visitNode(body, []);
+  return leaves;
 };
 
 const resolveField = (name, value) => {

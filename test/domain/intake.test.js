@@ -188,6 +188,11 @@ test('a message past the issue limit is kept whole', () => {
 });
 
 for (const [problem, body, expectedMessage] of [
+  [
+    '5,000 blank values',
+    { ...CONTACT, choices: Array(5000).fill('') },
+    /up to 5,000 values/,
+  ],
   ['no name', { phone }, /Name is required/],
   [
     'no phone or e-mail',
