@@ -74,11 +74,9 @@ test('cancelling the picker changes nothing', async () => {
 test('a tap on an editable map places the pin', () => {
   const onPlacePin = jest.fn();
   render(<PinMap pin={null} onPlacePin={onPlacePin} />);
-  screen
-    .UNSAFE_getByType(MapView)
-    .props.onPress({
-      nativeEvent: { coordinate: { latitude: 30.27, longitude: -97.74 } },
-    });
+  screen.UNSAFE_getByType(MapView).props.onPress({
+    nativeEvent: { coordinate: { latitude: 30.27, longitude: -97.74 } },
+  });
   expect(onPlacePin).toHaveBeenCalledWith({ lat: 30.27, lng: -97.74 });
 });
 
@@ -89,4 +87,17 @@ test('a read-only map is fixed on its pin', () => {
     scrollEnabled: false,
     region: { latitude: 30.27, longitude: -97.74 },
   });
+});
+
+test('an editable map moves to a pin that was set from outside it', () => {
+  const animateToRegion = jest
+    .spyOn(MapView.prototype, 'animateToRegion')
+    .mockImplementation(() => {});
+  render(<PinMap pin={null} onPlacePin={jest.fn()} />);
+  screen.rerender(
+    <PinMap pin={{ lat: 30.27, lng: -97.74 }} onPlacePin={jest.fn()} />,
+  );
+  expect(animateToRegion.mock.calls).toMatchObject([
+    [{ latitude: 30.27, longitude: -97.74 }],
+  ]);
 });
