@@ -1,11 +1,14 @@
 // Editing the company profile and its logo.
 import sharp from 'sharp';
 import { companyProfileSchema } from '../../domain/company.js';
+import { pricingDefaultFields } from '../../domain/priceBook.js';
 import { InputError, validatePatch } from '../../domain/validation.js';
 import { getRecord, lockRecord } from '../access/records.js';
 import { updateRow } from '../database/rows.js';
 import { deleteFiles, saveFile } from '../files/fileStore.js';
 import companyCollection from './companyCollection.js';
+
+const companySchema = companyProfileSchema.shape(pricingDefaultFields);
 
 const MIN_LOGO_EDGE = 16;
 const MAX_LOGO_EDGE = 512;
@@ -15,7 +18,7 @@ export const getCompany = context =>
 
 export const updateCompanyProfile = async (context, input) => {
   const company = await getCompany(context);
-  const changes = validatePatch(companyProfileSchema, company, input);
+  const changes = validatePatch(companySchema, company, input);
   await updateRow(context, 'companies', company.id, changes);
   return { ...company, ...changes };
 };

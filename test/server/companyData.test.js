@@ -34,13 +34,21 @@ test('a profile edit changes only the profile fields that were sent', async () =
   await api.patch('/company', {
     phone: '(512) 555-0100',
     timeZone: 'america/denver',
-    taxPct: '9',
+    createdAt: '2001-01-01T00:00:00Z',
   });
   assert.deepEqual(await api.get('/company'), {
     ...company,
     phone: '+15125550100',
     timeZone: 'America/Denver',
   });
+});
+
+test('pricing defaults can be edited with the company', async () => {
+  const { api } = await createOwner(server);
+  assert.equal(
+    (await api.patch('/company', { taxPct: '8.25 %' })).taxPct,
+    '8.250',
+  );
 });
 
 test('a logo is served without sign-in as a PNG of at most 512 pixels', async () => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startMailCatcher } from '../../dev/server/mailCatcher.js';
 import { readConfig } from '../../server/config.js';
+import { createSmtpMailer } from '../../server/mail/smtpMailer.js';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://127.0.0.1/eavesline',
@@ -69,5 +71,18 @@ test('SMTP needs TLS unless its server is on this machine', () => {
   assert.equal(
     readConfigWith({ SMTP_URL: 'smtp://localhost' }).smtp.requireTls,
     false,
+  );
+});
+
+test('the settings for a remote SMTP server send nothing when it offers no TLS', async context => {
+  const mailCatcher = await startMailCatcher();
+  context.after(() => mailCatcher.close());
+  const mailer = createSmtpMailer({
+    ...readConfigWith({}).smtp,
+    url: mailCatcher.url,
+  });
+  await assert.rejects(
+    mailer.sendMail({ to: 'theo@example.com', text: 'Hello' }),
+    { code: 'ETLS' },
   );
 });
