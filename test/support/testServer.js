@@ -13,7 +13,6 @@ export const startTestServer = async ({
   peer,
   config: configOverrides,
   logger = createLogger('error'),
-  onRoute,
 } = {}) => {
   const database = peer?.database ?? (await createTemporaryDatabase());
   const mailCatcher = peer?.mailCatcher ?? (await startMailCatcher());
@@ -31,9 +30,6 @@ export const startTestServer = async ({
     ...configOverrides,
   };
   const app = await buildServer({ pool, mailer, clock, logger, config });
-  if (onRoute) {
-    app.addHook('onRoute', onRoute);
-  }
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   config.publicUrl = url;
 
