@@ -2,9 +2,9 @@
 
 /** A pin is preferred to the address. `platformName` is Platform.OS. */
 export const buildDirectionsUrl = ({ pin, address }, platformName) => {
-  const destination = encodeURIComponent(
-    pin ? `${pin.lat},${pin.lng}` : address,
-  );
+  const destination = pin
+    ? `${pin.lat},${pin.lng}`
+    : encodeURIComponent(address);
   const urlsByPlatform = {
     ios: `https://maps.apple.com/?daddr=${destination}&dirflg=d`,
     android: `geo:0,0?q=${destination}`,

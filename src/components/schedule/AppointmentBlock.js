@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
-    overflow: 'hidden',
     borderLeftWidth: 3,
     borderRadius: radii.field,
   },

@@ -53,7 +53,7 @@ const PersonColumns = ({
         offset: index * columnWidth,
       })}
       initialNumToRender={Math.ceil(width / columnWidth)}
-      windowSize={3}
+      windowSize={2}
     />
   );
 };

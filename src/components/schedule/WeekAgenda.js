@@ -70,7 +70,7 @@ const WeekAgenda = ({ days, today, assigneeId, onOpen, onBook }) => {
         renderSectionHeader={renderHeading}
         renderItem={renderAppointment}
         initialNumToRender={countInitialCells(sections)}
-        windowSize={5}
+        windowSize={3}
       />
     </View>
   );

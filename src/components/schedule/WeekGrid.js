@@ -55,7 +55,7 @@ const WeekGrid = ({ days, today, assigneeId, onOpen, onBook }) => {
         )}
         initialNumToRender={ROWS_PER_BATCH}
         maxToRenderPerBatch={ROWS_PER_BATCH}
-        windowSize={3}
+        windowSize={2}
       />
     </View>
   );
