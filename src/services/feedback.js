@@ -1,5 +1,9 @@
 // App-wide confirmation dialogs, option sheets and toasts. FeedbackHost renders them.
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+
+// iOS cannot present the camera, a share sheet or another Modal until this one is dismissed.
+const MODAL_DISMISSAL_MS = Platform.select({ ios: 100, default: 0 });
 
 export const feedbackStore = createStore(() => ({
   confirmation: null,
@@ -15,7 +19,7 @@ const openPrompt = (slotName, options) =>
         if (feedbackStore.getState()[slotName] === prompt) {
           feedbackStore.setState({ [slotName]: null });
         }
-        resolve(answer);
+        setTimeout(resolve, MODAL_DISMISSAL_MS, answer);
       },
     };
     feedbackStore.getState()[slotName]?.respond(undefined);

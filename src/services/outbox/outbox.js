@@ -101,8 +101,9 @@ export const createOutbox = async ({
         listDependencyIds,
         getOrderKey,
       } = writeTypes[type];
-      const entry = await appendEntry({
-        id: createId(),
+      const id = createId();
+      await appendEntry({
+        id,
         type,
         payload,
         isCreate,
@@ -118,7 +119,7 @@ export const createOutbox = async ({
       });
       flush();
       if (waitForServer) {
-        await throwIfRefused(entry.id);
+        await throwIfRefused(id);
       }
     },
 

@@ -1,6 +1,8 @@
 // The outbox's entries, in a store that is backed by one stored value per entry.
+import keyBy from 'lodash-es/keyBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { createStore } from 'zustand/vanilla';
+import { createSerialRunner } from '../../utils/createSerialRunner';
 
 const ENTRY_PREFIX = 'outbox/';
 
@@ -16,36 +18,39 @@ export const loadOutboxEntries = async accountStorage => {
     })),
   }));
   const listEntries = () => store.getState().entries;
-  const persistEntry = entry =>
-    accountStorage.writeValues({ [ENTRY_PREFIX + entry.id]: entry });
-  let lastAppend = Promise.resolve();
+  const persistEntries = entries =>
+    accountStorage.writeValues(
+      keyBy(entries, entry => ENTRY_PREFIX + entry.id),
+    );
+
+  // Entries that are appended together, such as 100 photos, share one storage write and one render.
+  const unstoredEntries = [];
+  const appender = createSerialRunner(async () => {
+    const firstSequence = Math.max(
+      Date.now(),
+      (listEntries().at(-1)?.sequence ?? 0) + 1,
+    );
+    const entries = unstoredEntries
+      .splice(0)
+      .map((entry, index) => ({ ...entry, sequence: firstSequence + index }));
+    await persistEntries(entries);
+    store.setState({ entries: [...listEntries(), ...entries] });
+  });
 
   return {
     store,
     listEntries,
 
     /** Entries appear in call order, each only after it is stored. Rejects when storing fails. */
-    appendEntry: fields => {
-      const append = lastAppend.then(async () => {
-        const entry = {
-          ...fields,
-          sequence: Math.max(
-            Date.now(),
-            (listEntries().at(-1)?.sequence ?? 0) + 1,
-          ),
-        };
-        await persistEntry(entry);
-        store.setState({ entries: [...listEntries(), entry] });
-        return entry;
-      });
-      lastAppend = append.catch(() => {});
-      return append;
+    appendEntry: entry => {
+      unstoredEntries.push(entry);
+      return appender.run();
     },
 
     updateEntry: async entry => {
       if (listEntries().some(({ id }) => id === entry.id)) {
         // If storing fails, the older stored state replays after a restart, which is idempotent.
-        const persisted = persistEntry(entry).catch(() => {});
+        const persisted = persistEntries([entry]).catch(() => {});
         store.setState({
           entries: listEntries().map(other =>
             other.id === entry.id ? entry : other,
