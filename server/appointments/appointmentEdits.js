@@ -11,7 +11,7 @@ import {
   validatePatch,
 } from '../../domain/validation.js';
 import { createRecordOnce, getRecord } from '../access/records.js';
-import { insertRow, updateRow } from '../database/rows.js';
+import { insertRow, lockRow, updateRow } from '../database/rows.js';
 import { assertVersion } from '../http/errors.js';
 import { markJobScheduled } from '../jobs/jobProgress.js';
 import { advanceLead } from '../leads/leadProgress.js';
@@ -71,7 +71,18 @@ const hasStatusCommand = ({ status, statusChangedAt }, appointment) =>
   status !== undefined &&
   [undefined, appointment.statusChangedAt].includes(statusChangedAt);
 
+// A new type can schedule the job, and jobs are locked before their appointments.
+const lockJobOfAppointment = async (context, id) => {
+  const { jobId } = await getRecord(context, appointmentCollection, id);
+  if (jobId) {
+    await lockRow(context, 'jobs', jobId);
+  }
+};
+
 export const updateAppointment = async (context, id, input) => {
+  if (input.type) {
+    await lockJobOfAppointment(context, id);
+  }
   const appointment = await lockEditableAppointment(context, id);
   assertVersion(appointment, validateInput(versionSchema, input).version);
   const changes = validatePatch(appointmentSchema, appointment, input);

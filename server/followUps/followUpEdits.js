@@ -50,6 +50,14 @@ const assertAssigneeCanSee = async (context, id, assigneeId) => {
   }
 };
 
+const recordOnParent = (context, { jobId, leadId, note }, entry) =>
+  recordActivity(context, {
+    ...entry,
+    entityType: jobId ? 'job' : 'lead',
+    entityId: jobId ?? leadId,
+    details: note ? [{ label: 'About', value: note }] : [],
+  });
+
 export const createFollowUp = (context, input) =>
   createRecordOnce(context, followUpCollection, input, async id => {
     const fields = validateInput(followUpSchema, {
@@ -91,12 +99,9 @@ export const completeFollowUp = async (context, id, input) => {
   }
   const changes = { outcome, completedAt: clampToPast(at, context.now) };
   await updateRow(context, 'follow_ups', id, changes);
-  await recordActivity(context, {
-    entityType: followUp.jobId ? 'job' : 'lead',
-    entityId: followUp.jobId ?? followUp.leadId,
+  await recordOnParent(context, followUp, {
     kind: 'follow_up_completed',
     summary: CALL_OUTCOME_LABELS[outcome] ?? 'Follow-up done',
-    details: followUp.note ? [{ label: 'About', value: followUp.note }] : [],
     at: changes.completedAt,
   });
   return { ...followUp, ...changes };
@@ -105,6 +110,12 @@ export const completeFollowUp = async (context, id, input) => {
 export const reopenFollowUp = async (context, id) => {
   const followUp = await lockRecord(context, followUpCollection, id);
   const changes = { outcome: null, completedAt: null };
-  await updateRow(context, 'follow_ups', id, changes);
+  if (followUp.completedAt) {
+    await updateRow(context, 'follow_ups', id, changes);
+    await recordOnParent(context, followUp, {
+      kind: 'follow_up_reopened',
+      summary: 'Follow-up reopened',
+    });
+  }
   return { ...followUp, ...changes };
 };
