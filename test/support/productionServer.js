@@ -37,6 +37,12 @@ export const startProductionServer = async () => {
   const directory = await mkdtemp(join(tmpdir(), 'eavesline-'));
   const database = await createTemporaryDatabase();
   const mailCatcher = await startMailCatcher();
+  const releaseResources = () =>
+    Promise.all([
+      mailCatcher.close(),
+      database.drop(),
+      rm(directory, { recursive: true }),
+    ]);
   const port = await findFreePort();
   const url = `https://127.0.0.1:${port}`;
   const child = spawn('npm', ['start', '--silent'], {
@@ -64,7 +70,10 @@ export const startProductionServer = async () => {
       START_TIMEOUT_MS,
     );
   // npm runs the server under a shell, which does not pass signals on.
-  const { pid } = await waitForLog(/^Server listening/);
+  const { pid } = await waitForLog(/^Server listening/).catch(async error => {
+    await releaseResources();
+    throw error;
+  });
 
   /** Sends SIGTERM and resolves to the exit code. */
   const terminate = async () => {
@@ -81,11 +90,7 @@ export const startProductionServer = async () => {
     terminate,
     close: async () => {
       await terminate();
-      await Promise.all([
-        mailCatcher.close(),
-        database.drop(),
-        rm(directory, { recursive: true }),
-      ]);
+      await releaseResources();
     },
   };
 };
