@@ -1,4 +1,5 @@
 // Turns a PDF description into a pdfmake document: letterhead, blocks and page footer.
+import { layOutFacts, layOutOptions } from './panelBlocks.js';
 import {
   COLORS,
   CONTENT_WIDTH,
@@ -8,12 +9,7 @@ import {
   STYLES,
 } from './pdfTheme.js';
 import { layOutPhotos, layOutSignature } from './pictureBlocks.js';
-import {
-  layOutFacts,
-  layOutOptions,
-  layOutTable,
-  layOutTotals,
-} from './tableBlocks.js';
+import { layOutTable, layOutTotals } from './tableBlocks.js';
 
 const LOGO_BOX = [180, 52];
 const TITLE_WIDTH = 190;

@@ -51,3 +51,7 @@ export const drawRule = ({
     { type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth, lineColor },
   ],
 });
+
+// Widths are explicit, because pdfmake widens a `*` column past the page to fit one long word.
+export const divideWidth = (width, columnCount, padding) =>
+  width / columnCount - 2 * padding;

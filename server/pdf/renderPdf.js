@@ -1,26 +1,13 @@
 // Renders a plain description as a PDF on the company's letterhead.
 import { create as formatContentDisposition } from 'content-disposition';
 import keyBy from 'lodash-es/keyBy.js';
-import { Piscina } from 'piscina';
 import sql from 'sql-template-tag';
 import { formatPhone } from '../../domain/phones.js';
 import { describeSignature } from '../../domain/signatures.js';
-import { MINUTE_MS } from '../../domain/time.js';
 import { readFile } from '../files/fileStore.js';
+import { renderOnWorker } from './workerPool.js';
 
 export const LONG_DATE_FORMAT = 'MMMM D, YYYY';
-
-// Aborting ends the thread, so one document cannot hold the pool.
-const RENDER_TIMEOUT_MS = MINUTE_MS;
-
-// Threads start on demand, and an idle one does not keep the process alive.
-const workerPool = new Piscina({
-  filename: new URL('./pdfWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: MINUTE_MS,
-  resourceLimits: { maxOldGenerationSizeMb: 512 },
-});
 
 const describeCompany = ({ name, address, phone, licenseNumber }) => ({
   name,
@@ -82,17 +69,12 @@ export const renderPdf = async (context, description) => {
     signature:
       signature && describeSignature(signature, context.company.timeZone),
   });
-  return Buffer.from(
-    await workerPool.run(
-      {
-        ...description,
-        company: describeCompany(context.company),
-        blocks: blocks.map(resolveBlock),
-        images,
-      },
-      { signal: AbortSignal.timeout(RENDER_TIMEOUT_MS) },
-    ),
-  );
+  return renderOnWorker(context, {
+    ...description,
+    company: describeCompany(context.company),
+    blocks: blocks.map(resolveBlock),
+    images,
+  });
 };
 
 export const sendPdf = (reply, content, filename) =>

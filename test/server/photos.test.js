@@ -80,8 +80,8 @@ test('a large photo is shrunk and given a thumbnail', async () => {
   assert.equal((await readMetadata(photo, 'thumbnail')).width, 480);
 });
 
-for (const format of ['png', 'webp', 'gif']) {
-  test(`a ${format} file named .jpg is accepted`, async () => {
+for (const format of ['png', 'webp', 'gif', 'avif']) {
+  test(`${format} content in a .jpg file is accepted`, async () => {
     const content = await createImage({ width: 64, height: 48 })
       .toFormat(format)
       .toBuffer();
