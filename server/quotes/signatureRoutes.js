@@ -1,12 +1,9 @@
 import omit from 'lodash-es/omit.js';
 import { handleRead, handleWrite } from '../http/handlers.js';
-import {
-  acceptSignature,
-  dismissSignature,
-  signQuoteInPerson,
-} from './inPersonSigning.js';
+import { signQuoteInPerson } from './inPersonSigning.js';
 import { sendSignedCopy } from './quoteDocuments.js';
 import { getQuote } from './quoteQueries.js';
+import { acceptSignature, dismissSignature } from './signatureConflicts.js';
 import { getSignature } from './signatureStore.js';
 
 const SIGNATURE_PATH = '/quotes/:id/signatures/:signatureId';
