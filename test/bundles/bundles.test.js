@@ -16,8 +16,13 @@ const UNSHIPPED_PATTERN = /^(dev|test|bench)\//;
 const runCommand = (command, args) =>
   promisify(execFile)(command, args, { maxBuffer: Infinity });
 
+// A larger young generation cuts the garbage collection that Babel causes.
 const runReactNative = (...args) =>
-  runCommand(process.execPath, ['node_modules/react-native/cli.js', ...args]);
+  runCommand(process.execPath, [
+    '--max-semi-space-size=128',
+    'node_modules/react-native/cli.js',
+    ...args,
+  ]);
 
 const readJson = async path => JSON.parse(await readFile(path, 'utf8'));
 const toProjectPath = path => relative('.', path).replaceAll('\\', '/');
