@@ -7,6 +7,7 @@ import { useCompany } from '../../hooks/useAccount';
 import { useCallContact } from '../../hooks/useCallContact';
 import { useOpenThread } from '../../hooks/useOpenThread';
 import { useCachedRecord } from '../../hooks/useRecords';
+import { showToast } from '../../services/feedback';
 import ActionTile from '../common/ActionTile';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
@@ -26,7 +27,13 @@ const AppointmentSummaryCard = ({ appointment }) => {
       icon: 'phone',
       label: 'Call',
       onPress: () =>
-        callContact({ phone, leadId, customerId, name: contactName }),
+        callContact({
+          phone,
+          leadId,
+          // The server logs a customer's call only for those who may see the customer.
+          customerId: appointment.canMessage ? customerId : null,
+          name: contactName,
+        }),
     },
     appointment.canMessage && {
       icon: 'message-text',
@@ -44,7 +51,10 @@ const AppointmentSummaryCard = ({ appointment }) => {
       !leadId && {
         icon: 'file-document-edit',
         label: 'Create quote',
-        onPress: () => navigation.navigate('LeadForm', { customerId }),
+        onPress: () => {
+          navigation.navigate('LeadForm', { customerId });
+          showToast('Save the project as a lead, then quote it');
+        },
       },
   ].filter(Boolean);
 
