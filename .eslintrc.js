@@ -23,7 +23,7 @@ const PHONE_ONLY_PACKAGES = [
 ];
 
 const IMPORT_ZONES = [
-  { target: SHIPPED_PATHS, from: ['./dev', './test', './bench'] },
+  { target: SHIPPED_PATHS, from: ['./dev', './test', './bench', './drill'] },
   { target: './domain', from: ['./src', './server', './web'] },
   { target: './server', from: ['./src', './web'] },
   { target: './src', from: ['./server', './web'] },
@@ -66,7 +66,14 @@ module.exports = {
   overrides: [
     { files: ['test/app/**'], env: { jest: true } },
     {
-      files: ['server/**', 'dev/server/**', 'test/**', 'bench/**', '*.mjs'],
+      files: [
+        'server/**',
+        'dev/server/**',
+        'test/**',
+        'bench/**',
+        'drill/**',
+        '*.mjs',
+      ],
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
