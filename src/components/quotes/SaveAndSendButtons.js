@@ -41,7 +41,7 @@ const SaveAndSendButtons = ({ saveQuote, isSaving, isUnchangedSinceSent }) => {
             },
       )}
       {renderButton({
-        label: isUnchangedSinceSent ? 'Send again' : 'Send',
+        label: isUnchangedSinceSent ? 'Resend' : 'Send',
         variant: 'primary',
         icon: isOnline ? 'send' : 'cloud-off-outline',
         afterSave: sendToCustomer,
