@@ -2,6 +2,8 @@
 import { createSerialRunner } from '../../utils/createSerialRunner';
 import { listUnblockedEntries, recordFailedAttempt } from './outboxRules';
 
+const OUTAGE_RETRY_DELAY_MS = 5000;
+
 export const createOutboxSender = ({
   api,
   device,
@@ -32,6 +34,10 @@ export const createOutboxSender = ({
       });
       return { ...entry, state: 'sent' };
     } catch (error) {
+      // An outage of the whole server is not this write's failure.
+      if (error.status >= 500 && !(await checkServerReachable())) {
+        return { ...entry, retryAtMs: Date.now() + OUTAGE_RETRY_DELAY_MS };
+      }
       const isOffline =
         error.code === 'unreachable' && !(await checkServerReachable());
       return isOffline || error.status === 401
