@@ -1,7 +1,6 @@
 /* eslint-env jest */
 // Renders the root component that the entry points register, on the phone's device services and a scripted feed.
 import './nativeModules';
-import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   cleanupAsync,
@@ -29,14 +28,6 @@ const COMPANY = {
   name: 'Reyes Roofing',
   timeZone: 'America/Chicago',
 };
-
-// react-query's five-minute garbage collection timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 const appStateListeners = new Set();
 AppState.addEventListener.mockImplementation((eventName, listener) => {
