@@ -57,6 +57,7 @@ export const photoWrites = {
   },
 
   'photo.update': {
+    isBulk: true,
     describe: (payload, records) =>
       `Changes to a photo${describeSite(payload, records)}`,
     getLinkPath: getSitePhotosPath,
@@ -70,6 +71,7 @@ export const photoWrites = {
   },
 
   'photo.delete': {
+    isBulk: true,
     describe: (payload, records) =>
       `Delete a photo${describeSite(payload, records)}`,
     getLinkPath: getSitePhotosPath,
