@@ -1,20 +1,11 @@
 // Names the company's time zone when the device's clock shows another time.
-import { toZonedMoment } from '../../../domain/time';
-import { useCompany } from '../../hooks/useAccount';
+import { useTimeZoneLabel } from '../../hooks/useTimeZoneLabel';
 import Notice from '../common/Notice';
 
 const TimeZoneNotice = () => {
-  const { timeZone } = useCompany();
-  const now = new Date();
-  const companyTime = toZonedMoment(now, timeZone);
-  const city = timeZone.split('/').pop().replace(/_/g, ' ');
+  const label = useTimeZoneLabel();
   return (
-    companyTime.utcOffset() !== -now.getTimezoneOffset() && (
-      <Notice
-        icon="web-clock"
-        message={`Times are in ${city} time (${companyTime.zoneAbbr()}).`}
-      />
-    )
+    label && <Notice icon="web-clock" message={`Times are in ${label}.`} />
   );
 };
 

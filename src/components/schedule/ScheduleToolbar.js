@@ -39,18 +39,20 @@ const ScheduleToolbar = ({
           />
         </Columns>
       </View>
-      <Row wraps style={[styles.navigation, isWide && styles.fill]}>
+      <Row wraps style={isWide && styles.fill}>
         <WeekNavigator date={date} onChange={onChangeDate} />
         {filters.scope === 'team' && (
-          <FilterChip
-            label="Person"
-            value={filters.personId}
-            options={[
-              { value: null, label: 'Everyone' },
-              ...users.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            onChange={personId => onChangeFilters({ ...filters, personId })}
-          />
+          <View style={styles.personFilter}>
+            <FilterChip
+              label="Person"
+              value={filters.personId}
+              options={[
+                { value: null, label: 'Everyone' },
+                ...users.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              onChange={personId => onChangeFilters({ ...filters, personId })}
+            />
+          </View>
         )}
       </Row>
     </View>
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   wideSwitches: { width: 340 },
-  navigation: { justifyContent: 'space-between', rowGap: 0 },
+  personFilter: { flex: 1, minWidth: 84, alignItems: 'flex-end' },
   fill: { flex: 1 },
 });
 

@@ -3,7 +3,6 @@ import pickBy from 'lodash-es/pickBy.js';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate, toLocalDate } from '../../../domain/time';
-import TimeZoneNotice from '../../components/appointments/TimeZoneNotice';
 import IconButton from '../../components/common/IconButton';
 import TabScreen from '../../components/layout/TabScreen';
 import DayStrip from '../../components/schedule/DayStrip';
@@ -17,12 +16,14 @@ import { useAccount, useCompany } from '../../hooks/useAccount';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useNow } from '../../hooks/useNow';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
+import { useTimeZoneLabel } from '../../hooks/useTimeZoneLabel';
 
 const MIN_GRID_WIDTH = 760;
 const DEFAULT_FILTERS = { view: 'day', scope: 'mine', personId: null };
 
 const ScheduleScreen = ({ navigation }) => {
   const { userId } = useAccount();
+  const timeZoneLabel = useTimeZoneLabel();
   const now = useNow();
   const today = toLocalDate(now, useCompany().timeZone);
   const windowSize = useWindowDimensions();
@@ -54,7 +55,9 @@ const ScheduleScreen = ({ navigation }) => {
   return (
     <TabScreen
       title="Schedule"
-      subtitle={formatDate(date, 'MMMM YYYY')}
+      subtitle={[formatDate(date, 'MMMM YYYY'), timeZoneLabel]
+        .filter(Boolean)
+        .join(' · ')}
       actions={
         <>
           {date !== today && (
@@ -75,16 +78,13 @@ const ScheduleScreen = ({ navigation }) => {
       }
     >
       <View onLayout={onLayout} style={styles.body}>
-        <View style={styles.controls}>
-          <TimeZoneNotice />
-          <ScheduleToolbar
-            filters={filters}
-            date={date}
-            isWide={isWide}
-            onChangeFilters={setFilters}
-            onChangeDate={setChosenDate}
-          />
-        </View>
+        <ScheduleToolbar
+          filters={filters}
+          date={date}
+          isWide={isWide}
+          onChangeFilters={setFilters}
+          onChangeDate={setChosenDate}
+        />
         {filters.view === 'day' ? (
           <>
             <DayStrip
@@ -121,7 +121,6 @@ const ScheduleScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   body: { flex: 1, padding: spacing.lg, paddingBottom: spacing.xs },
-  controls: { gap: spacing.sm },
 });
 
 export default ScheduleScreen;

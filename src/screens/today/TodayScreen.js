@@ -59,10 +59,15 @@ const TodayScreen = ({ navigation }) => {
           </Columns>
         </View>
         <TimeZoneNotice />
-        <TodayAppointmentsCard today={localTime.format(DATE_FORMAT)} />
-        <FirstRunChecklist />
-        <FollowUpCountsCard now={now} />
-        <CallNextCard now={now} />
+        <Columns minColumnWidth={360}>
+          <TodayAppointmentsCard today={localTime.format(DATE_FORMAT)} />
+          <View style={styles.tasks}>
+            {' '}
+            <FollowUpCountsCard now={now} />
+            <CallNextCard now={now} />
+            <FirstRunChecklist />
+          </View>
+        </Columns>
       </ScrollBody>
     </TabScreen>
   );
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
   body: { marginTop: -HEADER_OVERLAP },
   // Cancels the body's top padding.
   counts: { marginTop: -spacing.lg },
+  tasks: { gap: spacing.md },
 });
 
 export default TodayScreen;
