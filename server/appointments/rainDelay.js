@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy.js';
 import uniqBy from 'lodash-es/uniqBy.js';
 import sql from 'sql-template-tag';
 import { isAppointmentOpen } from '../../domain/appointments.js';
-import { rainDelaySchema } from '../../domain/installs.js';
+import { rainDelaySchema } from '../../domain/installDelays.js';
 import { clampToPast, formatInstant } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { HttpError } from '../http/errors.js';

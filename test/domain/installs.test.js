@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   listDelayMoves,
-  listWorkingDates,
-  planInstallAppointments,
   planRainDelay,
   suggestRainDelay,
+} from '../../domain/installDelays.js';
+import {
+  listWorkingDates,
+  planInstallAppointments,
   WORK_WEEK_LABELS,
 } from '../../domain/installs.js';
 import { addDays } from '../../domain/time.js';

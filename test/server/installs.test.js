@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { listDelayMoves, planRainDelay } from '../../domain/installs.js';
+import { listDelayMoves, planRainDelay } from '../../domain/installDelays.js';
 import { addDays, toLocalDate } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import {

@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { isAppointmentOpen } from '../../../domain/appointments';
 import {
-  groupByStartDate,
   listDelayMoves,
   planRainDelay,
   rainDelayFormSchema,
   suggestRainDelay,
-  WORK_WEEK_LABELS,
-} from '../../../domain/installs';
+} from '../../../domain/installDelays';
+import { groupByStartDate, WORK_WEEK_LABELS } from '../../../domain/installs';
 import { formatDate, toLocalDate } from '../../../domain/time';
 import AppointmentLoadStatus from '../../components/appointments/AppointmentLoadStatus';
 import RainDelayPreview from '../../components/appointments/RainDelayPreview';
