@@ -59,7 +59,8 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER refresh_jobs AFTER UPDATE OF name, phone, email, search_text ON customers
+-- Triggers fire in name order, and jobs must be locked before appointments.
+CREATE TRIGGER copy_to_jobs AFTER UPDATE OF name, phone, email, search_text ON customers
 FOR EACH ROW EXECUTE FUNCTION refresh_customer_jobs();
 
 -- A job grants access to records that belong to its lead, such as the thread and the customer.
