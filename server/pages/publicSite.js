@@ -27,6 +27,8 @@ const sendErrorPage = (error, request, reply) => {
 
 export const registerPublicSite = async site => {
   site.setErrorHandler(sendErrorPage);
+  // Pages take only form bodies, so a field that reaches a template is never an object.
+  site.removeContentTypeParser(['application/json', 'text/plain']);
   site.register(fastifyFormBody);
   site.register(fastifyStatic, {
     root: fileURLToPath(new URL('static', import.meta.url)),

@@ -166,3 +166,12 @@ test('an address past the upload limit is refused before its body is validated',
     429,
   );
 });
+
+test('a page refuses a JSON body', async () => {
+  const response = await fetch((await createWebsite()).formUrl, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(EMERGENCY_REQUEST),
+  });
+  assert.equal(response.status, 415);
+});
