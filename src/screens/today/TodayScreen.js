@@ -62,7 +62,6 @@ const TodayScreen = ({ navigation }) => {
         <Columns minColumnWidth={360}>
           <TodayAppointmentsCard today={localTime.format(DATE_FORMAT)} />
           <View style={styles.tasks}>
-            {' '}
             <FollowUpCountsCard now={now} />
             <CallNextCard now={now} />
             <FirstRunChecklist />
