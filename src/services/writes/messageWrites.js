@@ -32,6 +32,7 @@ const insertMessageLocally = (draft, fields, { userId, at }) => {
 
 export const messageWrites = {
   'message.send': {
+    isShownWhenRefused: true,
     describe: ({ threadId, internal, body, photoIds }, records) =>
       `${internal ? 'Team-only note about' : 'Message to'} ${getContactName(records, threadId)}: ${buildPreview({ body, photoIds })}`,
     getLinkPath: ({ threadId }) => `/threads/${threadId}`,

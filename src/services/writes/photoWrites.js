@@ -33,6 +33,7 @@ const buildUploadRequest = async (
 export const photoWrites = {
   // Not `isCreate`: discarding a refused photo must keep the message or change order that lists it.
   'photo.upload': {
+    isShownWhenRefused: true,
     isBulk: true,
     describe: (payload, records) => `Photo${describeSite(payload, records)}`,
     getLinkPath: payload =>
