@@ -27,32 +27,38 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
 
   // What screens read: `{ [collectionName]: { [id]: record } }`, with the outbox laid over it.
   const recordStore = createStore(() => ({}));
+  const applyEntries = (records, entries) =>
+    applyOutboxEntries(records, entries, { writeTypes, userId });
   let lastInputs = {};
   const refreshRecordStore = () => {
     const { records } = workingSet.getState();
     const { entries } = outbox.store.getState();
     if (records !== lastInputs.records || entries !== lastInputs.entries) {
       lastInputs = { records, entries };
-      recordStore.setState(
-        applyOutboxEntries(records, entries, { writeTypes, userId }),
-        true,
-      );
+      recordStore.setState(applyEntries(records, entries), true);
     }
   };
 
+  const onSaveError = error => synchronizer.store.setState({ error });
   const [messageDrafts, workingSet, outbox] = await Promise.all([
-    loadMessageDrafts(storage),
+    loadMessageDrafts(storage, onSaveError),
     createWorkingSet({
       queryClient,
       accountStorage: storage,
       onChange: refreshRecordStore,
-      onSaveError: error => synchronizer.store.setState({ error }),
+      onSaveError,
     }),
     createOutbox({
       api,
       device,
       accountStorage: storage,
+      tabChannel: device.openTabChannel?.(`outbox/${userId}`),
       writeTypes,
+      describeEntry: entry =>
+        writeTypes[entry.type].describe(
+          entry.payload,
+          applyEntries(recordStore.getState(), [entry]),
+        ),
       onSent: () => synchronizer.sync(),
     }),
   ]);

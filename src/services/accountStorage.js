@@ -29,6 +29,9 @@ export const createAccountStorage = (storage, userId) => {
   // `<name>#count` holds the number of chunks, and `<name>#<index>` each chunk.
   const getKey = (name, suffix) => `${keyPrefix}${name}#${suffix}`;
 
+  const getName = key => key.slice(keyPrefix.length, key.lastIndexOf('#'));
+  const chunkCountsByName = new Map();
+
   const listKeys = async prefix =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
@@ -38,14 +41,20 @@ export const createAccountStorage = (storage, userId) => {
       const entries = {};
       for (const [name, value] of Object.entries(valuesByName)) {
         const text = serializeValue(value);
-        const offsets = range(0, text.length, CHUNK_LENGTH);
-        entries[getKey(name, 'count')] = String(offsets.length);
-        offsets.forEach((offset, index) => {
+        const chunkCount = Math.ceil(text.length / CHUNK_LENGTH);
+        entries[getKey(name, 'count')] = String(chunkCount);
+        // A value that shrank has its surplus chunks overwritten with empty text.
+        const maxChunkCount = Math.max(
+          chunkCount,
+          chunkCountsByName.get(name) ?? 0,
+        );
+        chunkCountsByName.set(name, maxChunkCount);
+        for (const index of range(maxChunkCount)) {
           entries[getKey(name, index)] = text.slice(
-            offset,
-            offset + CHUNK_LENGTH,
+            index * CHUNK_LENGTH,
+            (index + 1) * CHUNK_LENGTH,
           );
-        });
+        }
       }
       return storage.setMany(entries).catch(cause => {
         throw new StorageError(cause);
@@ -56,22 +65,24 @@ export const createAccountStorage = (storage, userId) => {
     readValues: async namePrefix => {
       const keys = await listKeys(keyPrefix + namePrefix);
       const entries = await storage.getMany(keys);
-      const names = keys
-        .filter(key => key.endsWith('#count'))
-        .map(key => key.slice(keyPrefix.length, key.lastIndexOf('#')));
+      const names = keys.filter(key => key.endsWith('#count')).map(getName);
       return Object.fromEntries(
         names.map(name => {
           const chunks = range(Number(entries[getKey(name, 'count')])).map(
             index => entries[getKey(name, index)],
           );
+          chunkCountsByName.set(name, chunks.length);
           return [name, JSON.parse(chunks.join(''))];
         }),
       );
     },
 
-    removeValue: async name =>
-      storage.removeMany(await listKeys(getKey(name, ''))),
-    removeValues: async namePrefix =>
+    removeValues: async names => {
+      const nameSet = new Set(names);
+      const keys = await listKeys(keyPrefix);
+      await storage.removeMany(keys.filter(key => nameSet.has(getName(key))));
+    },
+    removeValuesByPrefix: async namePrefix =>
       storage.removeMany(await listKeys(keyPrefix + namePrefix)),
     clear: async () => storage.removeMany(await listKeys(userPrefix)),
   };

@@ -1,10 +1,13 @@
 // The one axios client. Its methods resolve to the response body and reject with an ApiError.
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
 export const API_PATH = '/api/v1';
 const REQUEST_TIMEOUT_MS = 20000;
 const SLOW_REQUEST_THRESHOLD_MS = 600;
+// Replaces an answer that is not the API's JSON. A proxy's maintenance page must neither
+// acknowledge a write with its 200 nor refuse one with its 404.
+const BAD_GATEWAY_RESPONSE = { status: 502 };
 
 export class ApiError extends Error {
   /** `response` is undefined when the server did not answer; `status` is then null. */
@@ -24,6 +27,14 @@ export class ApiError extends Error {
   }
 }
 
+const toApiError = ({ response, code }) => {
+  const error = new ApiError(
+    response && (response.data?.code ? response : BAD_GATEWAY_RESPONSE),
+  );
+  error.isTimeout = code === AxiosError.ETIMEDOUT;
+  return error;
+};
+
 /** Requests with `isBackground: true` in their config never show the slow-call spinner. */
 export const createApiClient = ({
   serverUrl,
@@ -37,6 +48,7 @@ export const createApiClient = ({
     timeout: REQUEST_TIMEOUT_MS,
     headers: authHeaders,
     adapter: httpAdapter,
+    transitional: { clarifyTimeoutError: true },
   });
   const store = createStore(() => ({ isOnline: true, slowRequestCount: 0 }));
   const addSlowRequests = delta =>
@@ -55,12 +67,15 @@ export const createApiClient = ({
     try {
       const { data } = await client.request(config);
       store.setState({ isOnline: true });
+      if (typeof data !== 'object') {
+        throw new ApiError(BAD_GATEWAY_RESPONSE);
+      }
       return data;
     } catch (cause) {
       if (!axios.isAxiosError(cause) || axios.isCancel(cause)) {
         throw cause;
       }
-      const error = new ApiError(cause.response);
+      const error = toApiError(cause);
       store.setState({ isOnline: error.status !== null });
       if (error.status === 401) {
         onUnauthorized?.(error);

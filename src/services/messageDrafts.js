@@ -1,7 +1,6 @@
 // What is typed in each thread's composer, kept across restarts. A draft is `{ body, photos, internal }`.
 import { createStore } from 'zustand/vanilla';
 import { createSerialRunner } from '../utils/createSerialRunner';
-import { showError } from './feedback';
 
 const STORAGE_NAME = 'messageDrafts';
 export const EMPTY_DRAFT = { body: '', photos: [], internal: false };
@@ -9,7 +8,7 @@ export const EMPTY_DRAFT = { body: '', photos: [], internal: false };
 export const isDraftBlank = ({ body, photos }) =>
   body.trim() === '' && photos.length === 0;
 
-export const loadMessageDrafts = async accountStorage => {
+export const loadMessageDrafts = async (accountStorage, onSaveError) => {
   const storedValues = await accountStorage.readValues(STORAGE_NAME);
   /** `{ [threadId]: draft }` */
   const store = createStore(() => storedValues[STORAGE_NAME] ?? {});
@@ -20,13 +19,7 @@ export const loadMessageDrafts = async accountStorage => {
   const getDraft = threadId => store.getState()[threadId] ?? EMPTY_DRAFT;
   const setDraft = (threadId, draft) => {
     store.setState({ [threadId]: draft });
-    saver.run().catch(cause =>
-      showError(
-        new Error('Your draft can’t be kept: the device’s storage is full.', {
-          cause,
-        }),
-      ),
-    );
+    saver.run().catch(onSaveError);
   };
 
   return {

@@ -1,6 +1,8 @@
 // Who is signed in on this device. `status` is 'loading', 'signedOut', 'signedIn' or 'failed'.
 import { createStore } from 'zustand/vanilla';
+import { createSerialRunner } from '../utils/createSerialRunner';
 import { openAccount } from './account';
+import { createAccountStorage } from './accountStorage';
 import { createApiClient } from './apiClient';
 import { removePersistedRecords } from './sync/recordPersistence';
 import { startSyncTriggers } from './sync/syncTriggers';
@@ -16,6 +18,15 @@ export const createSession = device => {
     hasSignedOut: false,
   }));
 
+  // Browser tabs share the stored session, so each tells the others when it changes.
+  const tabChannel = device.openTabChannel?.('session');
+
+  const eraseUserData = userId =>
+    Promise.all([
+      createAccountStorage(device.storage, userId).clear(),
+      device.photoFiles.removeAll(userId),
+    ]);
+
   const closeAccount = async (
     account,
     { shouldKeepUnsentWork, notice = null },
@@ -27,15 +38,13 @@ export const createSession = device => {
     try {
       await account.stop();
       await device.storage.removeItem(ACTIVE_ACCOUNT_KEY);
+      tabChannel?.postMessage(null);
       await Promise.all([
         device.tokenStore.clearToken(),
         device.fileCache.clear(),
-        ...(shouldKeepUnsentWork
-          ? [removePersistedRecords(account.storage)]
-          : [
-              account.storage.clear(),
-              device.photoFiles.removeAll(account.userId),
-            ]),
+        shouldKeepUnsentWork
+          ? removePersistedRecords(account.storage)
+          : eraseUserData(account.userId),
       ]);
     } finally {
       store.setState({ status: 'signedOut', hasSignedOut: true, notice });
@@ -58,26 +67,47 @@ export const createSession = device => {
     account.start(startSyncTriggers);
   };
 
+  const restoreSession = async () => {
+    try {
+      const [storedAccount, token] = await Promise.all([
+        device.storage.getItem(ACTIVE_ACCOUNT_KEY),
+        device.tokenStore.readToken(),
+      ]);
+      if (storedAccount && token) {
+        await activateAccount(token, JSON.parse(storedAccount));
+      } else {
+        store.setState({ status: 'signedOut' });
+      }
+    } catch (error) {
+      console.error('Session restore failed', error);
+      store.setState({ status: 'failed' });
+    }
+  };
+
+  const otherTabFollower = createSerialRunner(async () => {
+    const { account } = store.getState();
+    if (account) {
+      store.setState({ status: 'loading', account: null, hasSignedOut: true });
+      await account.stop();
+    }
+    await restoreSession();
+  });
+  tabChannel?.addEventListener('message', otherTabFollower.run);
+
   return {
     store,
     /** For calls that need no sign-in. */
-    publicApi: createApiClient(device),
+    publicApi: createApiClient({
+      ...device,
+      // A device whose token expired before the account was closed learns of it only at sign-in.
+      onUnauthorized: ({ code, body }) =>
+        code === 'account_closed' && eraseUserData(body.userId),
+    }),
 
     restore: async () => {
-      try {
-        const [storedAccount, token] = await Promise.all([
-          device.storage.getItem(ACTIVE_ACCOUNT_KEY),
-          device.tokenStore.readToken(),
-        ]);
-        if (storedAccount && token) {
-          await activateAccount(token, JSON.parse(storedAccount));
-        } else {
-          await device.tokenStore.clearToken();
-          store.setState({ status: 'signedOut' });
-        }
-      } catch (error) {
-        console.error('Session restore failed', error);
-        store.setState({ status: 'failed' });
+      await restoreSession();
+      if (store.getState().status === 'signedOut') {
+        await device.tokenStore.clearToken();
       }
     },
 
@@ -90,6 +120,7 @@ export const createSession = device => {
         ACTIVE_ACCOUNT_KEY,
         JSON.stringify({ user, company }),
       );
+      tabChannel?.postMessage(null);
       await activateAccount(token, { user, company });
     },
 

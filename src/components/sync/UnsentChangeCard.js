@@ -1,9 +1,9 @@
 // One unsent change in plain words: what it is, why it waits, and what can be done about it.
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { formatInstant } from '../../../domain/time';
 import { spacing } from '../../constants/theme';
-import { useAccount, useCompany, useIsOnline } from '../../hooks/useAccount';
+import { useCompany, useIsOnline } from '../../hooks/useAccount';
 import { useOpenPath } from '../../hooks/useOpenPath';
 import { useUnsentEntryActions } from '../../hooks/useUnsentEntryActions';
 import { writeTypes } from '../../services/writes';
@@ -12,41 +12,61 @@ import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
+import Text from '../common/Text';
 import SyncBadge from './SyncBadge';
 
 const STALE_EDIT_MESSAGE =
   'Someone else changed this first. Keep your changes to apply them on top of theirs, or discard yours.';
+const FREE_TEXT_FIELDS = ['body', 'issue', 'notes', 'note', 'caption'];
 
-const UnsentChangeCard = ({ entry }) => {
+const getTypedText = payload => {
+  const fields = payload.changes ?? payload.fields ?? payload;
+  return FREE_TEXT_FIELDS.map(name => fields[name])
+    .filter(Boolean)
+    .join('\n\n');
+};
+
+const describeFailure = ({ error, payload }) =>
+  error.code === 'stale_version' && payload.changes
+    ? STALE_EDIT_MESSAGE
+    : error.message;
+
+/** `isSendable` is false for an entry that failed, or that depends on one that did. */
+const UnsentChangeCard = ({ entry, isSendable }) => {
   const openPath = useOpenPath();
   const { timeZone } = useCompany();
-  const { describe, getLinkPath } = writeTypes[entry.type];
-  const description = useStore(useAccount().recordStore, records =>
-    describe(entry.payload, records),
-  );
-  const linkPath = getLinkPath?.(entry.payload);
+  const linkPath = writeTypes[entry.type].getLinkPath?.(entry.payload);
   const { retryLabel, retryEntry, discardEntry } = useUnsentEntryActions(entry);
-  // While online, a pending entry may already be in flight.
-  const isDiscardable = !useIsOnline() || entry.state === 'failed';
-  const isStaleEdit =
-    entry.error?.code === 'stale_version' && entry.payload.changes;
+  const hasFailed = entry.state === 'failed';
+  // While online, a sendable entry may already be in flight.
+  const isDiscardable = !useIsOnline() || !isSendable;
+  // When the record has been given to someone else, this is the only copy of the text.
+  const typedText = hasFailed ? getTypedText(entry.payload) : '';
 
   return (
     <Card style={styles.card}>
       <ListRow
-        title={description}
+        title={entry.description}
         detail={formatInstant(entry.createdAt, timeZone)}
         onPress={linkPath ? () => openPath(linkPath) : undefined}
       />
-      {entry.state === 'failed' && (
+      {!entry.description.includes(typedText) && (
+        <Text selectable>{typedText}</Text>
+      )}
+      {hasFailed && (
         <Notice
           tone="red"
           icon="alert-circle-outline"
-          message={isStaleEdit ? STALE_EDIT_MESSAGE : entry.error.message}
+          message={describeFailure(entry)}
         />
       )}
+      {!hasFailed && !isSendable && (
+        <Text variant="secondary">
+          Waits for an earlier change that wasn’t sent.
+        </Text>
+      )}
       <Row wraps style={styles.actions}>
-        {entry.state === 'failed' ? (
+        {hasFailed ? (
           <Button label={retryLabel} onPress={retryEntry} />
         ) : (
           <SyncBadge record={{ syncState: entry.state }} />
@@ -62,10 +82,11 @@ const UnsentChangeCard = ({ entry }) => {
 const styles = StyleSheet.create({
   card: {
     marginBottom: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
     gap: spacing.sm,
   },
   actions: { justifyContent: 'space-between' },
 });
 
-export default UnsentChangeCard;
+export default memo(UnsentChangeCard);

@@ -3,6 +3,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/common/EmptyState';
+import { OpenRecordContext } from '../../components/common/OpenRecordMarker';
 import { colors } from '../../constants/theme';
 import { PaneContext, useIsOfficeLayout } from '../../hooks/usePane';
 import { getListRouteIndex } from '../stackRouter';
@@ -49,7 +50,15 @@ const OfficeLayout = ({ state, descriptors, navigation }) => {
             style={stylesByPane[getPane(index)]}
           >
             <PaneContext value={getPane(index)}>
-              {descriptors[route.key].render()}
+              <OpenRecordContext
+                value={
+                  getPane(index) === 'list'
+                    ? state.routes[index + 1]?.params
+                    : undefined
+                }
+              >
+                {descriptors[route.key].render()}
+              </OpenRecordContext>
             </PaneContext>
           </View>
         ))}

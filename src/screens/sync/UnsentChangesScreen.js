@@ -5,12 +5,15 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../../components/common/EmptyState';
 import StackScreen from '../../components/layout/StackScreen';
+import RetryAllButton from '../../components/sync/RetryAllButton';
 import UnsentChangeCard from '../../components/sync/UnsentChangeCard';
 import { spacing } from '../../constants/theme';
 import { useUnsentEntries } from '../../hooks/useUnsentEntries';
+import { listSendableEntries } from '../../services/outbox/outboxRules';
 
 const UnsentChangesScreen = ({ navigation }) => {
-  const entries = sortBy(useUnsentEntries(), entry => entry.state !== 'failed');
+  const entries = useUnsentEntries();
+  const sendableEntries = new Set(listSendableEntries(entries));
   const { bottom } = useSafeAreaInsets();
   return (
     <StackScreen
@@ -19,9 +22,15 @@ const UnsentChangesScreen = ({ navigation }) => {
       isScrollable={false}
     >
       <FlashList
-        data={entries}
+        data={sortBy(entries, entry => entry.state !== 'failed')}
         keyExtractor={entry => entry.id}
-        renderItem={({ item }) => <UnsentChangeCard entry={item} />}
+        renderItem={({ item }) => (
+          <UnsentChangeCard
+            entry={item}
+            isSendable={sendableEntries.has(item)}
+          />
+        )}
+        ListHeaderComponent={<RetryAllButton entries={entries} />}
         contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
         ListEmptyComponent={
           <EmptyState

@@ -1,26 +1,47 @@
 // The one queue for field work: each write is stored, shown at once, and sent when possible.
 import { createId } from '../../utils/createId';
-import { ApiError } from '../apiClient';
 import { loadOutboxEntries } from './outboxEntries';
 import {
-  isRefusal,
+  isEntryRefused,
   listEntriesToDiscard,
   shiftLaterVersions,
 } from './outboxRules';
 import { createOutboxSender } from './outboxSender';
+import { createOutboxWaits, restoreApiError } from './outboxWaits';
 
-const SERVER_RESULT_TIMEOUT_MS = 5000;
+const UNATTEMPTED = { state: 'pending', attemptCount: 0, error: null };
 
+const buildEntry = (type, payload, writeType) => ({
+  ...UNATTEMPTED,
+  id: createId(),
+  type,
+  payload,
+  createdAt: new Date().toISOString(),
+  recordId: payload.id,
+  dependencyIds: writeType.listDependencyIds?.(payload).filter(Boolean) ?? [],
+  impliedIds: writeType.listImpliedIds?.(payload) ?? [],
+  orderKey: writeType.getOrderKey?.(payload) ?? null,
+  isHandOver: Boolean(writeType.isHandOver?.(payload)),
+  isCreate: Boolean(writeType.isCreate),
+  isSilent: Boolean(writeType.isSilent),
+  isSelfContained: Boolean(writeType.isSelfContained),
+  isBulk: Boolean(writeType.isBulk),
+});
+
+/** `describeEntry(entry)` returns the entry's line in the list of unsent changes. */
 export const createOutbox = async ({
   api,
   device,
   accountStorage,
+  tabChannel,
   writeTypes,
+  describeEntry,
   onSent,
 }) => {
-  const outboxEntries = await loadOutboxEntries(accountStorage);
-  const { store, listEntries, appendEntry, updateEntry } = outboxEntries;
-  const { flush, stop } = createOutboxSender({
+  const outboxEntries = await loadOutboxEntries(accountStorage, tabChannel);
+  const { store, listEntries, findUnsentEntry, updateEntry } = outboxEntries;
+  const waits = createOutboxWaits(api, outboxEntries);
+  const sender = createOutboxSender({
     api,
     device,
     writeTypes,
@@ -28,8 +49,6 @@ export const createOutbox = async ({
     updateEntry,
     onSent,
   });
-  const findEntry = entryId =>
-    listEntries().find(entry => entry.id === entryId);
 
   const removeEntries = async entries => {
     await outboxEntries.removeEntries(entries);
@@ -40,137 +59,81 @@ export const createOutbox = async ({
     );
   };
 
-  /** Resolves when no entry matching `predicate` is pending, the app is offline, or `timeoutMs` passes. */
-  const waitWhilePending = (predicate, timeoutMs) =>
-    new Promise(resolve => {
-      const finishWaiting = () => {
-        clearTimeout(timer);
-        unsubscribers.forEach(unsubscribe => unsubscribe());
-        resolve();
-      };
-      const checkEntries = () => {
-        if (
-          !api.store.getState().isOnline ||
-          !listEntries().some(
-            entry => entry.state === 'pending' && predicate(entry),
-          )
-        ) {
-          finishWaiting();
-        }
-      };
-      const timer = setTimeout(finishWaiting, timeoutMs);
-      const unsubscribers = [
-        store.subscribe(checkEntries),
-        api.store.subscribe(checkEntries),
-      ];
-      checkEntries();
-    });
-
   const throwIfRefused = async entryId => {
-    await waitWhilePending(
-      entry => entry.id === entryId,
-      SERVER_RESULT_TIMEOUT_MS,
-    );
-    const entry = findEntry(entryId);
-    if (entry?.state === 'failed' && isRefusal(entry.error)) {
+    await waits.waitForAnswer(entryId);
+    const entry = findUnsentEntry(entryId);
+    if (entry && isEntryRefused(entry)) {
       // The caller still holds the input, so files in the payload are not cleaned up.
       await outboxEntries.removeEntries([entry]);
-      throw new ApiError({
-        status: entry.error.status,
-        data: entry.error.body,
-      });
+      sender.flush();
+      throw restoreApiError(entry.error);
     }
   };
 
+  const shiftVersionsAfter = (entry, offset) =>
+    Promise.all(
+      shiftLaterVersions(listEntries(), entry, offset).map(updateEntry),
+    );
+
   return {
     store,
-    flush,
-    stop,
+    flush: sender.flush,
+    hideEntries: outboxEntries.hideEntries,
     removeEntries,
     listSentEntries: () =>
       listEntries().filter(entry => entry.state === 'sent'),
 
     /**
-     * Resolves once the write is stored. With `waitForServer`, a refusal that arrives within
-     * SERVER_RESULT_TIMEOUT_MS is thrown as an ApiError and the write is withdrawn.
+     * Resolves once the write is stored. With `waitForServer`, a refusal that arrives promptly
+     * is thrown as an ApiError and the write is withdrawn.
      */
     submit: async (type, payload, { waitForServer = false } = {}) => {
-      const {
-        isCreate = false,
-        isSilent = false,
-        listDependencyIds,
-        getOrderKey,
-      } = writeTypes[type];
-      const id = createId();
-      await appendEntry({
-        id,
-        type,
-        payload,
-        isCreate,
-        isSilent,
-        orderKey: getOrderKey?.(payload) ?? null,
-        recordId: payload.id,
-        dependencyIds: listDependencyIds?.(payload).filter(Boolean) ?? [],
-        createdAt: new Date().toISOString(),
-        state: 'pending',
-        attemptCount: 0,
-        retryAtMs: 0,
-        error: null,
+      const entry = buildEntry(type, payload, writeTypes[type]);
+      // Described now, because the record may have left the device by the time the write fails.
+      await outboxEntries.appendEntry({
+        ...entry,
+        description: entry.isSilent ? null : describeEntry(entry),
       });
-      flush();
+      sender.flush();
       if (waitForServer) {
-        await throwIfRefused(id);
+        await throwIfRefused(entry.id);
       }
     },
 
     /** Call before an online-only action on a record. Throws unless its queued writes have all arrived. */
-    waitUntilSent: async recordId => {
-      flush();
-      await waitWhilePending(
-        entry => entry.recordId === recordId,
-        4 * SERVER_RESULT_TIMEOUT_MS,
-      );
-      const unsentEntry = listEntries().find(
-        entry => entry.recordId === recordId && entry.state !== 'sent',
-      );
-      if (unsentEntry) {
-        const { status, body } = unsentEntry.error ?? {};
-        throw new ApiError(status ? { status, data: body } : undefined);
-      }
+    waitUntilSent: recordId => {
+      sender.flush();
+      return waits.waitForDelivery(recordId);
     },
 
     /** `payloadChanges` resolves a conflict, for example with a newer `version`. */
     retry: async (entryId, payloadChanges) => {
-      const entry = findEntry(entryId);
-      const payload = { ...entry.payload, ...payloadChanges };
-      await Promise.all(
-        shiftLaterVersions(
-          listEntries(),
-          entry,
-          payload.version - entry.payload.version,
-        ).map(updateEntry),
-      );
-      await updateEntry({
-        ...entry,
-        payload,
-        state: 'pending',
-        attemptCount: 0,
-        retryAtMs: 0,
-        error: null,
-      });
-      flush();
+      const entry = findUnsentEntry(entryId);
+      if (entry?.state === 'failed') {
+        const payload = { ...entry.payload, ...payloadChanges };
+        await Promise.all([
+          shiftVersionsAfter(entry, payload.version - entry.payload.version),
+          updateEntry({ ...entry, ...UNATTEMPTED, payload }),
+        ]);
+        sender.flush();
+      }
     },
 
     discard: async entryId => {
-      const entry = findEntry(entryId);
-      if (!entry || entry.state === 'sent') {
+      const entry = findUnsentEntry(entryId);
+      if (!entry) {
         throw new Error('That change has already been sent.');
       }
-      await Promise.all(
-        shiftLaterVersions(listEntries(), entry, -1).map(updateEntry),
-      );
-      await removeEntries(listEntriesToDiscard(listEntries(), entry));
-      flush();
+      await Promise.all([
+        shiftVersionsAfter(entry, -1),
+        removeEntries(listEntriesToDiscard(listEntries(), entry)),
+      ]);
+      sender.flush();
+    },
+
+    stop: () => {
+      sender.stop();
+      outboxEntries.closeChannel();
     },
   };
 };

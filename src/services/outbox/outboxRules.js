@@ -1,37 +1,66 @@
 // Ordering and retry rules for outbox entries. An entry's `state` is 'pending', 'failed', or
 // 'sent' (acknowledged, and kept until the change feed has delivered its result).
 const MAX_ATTEMPT_COUNT = 3;
-const RETRY_DELAYS_MS = [2000, 8000];
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-export const isRefusal = ({ status }) =>
+const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 
-const dependsOnAny = (entry, recordIds) =>
-  [entry.recordId, ...entry.dependencyIds].some(id => recordIds.has(id));
+export const isEntryRefused = entry =>
+  entry.state === 'failed' && isRefusal(entry.error);
 
-/**
- * Returns the pending entries that no earlier unsent entry blocks, oldest first. Entries that share
- * an `orderKey` keep their order, except that a failure does not hold up the rest.
- */
-export const listUnblockedEntries = entries => {
-  const failedRecordIds = new Set();
-  const pendingRecordIds = new Set();
-  const pendingOrderKeys = new Set();
-  const unblockedEntries = [];
+const listRequiredIds = entry => [entry.recordId, ...entry.dependencyIds];
+const listWrittenIds = entry => [entry.recordId, ...entry.impliedIds];
+const dependsOnAny = (entry, recordIds) =>
+  listRequiredIds(entry).some(id => recordIds.has(id));
+
+/** Maps the id of each entry that failed, or that depends on a failed entry, to that failure's error. */
+export const mapErrorsByEntryId = entries => {
+  const errorsByRecordId = new Map();
+  const errorsByEntryId = new Map();
   for (const entry of entries.filter(({ state }) => state !== 'sent')) {
-    if (entry.state === 'failed' || dependsOnAny(entry, failedRecordIds)) {
-      failedRecordIds.add(entry.recordId);
-      continue;
+    const requiredIds = entry.isSelfContained ? [] : listRequiredIds(entry);
+    const error =
+      entry.error ??
+      requiredIds.map(id => errorsByRecordId.get(id)).find(Boolean);
+    if (error) {
+      errorsByEntryId.set(entry.id, error);
+      listWrittenIds(entry).forEach(id => errorsByRecordId.set(id, error));
     }
-    const isOutOfOrder = entry.orderKey && pendingOrderKeys.has(entry.orderKey);
-    if (!isOutOfOrder && !dependsOnAny(entry, pendingRecordIds)) {
-      unblockedEntries.push(entry);
-    }
-    pendingRecordIds.add(entry.recordId);
-    pendingOrderKeys.add(entry.orderKey);
   }
-  return unblockedEntries;
+  return errorsByEntryId;
+};
+
+/** Returns the entries that will be sent without the user's intervention, oldest first. */
+export const listSendableEntries = entries => {
+  const errorsByEntryId = mapErrorsByEntryId(entries);
+  return entries.filter(
+    entry => entry.state === 'pending' && !errorsByEntryId.has(entry.id),
+  );
+};
+
+/** Returns the oldest entry of the bulk or the regular lane that may overtake every entry before it. */
+export const findNextEntry = (entries, { isBulk }) => {
+  const writtenIds = new Set();
+  const readIds = new Set();
+  const orderKeys = new Set();
+  for (const [index, entry] of listSendableEntries(entries).entries()) {
+    const isBlocked =
+      dependsOnAny(entry, writtenIds) ||
+      readIds.has(entry.recordId) ||
+      (entry.orderKey !== null && orderKeys.has(entry.orderKey)) ||
+      (entry.isHandOver && index > 0);
+    if (!isBlocked && entry.isBulk === isBulk) {
+      return entry;
+    }
+    listWrittenIds(entry).forEach(id => writtenIds.add(id));
+    orderKeys.add(entry.orderKey);
+    // An upload needs only that its lead exists, so later writes to the lead need not wait for it.
+    if (!entry.isBulk) {
+      entry.dependencyIds.forEach(id => readIds.add(id));
+    }
+  }
+  return null;
 };
 
 /** Returns `discardedEntry` and the later entries that need a record which would never be created. */
@@ -39,14 +68,15 @@ export const listEntriesToDiscard = (entries, discardedEntry) => {
   const uncreatedRecordIds = new Set();
   const discardedEntries = [];
   for (const entry of entries) {
-    if (
-      entry.id === discardedEntry.id ||
-      dependsOnAny(entry, uncreatedRecordIds)
-    ) {
+    const isChosen = entry.id === discardedEntry.id;
+    if (entry.isSelfContained && !isChosen) {
+      uncreatedRecordIds.delete(entry.recordId);
+    } else if (isChosen || dependsOnAny(entry, uncreatedRecordIds)) {
       discardedEntries.push(entry);
-      if (entry.isCreate) {
-        uncreatedRecordIds.add(entry.recordId);
-      }
+      const createdIds = entry.isCreate
+        ? listWrittenIds(entry)
+        : entry.impliedIds;
+      createdIds.forEach(id => uncreatedRecordIds.add(id));
     }
   }
   return discardedEntries;
@@ -66,25 +96,20 @@ export const shiftLaterVersions = (entries, editEntry, offset) =>
       payload: { ...entry.payload, version: entry.payload.version + offset },
     }));
 
-/** Returns the entry after a failure with the server in reach. */
-export const recordFailedAttempt = (entry, error, nowMs) => {
+/** Returns the entry's changes after a failure with the server in reach. */
+export const recordFailedAttempt = (entry, error) => {
   const attemptCount = entry.attemptCount + 1;
-  if (isRefusal(error) || attemptCount >= MAX_ATTEMPT_COUNT) {
-    // A silent write holds no user input, so it is abandoned instead of blocking its record.
-    if (entry.isSilent) {
-      return { ...entry, state: 'sent' };
-    }
-    const { status, code, message, body } = error;
-    return {
-      ...entry,
-      attemptCount,
-      state: 'failed',
-      error: { status, code, message, body },
-    };
+  if (!isRefusal(error) && attemptCount < MAX_ATTEMPT_COUNT) {
+    return { state: 'pending', attemptCount };
   }
+  // A silent write holds no user input, so it is abandoned instead of blocking its record.
+  if (entry.isSilent) {
+    return { state: 'sent' };
+  }
+  const { status, code, message, body } = error;
   return {
-    ...entry,
+    state: 'failed',
     attemptCount,
-    retryAtMs: nowMs + RETRY_DELAYS_MS[attemptCount - 1],
+    error: { status, code, message, body },
   };
 };

@@ -1,8 +1,10 @@
-// Sends outbox entries in order, one at a time, each under its id as the Idempotency-Key.
+// Sends outbox entries, each under its id as the Idempotency-Key. Bulk uploads have their own
+// lane, so that 100 photos on a weak signal do not delay a message. A lane sends one entry at a time.
 import { createSerialRunner } from '../../utils/createSerialRunner';
-import { listUnblockedEntries, recordFailedAttempt } from './outboxRules';
+import { findNextEntry, recordFailedAttempt } from './outboxRules';
 
-const OUTAGE_RETRY_DELAY_MS = 5000;
+// Indexed by attempt count. A server outage leaves the count unchanged.
+const RETRY_DELAYS_MS = [5000, 2000, 8000];
 
 export const createOutboxSender = ({
   api,
@@ -12,7 +14,6 @@ export const createOutboxSender = ({
   updateEntry,
   onSent,
 }) => {
-  let retryTimer;
   let isStopped = false;
 
   const checkServerReachable = () =>
@@ -21,7 +22,7 @@ export const createOutboxSender = ({
       () => false,
     );
 
-  /** Resolves to the entry's next state, or to null when the failure must not count as an attempt. */
+  /** Resolves to the entry's changes, or to null when sending must wait for a connection or a sign-in. */
   const attemptEntry = async entry => {
     try {
       const config = await writeTypes[entry.type].buildRequest(entry.payload, {
@@ -32,60 +33,58 @@ export const createOutboxSender = ({
         headers: { ...config.headers, 'Idempotency-Key': entry.id },
         isBackground: true,
       });
-      return { ...entry, state: 'sent' };
+      return { state: 'sent' };
     } catch (error) {
-      // An outage of the whole server is not this write's failure.
-      if (error.status >= 500 && !(await checkServerReachable())) {
-        return { ...entry, retryAtMs: Date.now() + OUTAGE_RETRY_DELAY_MS };
+      if (error.status === 401) {
+        return null;
       }
-      const isOffline =
-        error.code === 'unreachable' && !(await checkServerReachable());
-      return isOffline || error.status === 401
-        ? null
-        : recordFailedAttempt(entry, error, Date.now());
+      const mayBeOutage = error.code === 'unreachable' || error.status >= 500;
+      if (mayBeOutage && !(await checkServerReachable())) {
+        return api.store.getState().isOnline ? { state: 'pending' } : null;
+      }
+      return recordFailedAttempt(entry, error);
     }
   };
 
-  // Bulk uploads go last, so that 100 photos on a weak signal do not delay a message.
-  const findDueEntry = () => {
-    const dueEntries = listUnblockedEntries(listEntries()).filter(
-      entry => entry.retryAtMs <= Date.now(),
-    );
-    return (
-      dueEntries.find(entry => !writeTypes[entry.type].isBulk) ?? dueEntries[0]
-    );
+  const createLane = ({ isBulk }) => {
+    let retryTimer = null;
+    const endRetryDelay = () => {
+      retryTimer = null;
+      runner.run();
+    };
+    const runner = createSerialRunner(async () => {
+      while (retryTimer === null && !isStopped) {
+        const entry = findNextEntry(listEntries(), { isBulk });
+        const changes = entry && (await attemptEntry(entry));
+        if (!changes || isStopped) {
+          return;
+        }
+        const attemptedEntry = { ...entry, ...changes };
+        if (changes.state === 'pending') {
+          retryTimer = setTimeout(
+            endRetryDelay,
+            RETRY_DELAYS_MS[attemptedEntry.attemptCount],
+          );
+        }
+        await updateEntry(attemptedEntry);
+        if (changes.state === 'sent') {
+          onSent();
+        }
+        // The other lane may have been waiting for this entry.
+        flush();
+      }
+    });
+    return { run: runner.run, cancelRetry: () => clearTimeout(retryTimer) };
   };
 
-  const runner = createSerialRunner(async () => {
-    clearTimeout(retryTimer);
-    for (
-      let entry = findDueEntry();
-      entry && !isStopped;
-      entry = findDueEntry()
-    ) {
-      const attemptedEntry = await attemptEntry(entry);
-      if (!attemptedEntry || isStopped) {
-        return;
-      }
-      await updateEntry(attemptedEntry);
-      if (attemptedEntry.state === 'sent') {
-        onSent();
-      }
-    }
-    const retryTimes = listUnblockedEntries(listEntries()).map(
-      entry => entry.retryAtMs,
-    );
-    if (retryTimes.length > 0 && !isStopped) {
-      retryTimer = setTimeout(runner.run, Math.min(...retryTimes) - Date.now());
-    }
-  });
+  const lanes = [createLane({ isBulk: false }), createLane({ isBulk: true })];
+  const flush = () => Promise.all(lanes.map(lane => lane.run()));
 
   return {
-    flush: runner.run,
+    flush,
     stop: () => {
       isStopped = true;
-      clearTimeout(retryTimer);
-      runner.stop();
+      lanes.forEach(lane => lane.cancelRetry());
     },
   };
 };

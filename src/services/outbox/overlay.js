@@ -1,5 +1,22 @@
 // Lays outbox entries over the server's records. A record that an unsent entry touches
 // gets `syncState`: 'pending' or 'failed'.
+import { isEntryRefused } from './outboxRules';
+
+// A refused new record or edit is the user's work, and stays in view. A refused command, such as
+// a payment or a status change, did not happen, so it must not count in any figure.
+const shouldTakeEffect = (entry, writeType) =>
+  !isEntryRefused(entry) ||
+  entry.isCreate ||
+  'changes' in entry.payload ||
+  writeType.isShownWhenRefused;
+
+/** Returns a draft that sets only the `syncState` of existing records. */
+const toMarkingDraft = draft => ({
+  ...draft,
+  insert: () => {},
+  update: (name, id) => draft.update(name, id, {}),
+  remove: (name, id) => draft.update(name, id, {}),
+});
 
 export const applyOutboxEntries = (
   serverRecords,
@@ -49,10 +66,13 @@ export const applyOutboxEntries = (
 
   for (const entry of entries) {
     try {
-      writeTypes[entry.type].applyLocally(createDraft(entry), entry.payload, {
-        userId,
-        at: entry.createdAt,
-      });
+      const writeType = writeTypes[entry.type];
+      const draft = createDraft(entry);
+      writeType.applyLocally(
+        shouldTakeEffect(entry, writeType) ? draft : toMarkingDraft(draft),
+        entry.payload,
+        { userId, at: entry.createdAt },
+      );
     } catch (error) {
       // Entries are applied at every start, so one that throws must not stop the app. It is still sent.
       console.error(`applyLocally failed for write type ${entry.type}`, error);

@@ -68,4 +68,4 @@ export const createRecordPersistence = accountStorage => {
 };
 
 export const removePersistedRecords = accountStorage =>
-  accountStorage.removeValues(CACHE_PREFIX);
+  accountStorage.removeValuesByPrefix(CACHE_PREFIX);

@@ -5,6 +5,8 @@ import { createRecordPersistence } from './recordPersistence';
 
 const QUERY_KEY = ['workingSet'];
 
+export const getRecordKey = (collectionName, id) => `${collectionName}/${id}`;
+
 /** Unchanged records keep their identity, so their rows do not render again. */
 const mergeCollection = (
   currentById = {},
@@ -37,17 +39,38 @@ export const createWorkingSet = async ({
   const getState = () => queryClient.getQueryData(QUERY_KEY);
   const saver = createSerialRunner(() => persistence.save(getState()));
 
+  // A fetch that was in flight when the feed removed a record must not bring it back.
+  const removedKeys = new Set();
+
   const setState = state => {
     queryClient.setQueryData(QUERY_KEY, state);
     onChange();
     return saver.run();
   };
 
+  const putRecords = (collectionName, changedRecords) => {
+    const { cursor, records } = getState();
+    const merged = mergeCollection(records[collectionName], { changedRecords });
+    return setState({
+      cursor,
+      records: { ...records, [collectionName]: merged },
+    }).catch(onSaveError);
+  };
+
   return {
     getState,
 
     /** Resolves once the change is persisted. */
-    applyFeedResponse: ({ reset, changed, removed, cursor }) => {
+    applyFeedResponse: ({ reset, changed, cursor, ...response }) => {
+      const keys = Object.entries(response.removed).flatMap(([name, ids]) =>
+        ids.map(id => getRecordKey(name, id)),
+      );
+      if (reset) {
+        removedKeys.clear();
+      }
+      keys.forEach(key => removedKeys.add(key));
+      const removed =
+        keys.length > 0 ? { ...response.removed, timelines: keys } : {};
       const current = getState().records;
       const names = Object.keys({
         ...(reset && current),
@@ -67,20 +90,19 @@ export const createWorkingSet = async ({
 
     /** Adds records fetched outside the feed. Records already held are skipped: the feed keeps those current. */
     addRecords: async (collectionName, fetchedRecords) => {
-      const { cursor, records } = getState();
-      const changedRecords = fetchedRecords.filter(
-        record => !records[collectionName]?.[record.id],
+      const heldById = getState().records[collectionName] ?? {};
+      const newRecords = fetchedRecords.filter(
+        ({ id }) =>
+          !heldById[id] && !removedKeys.has(getRecordKey(collectionName, id)),
       );
-      if (changedRecords.length > 0) {
-        const merged = mergeCollection(records[collectionName], {
-          changedRecords,
-        });
-        await setState({
-          cursor,
-          records: { ...records, [collectionName]: merged },
-        }).catch(onSaveError);
+      if (newRecords.length > 0) {
+        await putRecords(collectionName, newRecords);
       }
     },
+
+    /** Keeps a record's latest activity for reading offline, until the feed resets or removes the record. */
+    saveTimeline: (recordKey, activities) =>
+      putRecords('timelines', [{ id: recordKey, activities }]),
 
     stop: saver.stop,
   };

@@ -36,6 +36,7 @@ export const assertAccountOpen = account => {
       401,
       'account_closed',
       'This account is no longer active.',
+      { userId: account.user.id },
     );
   }
 };

@@ -104,14 +104,22 @@ const toErrorResponse = error => {
   throw error;
 };
 
-/** Set `faults.delayMs`, `faults.isUnreachable`, or `faults.writeStatus` (401, 403, 409 or 500) at any time. */
+/**
+ * Set these `faults` at any time: `delayMs`, `isUnreachable`, `writeStatus` (401, 403, 409 or 500),
+ * and `proxyStatus`, the status of an HTML page that answers in the server's place.
+ */
 export const createMemoryServer = () => {
   const state = {
     accounts: [],
     accountsByToken: new Map(),
     resultsByKey: new Map(),
   };
-  const faults = { delayMs: 0, isUnreachable: false, writeStatus: null };
+  const faults = {
+    delayMs: 0,
+    isUnreachable: false,
+    writeStatus: null,
+    proxyStatus: null,
+  };
 
   const buildResponse = ({
     url: path,
@@ -120,6 +128,9 @@ export const createMemoryServer = () => {
     ...config
   }) => {
     const method = config.method.toUpperCase();
+    if (faults.proxyStatus) {
+      return { status: faults.proxyStatus, data: '<h1>Back soon</h1>' };
+    }
     if (faults.writeStatus && method !== 'GET') {
       return toErrorResponse(FAULT_ERRORS[faults.writeStatus]);
     }
@@ -141,8 +152,12 @@ export const createMemoryServer = () => {
   };
 
   const httpAdapter = async config => {
-    if (faults.delayMs > 0) {
-      await new Promise(resolve => setTimeout(resolve, faults.delayMs));
+    const delayMs = Math.min(faults.delayMs, config.timeout || Infinity);
+    if (delayMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+      if (delayMs === config.timeout) {
+        throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config);
+      }
     }
     if (faults.isUnreachable) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
