@@ -127,6 +127,11 @@ module.exports = {
             selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
             message: 'Colors belong in src/constants/theme.js.',
           },
+          {
+            selector:
+              "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])",
+            message: 'React Native renders text only inside <Text>.',
+          },
         ],
       },
     },

@@ -22,22 +22,26 @@ const activityCollection = {
 };
 
 /** `summary` and `details` (`[{ label, value }]`) are shown to users as written. */
-export const recordActivity = (
-  { db, company, user, now },
-  { entityType, entityId, kind, summary, details = [], at = now },
-) =>
-  insertRows(db, 'activities', [
-    {
-      companyId: company.id,
-      actorId: user?.id,
-      entityType,
-      entityId,
-      kind,
-      summary,
-      details,
-      at,
-    },
-  ]);
+export const recordActivities = ({ db, company, user, now }, entries) =>
+  insertRows(
+    db,
+    'activities',
+    entries.map(
+      ({ entityType, entityId, kind, summary, details = [], at = now }) => ({
+        companyId: company.id,
+        actorId: user?.id,
+        entityType,
+        entityId,
+        kind,
+        summary,
+        details,
+        at,
+      }),
+    ),
+  );
+
+export const recordActivity = (context, entry) =>
+  recordActivities(context, [entry]);
 
 /** `entity` must come from getRecord, which has checked that the user may see it. */
 export const listActivity = (context, entityType, entity, query) =>

@@ -91,6 +91,7 @@ export const createDemoCompany = async serverUrl => {
     phone: '(512) 555-0100',
     address: '4100 Foundry Row, Austin, TX 78745',
     licenseNumber: '03-0421',
+    isChecklistDismissed: true,
   });
   await dana.api.patch('/pricing', PRICING);
 
