@@ -10,12 +10,12 @@ import { verifySecret } from './passwords.js';
 import { createAccountClosedError } from './sessions.js';
 import { checkTwoStepCode } from './twoStepCodes.js';
 
+const WRONG_CREDENTIALS_MESSAGE = 'That e-mail and password don’t match.';
+
 const createWrongCredentialsError = () =>
-  new HttpError(
-    401,
-    'wrong_credentials',
-    'That e-mail and password don’t match.',
-  );
+  new HttpError(401, 'wrong_credentials', WRONG_CREDENTIALS_MESSAGE, {
+    fields: { password: WRONG_CREDENTIALS_MESSAGE },
+  });
 
 export const listEmailSignInLimits = (context, email) => [
   getLimit(
@@ -53,7 +53,10 @@ export const signIn = async (requestContext, input) => {
     // A deactivation or a password change that is in progress must not miss this session.
     const { active, passwordHash } = await lockRow(context, 'users', user.id);
     if (!active) {
-      throw createAccountClosedError();
+      // userId lets a device whose token had already expired erase that user's unsent work.
+      throw Object.assign(createAccountClosedError(), {
+        details: { userId: user.id },
+      });
     }
     if (passwordHash !== user.passwordHash) {
       throw createWrongCredentialsError();

@@ -19,6 +19,7 @@ export const browserDevice = {
   deviceName,
   storage: createAsyncStorage('eavesline'),
   openSocket,
+  openTabChannel: name => new BroadcastChannel(name),
   tokenStore,
   network,
   clipboard,
