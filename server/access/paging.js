@@ -1,4 +1,5 @@
 // Keyset pagination and text search for list routes.
+import at from 'lodash-es/at.js';
 import sql, { join, raw } from 'sql-template-tag';
 import { object } from 'yup';
 import { integerField, textField } from '../../domain/fields.js';
@@ -6,7 +7,9 @@ import { parseSearchTerms } from '../../domain/search.js';
 import { InputError, validateInput } from '../../domain/validation.js';
 import { toColumnName } from '../database/rows.js';
 import { decodeCursor, encodeCursor } from '../http/cursors.js';
-import { combineConditions, selectRecords } from './records.js';
+import { joinJsonArray, joinJsonObject, JsonText } from '../http/jsonText.js';
+import { selectRecordsAsJson } from './recordJson.js';
+import { combineConditions } from './records.js';
 
 const pageSchema = object({
   cursor: textField('Cursor', { maxLength: 2000 }),
@@ -27,17 +30,17 @@ const whereAfterCursor = (cursor, columns, isAscending) => {
 };
 
 /**
- * Resolves to `{ items, nextCursor }`. `sortKeys` are non-null fields that are unique together;
- * timestamps among them must be `timestamptz(3)`. `query` supplies `cursor` and `limit`.
+ * Resolves to `{ items, nextCursor }` as JsonText. `sortKeys` are non-null fields that are unique
+ * together; timestamps among them must be `timestamptz(3)`. `query` supplies `cursor` and `limit`.
  */
-export const listRecordPage = async (
+export const listRecordPageAsJson = async (
   context,
   collection,
   { query, conditions = [], sortKeys, isAscending = false },
 ) => {
   const { cursor, limit } = validateInput(pageSchema, query);
   const columns = sortKeys.map(key => `t.${toColumnName(key)}`);
-  const records = await selectRecords(context, collection, {
+  const records = await selectRecordsAsJson(context, collection, {
     where: combineConditions([
       ...conditions,
       cursor && whereAfterCursor(cursor, columns, isAscending),
@@ -50,11 +53,18 @@ export const listRecordPage = async (
     limit: limit + 1,
   });
   const items = records.slice(0, limit);
-  const hasNextPage = records.length > limit;
-  return {
-    items,
-    nextCursor: hasNextPage
-      ? encodeCursor(sortKeys.map(key => items.at(-1)[key]))
-      : null,
-  };
+  const nextCursor =
+    records.length > limit
+      ? encodeCursor(at(JSON.parse(items.at(-1)), sortKeys))
+      : null;
+  return new JsonText(
+    joinJsonObject({
+      items: joinJsonArray(items),
+      nextCursor: JSON.stringify(nextCursor),
+    }),
+  );
 };
+
+/** For a caller that reads or changes the items. */
+export const listRecordPage = async (context, collection, options) =>
+  JSON.parse((await listRecordPageAsJson(context, collection, options)).text);

@@ -36,16 +36,20 @@ const buildSelectList = (context, { fields, computeFields }) =>
     ),
   ]);
 
-export const selectRecords = (
+export const buildRecordQuery = (
   context,
   collection,
   { where = ALL_ROWS, orderBy, limit } = {},
 ) =>
-  context.db.queryRows(sql`
+  sql`
     SELECT ${buildSelectList(context, collection)} FROM ${raw(collection.table)} t
     WHERE ${whereVisible(context, collection)} AND (${where})
     ${orderBy ? sql`ORDER BY ${orderBy}` : empty}
-    ${limit ? sql`LIMIT ${limit}` : empty}`);
+    ${limit ? sql`LIMIT ${limit}` : empty}`;
+
+/** `selection` is `{ where?, orderBy?, limit? }`. */
+export const selectRecords = (context, collection, selection) =>
+  context.db.queryRows(buildRecordQuery(context, collection, selection));
 
 export const findRecord = async (context, collection, id) => {
   const records = isUuid(id)

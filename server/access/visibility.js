@@ -14,7 +14,7 @@ const matchAssignee = (viewer, lead) =>
 const matchSellerOrCrew = (viewer, job) =>
   sql`(${job}.sold_by_id = ${viewer.id} OR ${job}.crew_ids @> ARRAY[${viewer.id}]::uuid[])`;
 
-// OFFSET 0 keeps the subquery correlated; otherwise PostgreSQL hashes every lead of the company.
+// OFFSET 0 keeps these subqueries correlated; otherwise PostgreSQL hashes the company's rows to answer one page.
 const existsLead = condition =>
   sql`EXISTS (SELECT FROM leads access_lead WHERE access_lead.company_id = t.company_id AND ${condition} OFFSET 0)`;
 
@@ -23,7 +23,7 @@ const existsOwnLead = (viewer, condition) =>
 
 const existsOwnJob = (viewer, condition) => sql`EXISTS (
   SELECT FROM jobs access_job
-  WHERE access_job.company_id = t.company_id AND ${condition} AND ${matchSellerOrCrew(viewer, sql`access_job`)})`;
+  WHERE access_job.company_id = t.company_id AND ${condition} AND ${matchSellerOrCrew(viewer, sql`access_job`)} OFFSET 0)`;
 
 export const whereOwner = viewer => restrictMembers(viewer, sql`false`);
 

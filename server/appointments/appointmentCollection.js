@@ -21,23 +21,18 @@ export const whereEndsAfter = instant =>
 export const whereIntersects = ({ startAt, endAt }) =>
   sql`${whereEndsAfter(startAt)} AND t.start_at < ${endAt}`;
 
-// As subqueries, these ids stop the planner from hashing all of a member's leads to answer one page.
-const LEAD_ID = sql`(SELECT t.lead_id)`;
-const CUSTOMER_ID = sql`(SELECT t.customer_id)`;
-const JOB_ID = sql`(SELECT t.job_id)`;
-
 const computeFields = viewer => {
   const canMessage = sql`CASE WHEN t.lead_id IS NULL
-    THEN ${whereCustomerVisible(viewer, CUSTOMER_ID)}
-    ELSE ${whereParentLeadOrJobVisible(viewer, LEAD_ID)} END`;
+    THEN ${whereCustomerVisible(viewer, sql`t.customer_id`)}
+    ELSE ${whereParentLeadOrJobVisible(viewer)} END`;
   const canSeeDetails = sql`t.assignee_id = ${viewer.id} OR ${canMessage}`;
   return {
     phone: sql`CASE WHEN ${canSeeDetails} THEN t.phone END`,
     email: sql`CASE WHEN ${canSeeDetails} THEN t.email END`,
     notes: sql`CASE WHEN ${canSeeDetails} THEN t.notes ELSE '' END`,
     canMessage,
-    canOpenLead: sql`t.lead_id IS NOT NULL AND ${whereParentLeadVisible(viewer, LEAD_ID)}`,
-    canOpenJob: sql`t.job_id IS NOT NULL AND ${whereParentJobVisible(viewer, JOB_ID)}`,
+    canOpenLead: sql`t.lead_id IS NOT NULL AND ${whereParentLeadVisible(viewer)}`,
+    canOpenJob: sql`t.job_id IS NOT NULL AND ${whereParentJobVisible(viewer)}`,
   };
 };
 

@@ -7,7 +7,7 @@ import {
 } from '../../domain/appointments.js';
 import { idField, instantField } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage } from '../access/paging.js';
+import { listRecordPageAsJson } from '../access/paging.js';
 import { lockRecord } from '../access/records.js';
 import { HttpError } from '../http/errors.js';
 import appointmentCollection, {
@@ -28,7 +28,7 @@ export const listAppointments = (context, query) => {
     filterSchema,
     query,
   );
-  return listRecordPage(context, appointmentCollection, {
+  return listRecordPageAsJson(context, appointmentCollection, {
     query,
     sortKeys: APPOINTMENT_SORT_KEYS,
     isAscending: true,

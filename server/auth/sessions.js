@@ -1,6 +1,12 @@
 // Bearer-token sessions. Use extends a session, up to a fixed maximum age.
+import DataLoader from 'dataloader';
+import memoize from 'lodash-es/memoize.js';
 import sql from 'sql-template-tag';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time.js';
+import {
+  listTableColumns,
+  prepareStatement,
+} from '../database/preparedStatements.js';
 import { insertRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { generateToken, hashToken } from './tokens.js';
@@ -36,17 +42,36 @@ export const createSession = async (
   return token;
 };
 
-const selectAccount = (db, token) =>
-  db.queryRow(sql`
-    SELECT companies.*, sessions.id AS session_id, sessions.is_revoked, sessions.last_used_at, sessions.expires_at,
-      json_build_object(
-        'id', users.id, 'companyId', users.company_id, 'name', users.name, 'email', users.email,
-        'role', users.role, 'active', users.active, 'accessVersion', users.access_version
-      ) AS user
-    FROM sessions
-    JOIN users ON users.id = sessions.user_id
-    JOIN companies ON companies.id = sessions.company_id
-    WHERE sessions.token_hash = ${hashToken(token)}`);
+// A JSON parameter has a fixed row estimate, so PostgreSQL reuses one plan; an array's does not.
+const selectAccounts = async (db, tokenHashes) =>
+  db.queryRows(
+    prepareStatement(sql`
+      SELECT account.*
+      FROM json_array_elements_text(${JSON.stringify(tokenHashes)}) WITH ORDINALITY AS requested
+      LEFT JOIN LATERAL (
+        SELECT ${await listTableColumns(db, 'companies')},
+          sessions.id AS session_id, sessions.is_revoked, sessions.last_used_at, sessions.expires_at,
+          json_build_object(
+            'id', users.id, 'companyId', users.company_id, 'name', users.name, 'email', users.email,
+            'role', users.role, 'active', users.active, 'accessVersion', users.access_version
+          ) AS user
+        FROM sessions
+        JOIN users ON users.id = sessions.user_id
+        JOIN companies ON companies.id = sessions.company_id
+        WHERE sessions.token_hash = requested.value LIMIT 1
+      ) account ON true
+      ORDER BY requested.ordinality`),
+  );
+
+// Requests that arrive in one turn of the event loop share a query. It starts after they have all
+// arrived and nothing is cached, so a revoked token fails at once.
+const getAccountLoader = memoize(
+  db =>
+    new DataLoader(tokenHashes => selectAccounts(db, tokenHashes), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    }),
+);
 
 const renewSession = ({ db, now }, sessionId) =>
   db.execute(sql`
@@ -57,8 +82,11 @@ const renewSession = ({ db, now }, sessionId) =>
 /** Resolves to `{ user, company, sessionId }`. */
 export const authenticateToken = async (context, token) => {
   const { db, now } = context;
-  const account = typeof token === 'string' && (await selectAccount(db, token));
-  if (!account) {
+  const account =
+    typeof token === 'string'
+      ? await getAccountLoader(db).load(hashToken(token))
+      : null;
+  if (!account?.sessionId) {
     throw createSignedOutError();
   }
   const { user, sessionId, isRevoked, lastUsedAt, expiresAt, ...company } =

@@ -7,7 +7,7 @@ import {
 } from '../../domain/changeOrders.js';
 import { idField } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage } from '../access/paging.js';
+import { listRecordPageAsJson } from '../access/paging.js';
 import { getRecord } from '../access/records.js';
 import { HttpError } from '../http/errors.js';
 import { lockLeadAndJob } from '../jobs/jobQueries.js';
@@ -51,7 +51,7 @@ export const countChangeOrders = async ({ db, company }, jobId) => {
 
 export const listChangeOrders = (context, query) => {
   const { jobId } = validateInput(filterSchema, query);
-  return listRecordPage(context, changeOrderCollection, {
+  return listRecordPageAsJson(context, changeOrderCollection, {
     query,
     sortKeys: CHANGE_ORDER_SORT_KEYS,
     conditions: [jobId && sql`t.job_id = ${jobId}`],

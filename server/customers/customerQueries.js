@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { CUSTOMER_SORT_KEYS, customerSchema } from '../../domain/customers.js';
 import { textField } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { selectRecords } from '../access/records.js';
 import leadCollection from '../leads/leadCollection.js';
 import customerCollection from './customerCollection.js';
@@ -18,7 +18,7 @@ const contactMatchSchema = customerSchema.pick(['phone', 'email']);
 
 export const listCustomers = (context, query) => {
   const { q } = validateInput(customerFilterSchema, query);
-  return listRecordPage(context, customerCollection, {
+  return listRecordPageAsJson(context, customerCollection, {
     query,
     sortKeys: CUSTOMER_SORT_KEYS,
     isAscending: true,

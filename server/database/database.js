@@ -3,11 +3,15 @@ import camelCase from 'lodash-es/camelCase.js';
 import memoize from 'lodash-es/memoize.js';
 import { apiTypeParsers } from './pool.js';
 
-const toFieldName = memoize(camelCase);
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
+export const toFieldName = memoize(camelCase);
 
 const createExecutor = client => {
-  const queryRows = async ({ text, values }) => {
+  const queryRows = async ({ name, text, values }) => {
     const { fields, rows } = await client.query({
+      name,
       text,
       values,
       rowMode: 'array',
@@ -26,8 +30,12 @@ const createExecutor = client => {
     queryRows,
     queryRow: async query => (await queryRows(query))[0] ?? null,
     /** Resolves to the number of affected rows. */
-    execute: async ({ text, values }) =>
-      (await client.query(text, values)).rowCount,
+    execute: async ({ name, text, values }) =>
+      (await client.query({ name, text, values })).rowCount,
+    /** Resolves to a SELECT's columns, as `{ name, dataTypeID }`, without reading a row. */
+    describeColumns: async ({ text, values }) =>
+      (await client.query(`SELECT * FROM (${text}) selected LIMIT 0`, values))
+        .fields,
   };
 };
 
@@ -63,9 +71,24 @@ export const createDatabase = (pool, { onCommit } = {}) => {
     }
   };
 
+  const runWithRetries = async (callback, attempt) => {
+    try {
+      return await runWithClient('BEGIN', callback);
+    } catch (error) {
+      if (
+        error.code !== DEADLOCK_DETECTED ||
+        attempt === MAX_TRANSACTION_ATTEMPTS
+      ) {
+        throw error;
+      }
+      return runWithRetries(callback, attempt + 1);
+    }
+  };
+
   return {
     ...createExecutor(pool),
-    runTransaction: callback => runWithClient('BEGIN', callback),
+    /** After a deadlock, `callback` runs again, so its other effects belong in `runAfterCommit`. */
+    runTransaction: callback => runWithRetries(callback, 1),
     /** Every query in `callback` reads the same snapshot. */
     runSnapshot: callback =>
       runWithClient(

@@ -1,9 +1,12 @@
 // Creates the pg pool. Dates and instants are returned as strings, as the API sends them.
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { MINUTE_MS } from '../../domain/time.js';
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+export const DEFAULT_POOL_SIZE = 16;
 
 export const apiTypeParsers = new pg.TypeOverrides();
 apiTypeParsers.setTypeParser(DATE, text => text);
@@ -16,8 +19,15 @@ export const createPool = (connectionString, options = {}) => {
   pg.defaults.user ??= userInfo().username;
   return new pg.Pool({
     connectionString,
-    max: 16,
+    max: DEFAULT_POOL_SIZE,
     connectionTimeoutMillis: 10000,
+    // A new connection's first queries are slow, because its catalog caches are empty.
+    idleTimeoutMillis: 10 * MINUTE_MS,
+    // Detects a failover that sends no reset, which would leave queries and LISTEN waiting for good.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10000,
+    // Compiling a query takes longer than running any of ours.
+    options: '-c jit=off',
     ...options,
   });
 };

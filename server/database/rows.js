@@ -5,6 +5,7 @@ import memoize from 'lodash-es/memoize.js';
 import snakeCase from 'lodash-es/snakeCase.js';
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
+import { listTableColumns, prepareStatement } from './preparedStatements.js';
 
 const toSnakeCase = memoize(snakeCase);
 
@@ -30,13 +31,17 @@ const buildInsert = (table, rows) => {
 };
 
 /** Resolves to the inserted row. */
-export const insertRow = (db, table, row) =>
-  db.queryRow(sql`${buildInsert(table, [row])} RETURNING *`);
+export const insertRow = async (db, table, row) =>
+  db.queryRow(
+    prepareStatement(
+      sql`${buildInsert(table, [row])} RETURNING ${await listTableColumns(db, table)}`,
+    ),
+  );
 
 /** Every row must have the keys of the first. */
 export const insertRows = async (db, table, rows) => {
   if (rows.length > 0) {
-    await db.execute(buildInsert(table, rows));
+    await db.execute(prepareStatement(buildInsert(table, rows)));
   }
 };
 
@@ -61,5 +66,7 @@ export const lockRow = ({ db, company }, table, id) =>
 /** Serializes transactions that use the same `lockName`, until commit. */
 export const acquireLock = (db, lockName) =>
   db.execute(
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`,
+    prepareStatement(
+      sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`,
+    ),
   );

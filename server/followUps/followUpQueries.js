@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { idField } from '../../domain/fields.js';
 import { FOLLOW_UP_SORT_KEYS } from '../../domain/followUps.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage } from '../access/paging.js';
+import { listRecordPageAsJson } from '../access/paging.js';
 import followUpCollection from './followUpCollection.js';
 
 const filterSchema = object({
@@ -19,7 +19,7 @@ export const listOpenFollowUps = (context, query) => {
     filterSchema,
     query,
   );
-  return listRecordPage(context, followUpCollection, {
+  return listRecordPageAsJson(context, followUpCollection, {
     query,
     sortKeys: FOLLOW_UP_SORT_KEYS,
     isAscending: true,

@@ -2,13 +2,20 @@
 import { createContext } from '../context.js';
 import { runInTransaction } from '../database/database.js';
 import { runIdempotently } from './idempotency.js';
+import { JsonText } from './jsonText.js';
 
 export const createRequestContext = request =>
   createContext(request.server.services, request.account);
 
 /** `handler(context, request, reply)` runs outside a transaction. */
-export const handleRead = handler => (request, reply) =>
-  handler(createRequestContext(request), request, reply);
+export const handleRead = handler => async (request, reply) => {
+  const response = await handler(createRequestContext(request), request, reply);
+  return response instanceof JsonText
+    ? reply
+        .type('application/json; charset=utf-8')
+        .send(Buffer.from(response.text))
+    : response;
+};
 
 /**
  * `handler(context, request, reply)` runs in one transaction and returns the response body.

@@ -1,5 +1,6 @@
 // A job record holds its whole ledger, so a device can recompute the balance with no signal.
 import sql, { raw } from 'sql-template-tag';
+import { toIsoInstant } from '../access/recordJson.js';
 import { whereJobVisible } from '../access/visibility.js';
 import { FOLLOWS_LEAD } from '../sync/changeScope.js';
 
@@ -12,9 +13,6 @@ export const JOB_WORKING_SET = {
   orderBy: sql`t.created_at DESC, t.id DESC`,
   limit: 1000,
 };
-
-const toIsoInstant = column =>
-  raw(`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 
 const selectCustomerColumn = column =>
   sql`SELECT ${raw(column)} FROM customers WHERE company_id = t.company_id AND id = t.customer_id`;

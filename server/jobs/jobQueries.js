@@ -9,7 +9,7 @@ import {
 } from '../../domain/jobs.js';
 import { OWED_FILTERS } from '../../domain/receivables.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { getRecord, lockRecord, selectRecords } from '../access/records.js';
 import { lockRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
@@ -81,7 +81,7 @@ export const listJobs = (context, query) => {
     owed || leadId || customerId
       ? (status ?? 'all')
       : resolveJobStatusFilter({ status, q });
-  return listRecordPage(context, jobCollection, {
+  return listRecordPageAsJson(context, jobCollection, {
     query,
     sortKeys: owed ? OWED_FILTERS[owed].sortKeys : JOB_SORT_KEYS,
     isAscending: Boolean(owed),

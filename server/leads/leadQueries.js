@@ -1,6 +1,6 @@
 // SQL for leads. Writes to scored or searched fields go through here, so the derived columns stay current.
 import pick from 'lodash-es/pick.js';
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { object } from 'yup';
 import {
   booleanField,
@@ -19,7 +19,7 @@ import {
 } from '../../domain/leads.js';
 import { buildSearchText } from '../../domain/search.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { whereVisible } from '../access/records.js';
 import { insertRow, updateRow } from '../database/rows.js';
 import leadCollection from './leadCollection.js';
@@ -68,11 +68,12 @@ export const listLeads = (context, query) => {
     leadFilterSchema,
     query,
   );
-  return listRecordPage(context, leadCollection, {
+  return listRecordPageAsJson(context, leadCollection, {
     query,
     sortKeys: LEAD_SORT_KEYS,
     conditions: [
-      sql`t.status = ANY(${resolveStatusFilter({ status, q })})`,
+      // A one-item IN list is an equality, which lets the status index supply the order. `= ANY` is not.
+      sql`t.status IN (${join(resolveStatusFilter({ status, q }))})`,
       q && whereSearchMatches(q),
       source && sql`t.source = ${source}`,
       assigneeId &&

@@ -8,7 +8,7 @@ import {
   THREAD_SORT_KEYS,
 } from '../../domain/messages.js';
 import { validateInput } from '../../domain/validation.js';
-import { listRecordPage, whereSearchMatches } from '../access/paging.js';
+import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { findRecord, selectRecords } from '../access/records.js';
 import { insertRow, lockRow } from '../database/rows.js';
 import { createNotFoundError } from '../http/errors.js';
@@ -85,7 +85,7 @@ export const touchThreads = ({ db, company }, threadIds) =>
 
 export const listThreads = (context, query) => {
   const { q, unread } = validateInput(threadFilterSchema, query);
-  return listRecordPage(context, threadCollection, {
+  return listRecordPageAsJson(context, threadCollection, {
     query,
     sortKeys: THREAD_SORT_KEYS,
     conditions: [

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { QUOTE_FIELD_NAMES } from '../../domain/quoteSchema.js';
+import { toIsoInstant } from '../access/recordJson.js';
 import { whereParentLeadVisible } from '../access/visibility.js';
 import { FOLLOWS_LEAD } from '../sync/changeScope.js';
 
@@ -38,7 +39,7 @@ export default {
       SELECT coalesce(json_agg(json_build_object(
         'id', id, 'signerName', signer_name, 'total', total::text, 'method', method,
         'state', state, 'conflictReason', conflict_reason,
-        'signedAt', to_char(signed_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        'signedAt', ${toIsoInstant('signed_at')}
       ) ORDER BY signed_at), '[]')
       FROM quote_signatures WHERE company_id = t.company_id AND quote_id = t.id`,
   }),

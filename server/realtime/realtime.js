@@ -1,4 +1,5 @@
 // The socket.io server. A `changes` event names collections; clients then read the change feed.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import groupBy from 'lodash-es/groupBy.js';
 import { Server } from 'socket.io';
@@ -7,27 +8,40 @@ import { createContext } from '../context.js';
 import { toHttpError } from '../http/errorResponses.js';
 import { findAudience } from './audience.js';
 
+// Time for the adapter to run LISTEN on a new connection.
+const LISTEN_DELAY_MS = 1000;
+const MIN_BATCH_INTERVAL_MS = 10;
+
 const getUserRoom = userId => `user:${userId}`;
 const getSessionRoom = sessionId => `session:${sessionId}`;
 
 // The adapter does not release its LISTEN client when the connection dies, which would leak a pool slot.
-const createAdapterPool = pool => ({
-  query: (...args) => pool.query(...args),
-  connect: async () => {
-    const client = await pool.connect();
-    client.once('end', () => client.release(true));
-    return client;
-  },
-});
+const createAdapterPool = (pool, onReconnect) => {
+  let hasConnected = false;
+  return {
+    query: (...args) => pool.query(...args),
+    connect: async () => {
+      const client = await pool.connect();
+      client.once('end', () => client.release(true));
+      if (hasConnected) {
+        setTimeout(onReconnect, LISTEN_DELAY_MS).unref();
+      }
+      hasConnected = true;
+      return client;
+    },
+  };
+};
 
 export const createRealtime = (httpServer, services) => {
   const logError = error =>
     services.logger.warn({ err: error }, 'realtime delivery failed');
+  // Other servers' events are lost while the adapter is not listening.
+  const requestResync = () => io.local.emit('changes', { collections: [] });
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(createAdapterPool(services.pool), {
+    adapter: createAdapter(createAdapterPool(services.pool, requestResync), {
       errorHandler: logError,
     }),
   });
@@ -56,7 +70,7 @@ export const createRealtime = (httpServer, services) => {
     }
   };
 
-  // Commits that arrive while one batch is being published share the next batch.
+  // Commits that arrive during or just after one batch share the next batch.
   const queuedTransactionIds = [];
   let lastPublication = Promise.resolve();
 
@@ -66,7 +80,8 @@ export const createRealtime = (httpServer, services) => {
       if (queuedTransactionIds.length === 1) {
         lastPublication = lastPublication
           .then(() => emitChanges(queuedTransactionIds.splice(0)))
-          .catch(logError);
+          .catch(logError)
+          .then(() => sleep(MIN_BATCH_INTERVAL_MS));
       }
     },
     disconnectUser: userId =>

@@ -1,6 +1,6 @@
 // One search over leads, customers, quotes and jobs. Typos are allowed only when nothing matches exactly.
 import unionBy from 'lodash-es/unionBy.js';
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { object } from 'yup';
 import { textField } from '../../domain/fields.js';
 import {
@@ -20,15 +20,19 @@ const searchSchema = object({
   q: textField('Search', { required: true, maxLength: 200 }),
 });
 
+// Typo patterns hold only letters, spaces and `_`. As one regular expression they use the trigram
+// index; as dozens of LIKEs, their matches are overestimated and the whole company is scanned.
+const whereAnyPatternMatches = (patterns, searchText) =>
+  patterns.length === 1
+    ? sql`${searchText} LIKE ${`%${patterns[0]}%`}`
+    : sql`${searchText} ~ ${patterns.join('|').replaceAll('_', '.')}`;
+
 const wherePatternsMatch = (patternsByTerm, searchText) =>
   patternsByTerm.length === 0
     ? sql`false`
     : combineConditions(
         patternsByTerm.map(patterns =>
-          join(
-            patterns.map(pattern => sql`${searchText} LIKE ${`%${pattern}%`}`),
-            ' OR ',
-          ),
+          whereAnyPatternMatches(patterns, searchText),
         ),
       );
 

@@ -1,8 +1,10 @@
 // The change feed: the whole working set at first, then what changed or was removed since a cursor.
+import mapValues from 'lodash-es/mapValues.js';
 import sumBy from 'lodash-es/sumBy.js';
 import sql, { raw } from 'sql-template-tag';
-import { selectRecords } from '../access/records.js';
+import { selectRecordsAsJson } from '../access/recordJson.js';
 import { encodeCursor } from '../http/cursors.js';
+import { joinJsonArray, joinJsonObject, JsonText } from '../http/jsonText.js';
 import {
   hadAccess,
   listRecordIds,
@@ -44,7 +46,7 @@ export const listSyncedCollections = ({ collections }) =>
 const readWorkingSet = async context => {
   const changed = {};
   for (const collection of listSyncedCollections(context)) {
-    changed[collection.name] = await selectRecords(
+    changed[collection.name] = await selectRecordsAsJson(
       context,
       collection,
       await collection.defineWorkingSet(context),
@@ -59,7 +61,7 @@ const readDelta = async (context, changes) => {
   for (const collection of listSyncedCollections(context)) {
     const where = whereChanged(collection, changes);
     const records = where
-      ? await selectRecords(context, collection, { where })
+      ? await selectRecordsAsJson(context, collection, { where })
       : [];
     const removedIds = [
       ...listRecordIds(changes, collection.table, 'deleted'),
@@ -75,7 +77,15 @@ const readDelta = async (context, changes) => {
   return { changed, removed };
 };
 
-/** Resolves to `{ reset, changed, removed, cursor }`. Clients apply `removed` before `changed`. */
+const serializeFeed = ({ changed, ...members }) =>
+  new JsonText(
+    joinJsonObject({
+      ...mapValues(members, value => JSON.stringify(value)),
+      changed: joinJsonObject(mapValues(changed, joinJsonArray)),
+    }),
+  );
+
+/** Resolves to `{ reset, changed, removed, cursor }` as JsonText. Clients apply `removed` before `changed`. */
 export const readChangeFeed = (requestContext, encodedCursor) =>
   requestContext.db.runSnapshot(async db => {
     const context = { ...requestContext, db };
@@ -89,18 +99,18 @@ export const readChangeFeed = (requestContext, encodedCursor) =>
       changes.length > MAX_CHANGES_PER_RESPONSE ||
       previousCursor.recordCount > MAX_RECORDS_PER_CURSOR
     ) {
-      return {
+      return serializeFeed({
         reset: true,
         changed: await readWorkingSet(context),
         removed: {},
         cursor: encodeCursor(currentCursor),
-      };
+      });
     }
     const delta = await readDelta(context, changes);
     const recordCount =
       previousCursor.recordCount +
       sumBy(Object.values(delta.changed), 'length');
-    return {
+    return serializeFeed({
       reset: false,
       ...delta,
       cursor: encodeCursor({
@@ -108,5 +118,5 @@ export const readChangeFeed = (requestContext, encodedCursor) =>
         snapshot: currentCursor.snapshot,
         recordCount,
       }),
-    };
+    });
   });
