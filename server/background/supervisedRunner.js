@@ -1,48 +1,80 @@
 // Keeps a graphile-worker runner alive through a database outage.
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { run } from 'graphile-worker';
+import { holdRunnerLease } from './runnerLease.js';
 
 const RESTART_DELAY_MS = 1000;
 // By default, a failure to record a job's result is an unhandled rejection, which ends the process.
 // With batching on, it is a `pool:fatalError` event, after which the runner takes no more jobs.
 const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
+/** Resolves to `{ failure, stop }`. `failure` resolves to an error once the runner must be replaced. */
+const startLeasedRunner = async options => {
+  const leaseClient = await options.pgPool.connect();
+  const leaseController = new AbortController();
+  const releaseLease = () => {
+    leaseController.abort();
+    leaseClient.release(true);
+  };
+  const events = new EventEmitter();
+  const failure = new Promise(resolve => {
+    events.once('pool:create', ({ workerPool }) =>
+      holdRunnerLease(leaseClient, workerPool.id, leaseController.signal).catch(
+        resolve,
+      ),
+    );
+    events.once('pool:fatalError', ({ error }) => resolve(error));
+    // The database may have locked a job for this runner before the response was lost.
+    events.once('worker:getJob:error', ({ error }) => resolve(error));
+  });
+  try {
+    const runner = await run({ ...options, events, preset: PRESET });
+    return { failure, stop: () => runner.stop().finally(releaseLease) };
+  } catch (error) {
+    releaseLease();
+    throw error;
+  }
+};
+
 /** `options` are those of graphile-worker's `run`. Resolves to `{ stop }`. */
 export const startSupervisedRunner = async (options, logger) => {
-  const logError = error =>
-    logger.warn({ err: error }, 'task runner restart failed');
-  let runner = null;
-  let pendingRestart = null;
-  let isStopped = false;
+  const logError = error => logger.warn({ err: error }, 'task runner failed');
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const stopRequest = once(signal, 'abort');
 
-  const startRunner = async () => {
-    runner = await run({ ...options, preset: PRESET });
-    runner.events.once('pool:fatalError', ({ workerPool }) => {
-      pendingRestart = restartRunner(workerPool.id);
-    });
+  /** Resolves to null when `signal` aborts first. */
+  const restartRunner = async () => {
+    while (!signal.aborted) {
+      try {
+        await sleep(RESTART_DELAY_MS);
+        return await startLeasedRunner(options);
+      } catch (error) {
+        logError(error);
+      }
+    }
+    return null;
   };
 
-  const restartRunner = async failedPoolId => {
-    runner.stop().catch(logError);
-    runner = null;
-    while (!runner && !isStopped) {
-      await sleep(RESTART_DELAY_MS);
-      // The failed runner's jobs would otherwise stay locked for four hours.
-      await options.pgPool
-        .query('SELECT graphile_worker.force_unlock_workers($1)', [
-          [failedPoolId],
-        ])
-        .then(startRunner)
-        .catch(logError);
+  const superviseRunner = async firstRunner => {
+    for (let runner = firstRunner; runner; runner = await restartRunner()) {
+      const error = await Promise.race([
+        runner.failure,
+        stopRequest.then(() => null),
+      ]);
+      if (error) {
+        logError(error);
+      }
+      await runner.stop().catch(logError);
     }
   };
 
-  await startRunner();
+  const supervision = superviseRunner(await startLeasedRunner(options));
   return {
-    stop: async () => {
-      isStopped = true;
-      await pendingRestart;
-      await runner?.stop();
+    stop: () => {
+      stopController.abort();
+      return supervision;
     },
   };
 };
