@@ -1,5 +1,6 @@
 // Runs a yup schema and reports failures per field, for forms and routes alike.
 import { ValidationError } from 'yup';
+import { findStructureProblem } from './inputStructure.js';
 
 export class InputError extends Error {
   /** `fields` maps a field path, such as `lineItems[0].qty`, to its user-facing message. */
@@ -16,13 +17,24 @@ const assertObject = input => {
   }
 };
 
+const assertStructure = input => {
+  for (const [key, value] of Object.entries(input)) {
+    const problem = findStructureProblem(key, value);
+    if (problem) {
+      throw new InputError({ [key]: problem });
+    }
+  }
+};
+
 /** Returns the normalized value without unknown keys, or throws an InputError. */
 export const validateInput = (schema, input, context) => {
   assertObject(input);
+  assertStructure(input);
   try {
     return schema.validateSync(input, {
       abortEarly: false,
       stripUnknown: true,
+      disableStackTrace: true,
       context,
     });
   } catch (error) {

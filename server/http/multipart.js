@@ -24,6 +24,37 @@ const collectFields = parts =>
       : namedParts.map(part => part.value),
   );
 
+/** Yields field parts with a text `value`, and file parts with their `content`. */
+async function* readParts(request, maxFileBytes) {
+  const limits = { ...FIELD_LIMITS, fileSize: maxFileBytes };
+  try {
+    for await (const part of request.parts({ limits })) {
+      if (part.type === 'field') {
+        // The parser decodes a part whose type is application/json.
+        const { value } = part;
+        yield {
+          ...part,
+          value: typeof value === 'string' ? value : JSON.stringify(value),
+        };
+      } else if (part.filename) {
+        yield { ...part, content: await part.toBuffer() };
+      } else {
+        // A browser sends a nameless, empty part for a file input that was left blank.
+        await finished(part.file.resume());
+      }
+    }
+  } catch (error) {
+    // The parser gives its syntax errors no status.
+    throw error.statusCode === 413
+      ? error
+      : new HttpError(
+          400,
+          'invalid',
+          'That upload couldn’t be read. Send it again.',
+        );
+  }
+}
+
 /**
  * Resolves to `{ fields, files: [{ fieldName, filename, content }], fileError }`. A file past a limit
  * is left out and described by `fileError`, an HttpError that the caller must throw or show.
@@ -51,26 +82,16 @@ export const readMultipart = async (
   const fieldParts = [];
   const files = [];
   let fileError = null;
-  const limits = { ...FIELD_LIMITS, fileSize: maxFileBytes };
-  for await (const part of request.parts({ limits })) {
+  for await (const part of readParts(request, maxFileBytes)) {
     if (part.type === 'field') {
       fieldParts.push(part);
-    } else if (!part.filename) {
-      // A browser sends a nameless, empty part for a file input that was left blank.
-      await finished(part.file.resume());
+    } else if (part.file.truncated) {
+      fileError ??= createTooLargeError(sizeMessage);
+    } else if (files.length === maxFileCount) {
+      fileError ??= createTooLargeError(countMessage);
     } else {
-      const content = await part.toBuffer();
-      if (part.file.truncated) {
-        fileError ??= createTooLargeError(sizeMessage);
-      } else if (files.length === maxFileCount) {
-        fileError ??= createTooLargeError(countMessage);
-      } else {
-        files.push({
-          fieldName: part.fieldname,
-          filename: part.filename,
-          content,
-        });
-      }
+      const { fieldname, filename, content } = part;
+      files.push({ fieldName: fieldname, filename, content });
     }
   }
   if (fieldParts.some(part => part.valueTruncated)) {
