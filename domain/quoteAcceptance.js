@@ -69,14 +69,18 @@ export const buildAcceptedChanges = (content, selection, acceptedAt) => ({
   supersededAt: null,
 });
 
-/** Returns the fields of the job for an accepted quote record. */
-export const buildJobFields = (quote, customerId) => {
+/** Returns the fields of the job for an accepted quote record. `witnessId` took its signature, and `assigneeId` is its lead's. */
+export const buildJobFields = (
+  quote,
+  customerId,
+  { witnessId, assigneeId } = {},
+) => {
   const price = calculateQuote(quote, quote.selection);
   return {
     quoteId: quote.id,
     leadId: quote.leadId,
     customerId,
-    soldById: quote.createdById,
+    soldById: witnessId ?? assigneeId ?? quote.createdById,
     address: quote.address,
     contractTotal: price.total,
     scope: {

@@ -1,6 +1,11 @@
 // A quote as the customer reads it, worded once for the phone, the customer's page and the PDF.
 import Big from 'big.js';
-import { formatMoney, formatNumber, roundToCents } from './numbers.js';
+import {
+  formatMoney,
+  formatNumber,
+  roundToCents,
+  sumDecimals,
+} from './numbers.js';
 import { calculateLineAmount, describeQuantity } from './quoteLineItems.js';
 import { describeSection, listRoofSections } from './quoteRoof.js';
 import { listTierOptions, TIER_LABELS } from './quoteTiers.js';
@@ -29,8 +34,19 @@ const listMeasurements = (quote, { squares }) => [
   },
 ];
 
-const listSummaryRows = (quote, price) =>
+/** A subtotal is rounded once and each line on its own. Returns the row that reconciles them, or null. */
+export const buildRoundingRow = (lines, { subtotal, discount = 0 }) => {
+  const difference = new Big(subtotal)
+    .plus(discount)
+    .minus(sumDecimals(lines.map(line => line.amount)));
+  return difference.eq(0)
+    ? null
+    : { label: 'Rounding', amount: difference.toFixed(2) };
+};
+
+const listSummaryRows = (quote, price, lines) =>
   [
+    buildRoundingRow(lines, { ...price, discount: quote.discount }),
     new Big(quote.discount).gt(0) && {
       label: 'Discount',
       amount: `-${quote.discount}`,
@@ -52,6 +68,10 @@ export const presentQuote = (quote, selection) => {
   const price = calculateQuote(quote, selection);
   const hasRoof = quote.kind !== 'repair';
   const isProposal = quote.alternatives.length > 0;
+  const lines = [
+    ...(hasRoof ? [presentRoof(price)] : []),
+    ...price.lineItems.map(presentLineItem),
+  ];
   return {
     total: price.total,
     warranty: price.option.warranty,
@@ -72,10 +92,7 @@ export const presentQuote = (quote, selection) => {
           }
         : [],
     ),
-    lines: [
-      ...(hasRoof ? [presentRoof(price)] : []),
-      ...price.lineItems.map(presentLineItem),
-    ],
-    summaryRows: listSummaryRows(quote, price),
+    lines,
+    summaryRows: listSummaryRows(quote, price, lines),
   };
 };

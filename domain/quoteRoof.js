@@ -1,7 +1,13 @@
 // Roof measurements and their input rules.
 import Big from 'big.js';
 import { object } from 'yup';
-import { decimalField, enumField, integerField, textField } from './fields.js';
+import {
+  createField,
+  decimalField,
+  enumField,
+  integerField,
+  textField,
+} from './fields.js';
 import { FOOTPRINT_LIMITS } from './leads.js';
 import { listField } from './listField.js';
 import { formatNumber } from './numbers.js';
@@ -15,7 +21,12 @@ export const MEASURE_LABELS = {
   area: 'Roof area',
 };
 
-const pitchField = integerField('Pitch', { max: 24 });
+// Roofers write a pitch as `6`, `6/12`, `6:12` or `6 in 12`.
+const RISE_OVER_RUN_PATTERN = /^([\d.]+) ?(?:[/:]|in) ?12$/i;
+const riseField = integerField('Pitch', { max: 24 });
+const pitchField = createField('Pitch', {}, text =>
+  riseField.cast(text.replace(RISE_OVER_RUN_PATTERN, '$1')),
+);
 export const wasteField = integerField('Waste', { max: 30, required: true });
 
 const requireWhen = (field, label, isRequired) =>

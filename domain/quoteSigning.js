@@ -11,6 +11,7 @@ export const SIGNATURE_CONFLICT_MESSAGES = {
   changed: 'Someone changed this quote before the signature arrived.',
   declined: 'This quote was marked declined after that.',
   lead_won: 'Another quote for this lead was accepted in the meantime.',
+  reassigned: 'The lead went to someone else before the signature arrived.',
   accepted_differently:
     'This quote had already been accepted with different choices or prices. Add a change order to the job to match.',
 };
@@ -32,7 +33,7 @@ export const shownContentSchema = quoteSchema.shape({
 /** Returns a key of SIGNATURE_CONFLICT_MESSAGES, or null when the signature agrees with `quote`. */
 export const findSignatureConflict = (
   quote,
-  { content, selection, signedAt, wasLeadWonMeanwhile },
+  { content, selection, signedAt, wasLeadWonMeanwhile, wasLeadReassigned },
 ) => {
   if (quote.status === 'accepted') {
     const isSameSale =
@@ -46,5 +47,8 @@ export const findSignatureConflict = (
   if (!hasSameFields(quote, content)) {
     return 'changed';
   }
-  return quote.declinedAt && quote.declinedAt > signedAt ? 'declined' : null;
+  if (quote.declinedAt && quote.declinedAt > signedAt) {
+    return 'declined';
+  }
+  return wasLeadReassigned ? 'reassigned' : null;
 };

@@ -11,14 +11,19 @@ import { recordActivity } from '../activity/activity.js';
 import { insertRow, lockRow, updateRow } from '../database/rows.js';
 import { saveLeadChanges } from './leadQueries.js';
 
-/** Applies an automatic status transition, which never moves a lead backward. */
-export const advanceLead = async (context, leadId, targetStatus) => {
+/** Applies an automatic status transition, which never moves a lead backward. `at` is when its cause happened. */
+export const advanceLead = async (
+  context,
+  leadId,
+  targetStatus,
+  at = context.now,
+) => {
   const lead = await lockRow(context, 'leads', leadId);
   const status = advanceLeadStatus(lead.status, targetStatus);
   if (status !== lead.status) {
     await saveLeadChanges(context, lead, {
       ...buildStatusChanges(lead, { status }),
-      ...(status === 'won' && { statusDecidedAt: context.now }),
+      ...(status === 'won' && { statusDecidedAt: at }),
     });
     await recordActivity(context, {
       entityType: 'lead',

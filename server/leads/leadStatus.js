@@ -36,7 +36,7 @@ const assertTransition = async ({ db, company }, lead, status) => {
   }
 };
 
-const createSupersededError = event =>
+export const createSupersededError = event =>
   new HttpError(409, 'superseded', `${event} after you made this change.`);
 
 const assertNotSuperseded = async (context, lead, { status, at }) => {

@@ -52,6 +52,8 @@ CREATE TABLE leads (
   other_answers jsonb NOT NULL DEFAULT '[]',
   repeated_at timestamptz,
   assignee_id uuid,
+  -- Whose devices may still hold the lead. A NULL element means that it was once unassigned.
+  previous_assignee_ids uuid[] NOT NULL DEFAULT '{}',
   first_contacted_at timestamptz,
   read_at timestamptz,
   search_text text NOT NULL,
@@ -93,6 +95,16 @@ END $$;
 
 CREATE TRIGGER log_access_change AFTER INSERT OR DELETE OR UPDATE OF assignee_id, customer_id ON leads
 FOR EACH ROW EXECUTE FUNCTION log_lead_access_change();
+
+CREATE FUNCTION record_previous_assignee() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.previous_assignee_ids := array_append(array_remove(OLD.previous_assignee_ids, OLD.assignee_id), OLD.assignee_id);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER record_previous_assignee BEFORE UPDATE OF assignee_id ON leads
+FOR EACH ROW WHEN (OLD.assignee_id IS DISTINCT FROM NEW.assignee_id)
+EXECUTE FUNCTION record_previous_assignee();
 
 CREATE TABLE activities (
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,

@@ -40,7 +40,8 @@ const layOutBlock = block => {
   if (!firstNode) {
     return [];
   }
-  const { unbreakable = false } = firstNode;
+  // Nested in another unbreakable node, one taller than a page would leave its heading alone on a page.
+  const { unbreakable = false, ...body } = firstNode;
   const heading = block.heading && {
     text: block.heading,
     style: 'heading',
@@ -48,7 +49,7 @@ const layOutBlock = block => {
   };
   return [
     {
-      stack: [heading, firstNode].filter(Boolean),
+      stack: [heading, body].filter(Boolean),
       unbreakable,
       marginTop: heading ? 18 : 10,
     },

@@ -12,16 +12,12 @@ import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { filterPhotoIds } from '../photos/photoStore.js';
 import { createExpiredError } from './quoteErrors.js';
-import {
-  getCompanyDate,
-  getQuote,
-  isLeadWon,
-  lockQuote,
-} from './quoteQueries.js';
+import { getCompanyDate, getQuote, isLeadWon } from './quoteQueries.js';
 import { buildQuoteContent } from './quoteRevisions.js';
 import { completeSignedSale } from './quoteSale.js';
-import { reportConflict } from './signatureConflicts.js';
+import { notifyFormerAssignee, reportConflict } from './signatureConflicts.js';
 import { insertSignature } from './signatureStore.js';
+import { lockSignatureTarget } from './signatureTarget.js';
 
 const signingSchema = signatureSchema.shape({
   ...saleFields,
@@ -49,15 +45,14 @@ const chooseSignatureState = (quote, conflictReason) => {
   return findSignature(quote, 'accepted') ? 'dismissed' : 'accepted';
 };
 
-/** Expiry is judged by `input.signedAt` and the date that the signer saw. Resolves to the quote. */
-export const signQuoteInPerson = async (context, quoteId, input) => {
-  const quote = await lockQuote(context, quoteId);
+/** Expiry is judged by `input.signedAt` and the date that the signer saw. */
+const saveSignature = async (context, { quote, isVisible }, input) => {
   const { customerId, expectsOpenLead, ...fields } = validateInput(
     signingSchema,
     input,
   );
   if (quote.signatures.some(({ id }) => id === fields.id)) {
-    return quote;
+    return;
   }
   const content = await parseShownContent(context, quote, input.content);
   const selection = parseSelection(content, input);
@@ -74,6 +69,7 @@ export const signQuoteInPerson = async (context, quoteId, input) => {
     selection,
     signedAt,
     wasLeadWonMeanwhile: expectsOpenLead && (await isLeadWon(context, quote)),
+    wasLeadReassigned: !isVisible,
   });
   const signature = await insertSignature(context, quote, {
     ...fields,
@@ -90,5 +86,14 @@ export const signQuoteInPerson = async (context, quoteId, input) => {
   } else if (quote.status !== 'accepted') {
     await completeSignedSale(context, quote, signature);
   }
-  return getQuote(context, quote.id);
+  if (!isVisible) {
+    await notifyFormerAssignee(context, signature);
+  }
+};
+
+/** Resolves to the quote, or to an empty object when the user can no longer see its lead. */
+export const signQuoteInPerson = async (context, quoteId, input) => {
+  const target = await lockSignatureTarget(context, quoteId, input);
+  await saveSignature(context, target, input);
+  return target.isVisible ? getQuote(context, quoteId) : {};
 };

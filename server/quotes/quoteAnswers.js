@@ -12,6 +12,7 @@ import { calculateQuote } from '../../domain/quoteTotals.js';
 import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { HttpError } from '../http/errors.js';
+import { createSupersededError } from '../leads/leadStatus.js';
 import {
   assertNotAccepted,
   assertShownTotal,
@@ -55,6 +56,9 @@ export const acceptQuote = async (context, quoteId, input) => {
   ) {
     throw createExpiredError(quote);
   }
+  if (quote.declinedAt && quote.declinedAt > acceptedAt) {
+    throw createSupersededError(`Quote ${quote.number} was declined`);
+  }
   if (expectsOpenLead && (await isLeadWon(context, quote))) {
     throw new HttpError(409, 'lead_won', SIGNATURE_CONFLICT_MESSAGES.lead_won);
   }
@@ -90,10 +94,12 @@ export const declineQuote = async (context, quoteId, input) => {
   const quote = await lockQuote(context, quoteId);
   const { at, reason } = validateInput(declineSchema, input);
   assertNotAccepted(quote);
-  return quote.status === 'declined'
-    ? quote
-    : recordDecline(context, quote, {
-        reason,
-        at: clampToPast(at, context.now),
-      });
+  if (quote.status === 'declined') {
+    return quote;
+  }
+  const declinedAt = clampToPast(at, context.now);
+  if (quote.sentAt && quote.sentAt > declinedAt) {
+    throw createSupersededError(`Quote ${quote.number} was sent`);
+  }
+  return recordDecline(context, quote, { reason, at: declinedAt });
 };

@@ -6,6 +6,7 @@ import {
   buildJobFields,
 } from '../../domain/quoteAcceptance.js';
 import { hasSameFields, pickQuoteFields } from '../../domain/quoteSchema.js';
+import { lockRow } from '../database/rows.js';
 import { createJobFromQuote } from '../jobs/jobCreation.js';
 import { advanceLead, ensureLeadCustomer } from '../leads/leadProgress.js';
 import { insertQuote } from './quoteEdits.js';
@@ -37,7 +38,7 @@ const expireOtherSentQuotes = ({ db, company, now }, quote) =>
 export const completeSale = async (
   context,
   quote,
-  { content, selection, at, customerId, signerName },
+  { content, selection, at, customerId, signerName, witnessId },
 ) => {
   if (!hasSameFields(quote, content)) {
     await moveEditsToNewDraft(context, quote);
@@ -52,15 +53,16 @@ export const completeSale = async (
     kind: 'quote_accepted',
     summary: `Quote ${quote.number} ${outcome} for ${formatMoney(acceptedQuote.total)}`,
   });
-  await advanceLead(context, quote.leadId, 'won');
+  await advanceLead(context, quote.leadId, 'won', at);
   const leadCustomerId = await ensureLeadCustomer(
     context,
     quote.leadId,
-    customerId ?? undefined,
+    customerId,
   );
+  const { assigneeId } = await lockRow(context, 'leads', quote.leadId);
   await createJobFromQuote(
     context,
-    buildJobFields(acceptedQuote, leadCustomerId),
+    buildJobFields(acceptedQuote, leadCustomerId, { witnessId, assigneeId }),
   );
   if (signerName) {
     await notifyQuoteStaff(context, quote, {

@@ -1,6 +1,7 @@
 // Puts a conflicting signature to the staff, and carries out their decision.
 import { formatMoney } from '../../domain/numbers.js';
 import { SIGNATURE_CONFLICT_MESSAGES } from '../../domain/quoteSigning.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { assertNotAccepted } from './quoteErrors.js';
 import { notifyQuoteStaff } from './quoteNotifications.js';
 import { getQuote, lockQuote, recordQuoteActivity } from './quoteQueries.js';
@@ -26,6 +27,19 @@ export const reportConflict = async (context, quote, signature) => {
     extraUserId: signature.witnessId,
   });
 };
+
+/** The sale is about to disappear from the witness's device, along with the lead. */
+export const notifyFormerAssignee = (context, { signerName, witnessId }) =>
+  notifyUsers(
+    { ...context, user: null },
+    {
+      userIds: [witnessId],
+      kind: 'quote_answered',
+      title: `${signerName}’s signature is saved`,
+      body: 'The lead has gone to a colleague, who has the signed quote now.',
+      path: '/leads',
+    },
+  );
 
 /** Resolves a conflict in favor of the signed content. */
 export const acceptSignature = async (context, quoteId, signatureId) => {

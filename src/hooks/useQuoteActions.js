@@ -92,6 +92,7 @@ export const useQuoteActions = () => {
     shareLink,
     askToDecline,
     openPdf,
+    openLead: ({ leadId }) => navigation.navigate('LeadDetail', { leadId }),
     startSigning: quote =>
       navigation.navigate('QuoteSigning', { quoteId: quote.id }),
     startCopy: (quote, leadId = quote.leadId) =>

@@ -20,17 +20,13 @@ export const toQuoteFormValues = (quote, defaults) => ({
 export const buildNewQuote = ({ defaults, lead, sourceQuote }) => {
   // The pitch has no default, because a wrong one that goes unnoticed misprices the whole roof.
   const measurements = {
+    kind: sourceQuote?.kind === 'repair' ? 'repair' : 'simple',
     footprintSqft: lead.footprintSqft,
     pitchRise: null,
     sections: [],
   };
   if (!sourceQuote) {
-    return {
-      ...quoteSchema.getDefault(),
-      ...defaults,
-      ...measurements,
-      kind: 'simple',
-    };
+    return { ...quoteSchema.getDefault(), ...defaults, ...measurements };
   }
   return {
     ...sourceQuote,

@@ -34,11 +34,18 @@ test('reads numbers as people type them', () => {
   );
 });
 
+for (const pitchRise of ['6/12', ' 6 / 12 ', '6:12', '6 in 12']) {
+  test(`reads the pitch "${pitchRise}" as 6`, () => {
+    assert.equal(validateQuote({ pitchRise }).value.pitchRise, 6);
+  });
+}
+
 const REFUSALS = [
   ['a footprint of 99', { footprintSqft: 99 }, 'footprintSqft'],
   ['a footprint of 50,001', { footprintSqft: 50001 }, 'footprintSqft'],
   ['a blank pitch', { pitchRise: '' }, 'pitchRise'],
   ['a pitch of 25', { pitchRise: 25 }, 'pitchRise'],
+  ['a pitch over another run', { pitchRise: '1/4' }, 'pitchRise'],
   ['31% waste', { wastePct: 31 }, 'wastePct'],
   ['an ambiguous price', { pricePerSquare: '412,50' }, 'pricePerSquare'],
   ['four decimals of tax', { taxPct: '8.8755' }, 'taxPct'],

@@ -3,9 +3,15 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import Big from 'big.js';
 import fc from 'fast-check';
+import { sumDecimals } from '../../domain/numbers.js';
+import { presentQuote } from '../../domain/quotePresentation.js';
 import { quoteSchema } from '../../domain/quoteSchema.js';
 import { calculateSquares } from '../../domain/quoteSquares.js';
-import { calculateQuote, calculateTotals } from '../../domain/quoteTotals.js';
+import {
+  calculateQuote,
+  calculateTotals,
+  getDefaultSelection,
+} from '../../domain/quoteTotals.js';
 import { validateInput } from '../../domain/validation.js';
 import { PROPOSAL, SIMPLE_ROOF } from '../support/quotes.js';
 import {
@@ -125,6 +131,29 @@ test('the subtotal and a tax of zero or more add up to the total', () => {
       const { subtotal, tax, total } = calculateQuote(parseQuote(input));
       assert.ok(new Big(tax).gte(0));
       assert.equal(new Big(subtotal).plus(tax).toFixed(2), total);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('the amounts shown above the subtotal add up to it', () => {
+  fc.assert(
+    fc.property(quoteArbitrary, input => {
+      const quote = parseQuote(input);
+      const { lines, summaryRows } = presentQuote(
+        quote,
+        getDefaultSelection(quote),
+      );
+      const subtotalIndex = summaryRows.findIndex(
+        row => row.label === 'Subtotal',
+      );
+      const amounts = [...lines, ...summaryRows.slice(0, subtotalIndex)].map(
+        row => row.amount,
+      );
+      assert.equal(
+        sumDecimals(amounts).toFixed(2),
+        summaryRows[subtotalIndex].amount,
+      );
     }),
     PROPERTY_OPTIONS,
   );

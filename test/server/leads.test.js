@@ -3,7 +3,7 @@ import { after, afterEach, test } from 'node:test';
 import map from 'lodash-es/map.js';
 import times from 'lodash-es/times.js';
 import { createLeadPredicate } from '../../domain/leads.js';
-import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import {
   createLead,
@@ -11,7 +11,7 @@ import {
   listLeadActivity,
   listNotificationTitles,
 } from '../support/leads.js';
-import { createJob } from '../support/quotes.js';
+import { acceptQuote, createJob, createQuote } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -150,6 +150,18 @@ test('a lead marked lost offline before its quote was accepted stays won', async
     (await postStatus(owner, leadId, { ...LOST, at })).body.code,
     'superseded',
   );
+});
+
+test('a lead won and then marked lost, both offline, ends lost', async () => {
+  const owner = await createOwner(server);
+  const quote = await createQuote(owner);
+  server.clock.advance(DAY_MS);
+  await acceptQuote(owner, quote, { at: quote.createdAt });
+  const { body } = await postStatus(owner, quote.leadId, {
+    ...LOST,
+    at: addMilliseconds(quote.createdAt, MINUTE_MS),
+  });
+  assert.equal(body.status, 'lost');
 });
 
 test('a person is notified of a lead given to them, but not of one they take', async () => {

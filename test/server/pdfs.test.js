@@ -73,6 +73,22 @@ test('a long quote keeps each item whole, under repeated column headings', async
   });
 });
 
+test('a cancellation notice longer than a page starts under its heading', async () => {
+  const account = await createOwner(server);
+  await account.api.patch('/pricing', {
+    cancellationNotice: 'You may cancel.\n'.repeat(80),
+  });
+  const quote = await createQuote(account);
+  const pages = await readPdfPages(
+    await account.api.get(`/quotes/${quote.id}/pdf`),
+  );
+  assert.match(
+    pages.find(text => text.includes('Acceptance')),
+    /You may cancel/,
+  );
+  assert.match(pages.at(-1), /You may cancel\. Customer’s signature/);
+});
+
 test('a sent quote keeps a photo that was deleted afterward', async () => {
   const quote = await createQuote(owner);
   const photo = await uploadSharedPhoto(owner, { leadId: quote.leadId });

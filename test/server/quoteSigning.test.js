@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { formatMoney } from '../../domain/numbers.js';
 import { DAY_MS, toLocalDate } from '../../domain/time.js';
-import { createOwner } from '../support/accounts.js';
-import { createLead } from '../support/leads.js';
+import { createMember, createOwner } from '../support/accounts.js';
+import { createLead, listNotificationTitles } from '../support/leads.js';
 import { listMessages } from '../support/messages.js';
 import { readPdfText } from '../support/pdf.js';
 import { uploadPhoto, uploadSharedPhoto } from '../support/photos.js';
@@ -51,8 +51,11 @@ const signByLink = (quote, overrides) =>
     ...overrides,
   });
 
-const signInPerson = (quote, overrides) =>
-  owner.api.post(`/quotes/${quote.id}/signatures`, {
+const getSignaturePath = quote =>
+  `/quotes/${quote.id}/signatures/${quote.signatures[0].id}`;
+
+const signInPerson = (quote, overrides, witness = owner) =>
+  witness.api.post(`/quotes/${quote.id}/signatures`, {
     content: quote,
     signerName: 'Theo Brandt',
     strokes: [[40, 200, 120, 80, 220, 190]],
@@ -225,9 +228,6 @@ describe('signing by link', () => {
 });
 
 describe('signing in person', () => {
-  const getSignaturePath = quote =>
-    `/quotes/${quote.id}/signatures/${quote.signatures[0].id}`;
-
   const signAfterEdit = async () => {
     const quote = await createQuote(owner);
     await editQuote(owner, quote, { pricePerSquare: 450 });
@@ -319,5 +319,60 @@ describe('signing in person', () => {
     );
     const { signatures } = await signInPerson(quote, { expectsOpenLead: true });
     assert.equal(signatures[0].conflictReason, 'lead_won');
+  });
+});
+
+describe('a signature that arrives after its lead was reassigned', () => {
+  let member;
+
+  beforeEach(async () => {
+    member = await createMember(server, owner);
+  });
+
+  const createReassignedQuote = async (assigneeId = member.user.id) => {
+    const { id: leadId } = await createLead(owner, { assigneeId });
+    await owner.api.patch(`/leads/${leadId}`, { assigneeId: owner.user.id });
+    return createQuote(owner, { leadId });
+  };
+
+  test('is kept for the new assignee to decide on', async () => {
+    const quote = await createReassignedQuote();
+    await signInPerson(quote, {}, member);
+    const { status, signatures } = await getQuote(owner, quote);
+    assert.deepEqual(
+      [status, signatures[0].conflictReason],
+      ['draft', 'reassigned'],
+    );
+  });
+
+  test('returns nothing of the quote', async () => {
+    const quote = await createReassignedQuote(null);
+    assert.deepEqual(await signInPerson(quote, {}, member), {});
+  });
+
+  test('is confirmed to the member who took it', async () => {
+    await signInPerson(await createReassignedQuote(), {}, member);
+    assert.deepEqual(await listNotificationTitles(member), [
+      'Theo Brandt’s signature is saved',
+    ]);
+  });
+
+  test('counts as that member’s sale once it is used', async () => {
+    const quote = await createReassignedQuote();
+    await signInPerson(quote, {}, member);
+    await owner.api.post(
+      `${getSignaturePath(await getQuote(owner, quote))}/accept`,
+    );
+    assert.equal(
+      (await member.api.get(`/jobs/${quote.id}`)).soldById,
+      member.user.id,
+    );
+  });
+
+  test('is refused from a member who never saw the lead, whichever lead they name', async () => {
+    const colleague = await createMember(server, owner);
+    const quote = await createReassignedQuote(colleague.user.id);
+    const { id: leadId } = await createLead(member);
+    await assert.rejects(signInPerson(quote, { leadId }, member), /404/);
   });
 });

@@ -331,6 +331,30 @@ describe('accepting', () => {
     );
   });
 
+  test('the job counts as sold by the lead’s assignee, whoever wrote the quote', async () => {
+    const member = await createMember(server, owner);
+    const lead = await createLead(owner, { assigneeId: member.user.id });
+    await acceptQuote(member, await createQuote(owner, { leadId: lead.id }));
+    assert.equal((await listItems('/jobs'))[0].soldById, member.user.id);
+  });
+
+  test('an offline acceptance does not override a later decline', async () => {
+    const quote = await createSentQuote(owner);
+    await owner.api.post(`/quotes/${quote.id}/decline`);
+    await assert.rejects(
+      acceptQuote(owner, quote, { at: quote.createdAt }),
+      /superseded/,
+    );
+  });
+
+  test('an offline decline does not close a quote that was sent later', async () => {
+    const quote = await createSentQuote(owner);
+    await assert.rejects(
+      owner.api.post(`/quotes/${quote.id}/decline`, { at: quote.createdAt }),
+      /superseded/,
+    );
+  });
+
   test('a quote marked declined by mistake can still be accepted', async () => {
     const quote = await createSentQuote(owner);
     await owner.api.post(`/quotes/${quote.id}/decline`);

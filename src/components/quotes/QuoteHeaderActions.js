@@ -7,11 +7,16 @@ import ContactPickerModal from '../leads/ContactPickerModal';
 import QuoteStatusBadge from './QuoteStatusBadge';
 
 const QuoteHeaderActions = ({ quote, runWithQuote }) => {
-  const { openPdf, shareLink, startCopy } = useQuoteActions();
+  const { openLead, openPdf, shareLink, startCopy } = useQuoteActions();
   const [isPickingLead, setIsPickingLead] = useState(false);
 
   const openMenu = () =>
     showActionMenu('Quote options', [
+      quote && {
+        label: 'Open lead',
+        icon: 'account-outline',
+        onPress: () => openLead(quote),
+      },
       {
         label: 'Open PDF',
         icon: 'file-pdf-box',

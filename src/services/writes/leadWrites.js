@@ -12,6 +12,9 @@ const getLeadName = (records, leadId) =>
 
 const getLeadPath = ({ id }) => `/leads/${id}`;
 
+/** A sale wins its lead, so a lead's status commands and quote writes share one order. */
+export const getLeadOrderKey = leadId => `lead:${leadId}`;
+
 const buildCommandRequest =
   command =>
   ({ id, ...data }) => ({
@@ -58,6 +61,7 @@ export const leadWrites = {
     describe: ({ id }, records) => `Changes to ${getLeadName(records, id)}`,
     getLinkPath: getLeadPath,
     listDependencyIds: ({ changes }) => [changes.customerId],
+    isHandOver: ({ changes }) => 'assigneeId' in changes,
     buildRequest: ({ id, changes }) => ({
       method: 'PATCH',
       url: `/leads/${id}`,
@@ -71,6 +75,7 @@ export const leadWrites = {
     describe: ({ id, status }, records) =>
       `Move ${getLeadName(records, id)} to ${LEAD_STATUS_LABELS[status]}`,
     getLinkPath: getLeadPath,
+    getOrderKey: ({ id }) => getLeadOrderKey(id),
     buildRequest: buildCommandRequest('status'),
     applyLocally: (draft, command, { at }) => {
       const lead = draft.get('leads', command.id);
@@ -108,6 +113,7 @@ export const leadWrites = {
       `Assign ${formatCount(leadIds.length, 'lead')} to ${records.users[assigneeId]?.name ?? 'nobody'}`,
     getLinkPath: () => '/leads',
     listDependencyIds: ({ leadIds }) => leadIds,
+    isHandOver: () => true,
     buildRequest: ({ leadIds, assigneeId }) => ({
       method: 'POST',
       url: '/leads/assign',

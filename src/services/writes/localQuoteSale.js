@@ -13,7 +13,7 @@ import { advanceLeadLocally } from './leadWrites';
 const completeSaleLocally = (
   draft,
   quote,
-  { content, selection, at, sale },
+  { content, selection, at, sale, witnessId },
 ) => {
   const changes = buildAcceptedChanges(content, selection, at);
   draft.update('quotes', quote.id, changes);
@@ -36,9 +36,13 @@ const completeSaleLocally = (
     sale.customerId,
     at,
   );
+  const assigneeId = draft.get('leads', quote.leadId)?.assigneeId;
   insertJobLocally(
     draft,
-    buildJobFields({ ...quote, ...changes }, customerId),
+    buildJobFields({ ...quote, ...changes }, customerId, {
+      witnessId,
+      assigneeId,
+    }),
     at,
   );
 };
@@ -60,7 +64,7 @@ export const acceptQuoteLocally = (draft, payload) => {
   }
 };
 
-export const signQuoteLocally = (draft, payload) => {
+export const signQuoteLocally = (draft, payload, { userId }) => {
   const { id, signatureId, content, selection, signature } = payload;
   const quote = draft.get('quotes', id);
   if (!quote || quote.signatures.some(other => other.id === signatureId)) {
@@ -77,6 +81,10 @@ export const signQuoteLocally = (draft, payload) => {
     signatures: [...quote.signatures, localSignature],
   });
   if (quote.status !== 'accepted') {
-    completeSaleLocally(draft, quote, { ...payload, at: signature.signedAt });
+    completeSaleLocally(draft, quote, {
+      ...payload,
+      at: signature.signedAt,
+      witnessId: userId,
+    });
   }
 };

@@ -5,6 +5,7 @@ import {
 } from '../../../domain/quotes';
 import { previewQuote } from '../../../domain/quoteSchema';
 import { calculateStoredTotals } from '../../../domain/quoteTotals';
+import { getLeadOrderKey } from './leadWrites';
 import { acceptQuoteLocally, signQuoteLocally } from './localQuoteSale';
 
 const describeQuote = (quoteId, records) => {
@@ -15,6 +16,11 @@ const describeQuote = (quoteId, records) => {
 const QUOTE_WRITE = {
   getLinkPath: ({ id }) => `/quotes/${id}`,
   listDependencyIds: ({ leadId }) => [leadId],
+  getOrderKey: ({ leadId }) => getLeadOrderKey(leadId),
+};
+const SALE_WRITE = {
+  ...QUOTE_WRITE,
+  listImpliedIds: ({ sale }) => [sale.customerId],
 };
 
 export const quoteWrites = {
@@ -68,7 +74,7 @@ export const quoteWrites = {
   },
 
   'quote.accept': {
-    ...QUOTE_WRITE,
+    ...SALE_WRITE,
     describe: ({ id }, records) => `Accepted: ${describeQuote(id, records)}`,
     buildRequest: ({ id, selection, total, at, sale }) => ({
       method: 'POST',
@@ -95,7 +101,8 @@ export const quoteWrites = {
   },
 
   'quote.sign': {
-    ...QUOTE_WRITE,
+    ...SALE_WRITE,
+    isSelfContained: true,
     describe: ({ signature }) => `${signature.signerName}’s signature`,
     // The server freezes the photos that were shown, so they must arrive first.
     listDependencyIds: ({ leadId, content }) => [
@@ -104,6 +111,7 @@ export const quoteWrites = {
     ],
     buildRequest: ({
       id,
+      leadId,
       signatureId,
       content,
       selection,
@@ -112,7 +120,14 @@ export const quoteWrites = {
     }) => ({
       method: 'POST',
       url: `/quotes/${id}/signatures`,
-      data: { ...signature, ...selection, ...sale, id: signatureId, content },
+      data: {
+        ...signature,
+        ...selection,
+        ...sale,
+        id: signatureId,
+        leadId,
+        content,
+      },
     }),
     applyLocally: signQuoteLocally,
   },
