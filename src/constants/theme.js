@@ -84,6 +84,8 @@ export const radii = {
   pill: 999,
 };
 export const TOUCH_TARGET = 48;
+// Headers do not scroll, so their text grows less than the content's.
+export const MAX_HEADER_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.65;
 
 export const fonts = {

@@ -59,7 +59,14 @@ const TabNavigator = () => {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs },
-  label: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  // The margin takes back the item's padding, so that “Schedule” fits at 320 points.
+  label: {
+    maxWidth: '120%',
+    marginHorizontal: -spacing.xs,
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+    lineHeight: 16,
+  },
 });
 
 export default TabNavigator;

@@ -9,6 +9,7 @@ export const feedbackStore = createStore(() => ({
   confirmation: null,
   optionSheet: null,
   toast: null,
+  footerSize: null,
 }));
 
 const openPrompt = (slotName, options) =>
@@ -52,3 +53,13 @@ export const showError = error =>
   feedbackStore.setState({ toast: { message: error.message, isError: true } });
 
 export const dismissToast = () => feedbackStore.setState({ toast: null });
+
+/** Keeps toasts above a footer of `footerSize` until the returned function is called. */
+export const registerFooter = footerSize => {
+  feedbackStore.setState({ footerSize });
+  return () => {
+    if (feedbackStore.getState().footerSize === footerSize) {
+      feedbackStore.setState({ footerSize: null });
+    }
+  };
+};

@@ -1,6 +1,5 @@
 // A record's activity, newest first, from GET /<collection>/:id/activity.
-import { usePagedQuery } from '../../hooks/useServerQuery';
-import { getCollectionPath } from '../../services/recordService';
+import { useTimeline } from '../../hooks/useTimeline';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import LoadingState from '../common/LoadingState';
@@ -14,18 +13,14 @@ const MESSAGES_BY_ERROR_CODE = {
 
 /** `dependsOn` names other collections whose changes add entries to this timeline. */
 const TimelineCard = ({ collectionName, id, dependsOn = [] }) => {
-  const { query, items } = usePagedQuery({
-    path: `${getCollectionPath(collectionName)}/${id}/activity`,
-    params: { limit: 20 },
-    dependsOn: [collectionName, ...dependsOn],
-  });
+  const { query, items } = useTimeline(collectionName, id, dependsOn);
   const { error } = query;
   return (
     <Card title="Timeline">
       {items.map(activity => (
         <TimelineEntry key={activity.id} activity={activity} />
       ))}
-      {query.isPending && <LoadingState size="small" />}
+      {query.isPending && items.length === 0 && <LoadingState size="small" />}
       {query.isSuccess && items.length === 0 && (
         <Text variant="secondary">Nothing has happened yet.</Text>
       )}

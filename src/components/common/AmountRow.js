@@ -5,7 +5,7 @@ import Row from './Row';
 import Text from './Text';
 
 const AmountRow = ({ label, amount, isTotal = false, color }) => (
-  <Row>
+  <Row wraps style={styles.row}>
     <Text variant={isTotal ? 'strong' : 'secondary'} style={styles.label}>
       {label}
     </Text>
@@ -16,7 +16,9 @@ const AmountRow = ({ label, amount, isTotal = false, color }) => (
 );
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  // The amount moves to its own line when it would leave the label less than this.
+  label: { flexGrow: 1, flexBasis: '40%' },
 });
 
 export default AmountRow;

@@ -1,20 +1,28 @@
 // A small label, dark on a tint. `tone` is a key of the theme's tones.
+import mapValues from 'lodash-es/mapValues.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 
-const Badge = ({ label, tone = 'gray', icon }) => {
-  const { foreground, background } = tones[tone];
-  return (
-    <View style={[styles.badge, { backgroundColor: background }]}>
-      {icon ? <Icon name={icon} size={14} color={foreground} /> : null}
-      <Text variant="caption" style={[styles.label, { color: foreground }]}>
-        {label}
-      </Text>
-    </View>
-  );
-};
+const Badge = ({ label, tone = 'gray', icon }) => (
+  <View style={[styles.badge, toneStyles[tone].badge]}>
+    {icon ? (
+      <Icon name={icon} size={14} color={tones[tone].foreground} />
+    ) : null}
+    <Text variant="caption" style={[styles.label, toneStyles[tone].label]}>
+      {label}
+    </Text>
+  </View>
+);
+
+const toneStyles = mapValues(tones, ({ foreground, background }) =>
+  StyleSheet.create({
+    badge: { backgroundColor: background },
+    label: { color: foreground },
+  }),
+);
 
 const styles = StyleSheet.create({
   badge: {
@@ -24,9 +32,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    borderRadius: radii.largeCard,
   },
   label: { flexShrink: 1 },
 });
 
-export default Badge;
+export default memo(Badge);

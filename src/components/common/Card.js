@@ -10,7 +10,7 @@ const Card = ({ title, action, style, children, ...containerProps }) => {
   return (
     <Container style={[styles.card, style]} {...containerProps}>
       {title ? (
-        <Row>
+        <Row wraps>
           <Text
             role="heading"
             aria-level={2}
@@ -29,7 +29,7 @@ const Card = ({ title, action, style, children, ...containerProps }) => {
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, padding: spacing.lg, gap: spacing.md },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: '40%' },
   // Keeps a full touch target without making the title row taller.
   action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 });

@@ -13,7 +13,13 @@ const Chip = ({ label, trailingIcon, isActive = false, ...touchableProps }) => {
       style={styles.touchTarget}
       {...touchableProps}
     >
-      <View style={[styles.pill, isActive && styles.active]}>
+      <View
+        style={[
+          styles.pill,
+          trailingIcon && styles.withIcon,
+          isActive && styles.active,
+        ]}
+      >
         <Text
           variant="label"
           color={color}
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
+  withIcon: { paddingRight: spacing.sm },
   active: {
     backgroundColor: colors.actionFill,
     borderColor: colors.actionFill,

@@ -1,12 +1,12 @@
 // Equal-width columns that stack when the screen is narrow or the text is large.
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { gapStyles } from './Row';
 
-const Columns = ({ minColumnWidth = 120, gap = 'md', children }) => {
+const Columns = ({ minColumnWidth = 136, gap = 'md', children }) => {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.row, { gap: spacing[gap] }]}>
+    <View style={[styles.row, gapStyles[gap]]}>
       {Children.toArray(children).map(child => (
         <View
           key={child.key}

@@ -32,8 +32,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: tones.blue.background,
   },
-  centered: { textAlign: 'center' },
-  action: { marginTop: spacing.sm },
+  centered: { maxWidth: '100%', textAlign: 'center' },
+  action: {
+    minWidth: 160,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
 });
 
 export default EmptyState;

@@ -1,5 +1,6 @@
 // A Material Design glyph, hidden from screen readers. `color` is a color token or a tone's color.
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { colors } from '../../constants/theme';
 
 const Icon = ({ name, size = 22, color = 'secondary', style }) => (
@@ -12,4 +13,4 @@ const Icon = ({ name, size = 22, color = 'secondary', style }) => (
   />
 );
 
-export default Icon;
+export default memo(Icon);

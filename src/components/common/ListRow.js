@@ -1,5 +1,5 @@
 // An icon, a title and a detail line. With `onPress` it is a button, with a chevron unless `trailing` is given.
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { fonts, spacing, TOUCH_TARGET } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -39,11 +39,19 @@ const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET + spacing.xs,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
+  // With large text, a wide `trailing` moves to its own line instead of breaking words.
+  text: {
+    flexGrow: 1,
+    flexBasis: 92 * Math.min(PixelRatio.getFontScale(), 2),
+    paddingVertical: 2,
+  },
   title: { fontFamily: fonts.medium },
 });
 

@@ -1,12 +1,14 @@
 // Renders the result of useRecordList, with its loading, empty, error and offline states.
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
+import { useIsOfficeLayout } from '../../hooks/usePane';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
+import OpenRecordMarker from './OpenRecordMarker';
 import Text from './Text';
 
 // By default FlashList scrolls to keep the first row in view, which would hide a row added above it.
@@ -46,12 +48,17 @@ const RecordList = ({
 }) => {
   const [refresh, isRefreshing] = useAction(list.refresh);
   const { bottom } = useSafeAreaInsets();
+  // FlashList recycles rows out of document order, which is the order of the Tab key.
+  const List = useIsOfficeLayout() ? FlatList : FlashList;
   return (
-    <FlashList
+    <List
       data={list.items}
       keyExtractor={record => record.id}
       renderItem={({ item }) => (
-        <View style={styles.row}>{renderRecord(item)}</View>
+        <View style={styles.row}>
+          {renderRecord(item)}
+          <OpenRecordMarker recordId={item.id} />
+        </View>
       )}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}

@@ -12,7 +12,7 @@ const SwitchRow = ({ label, value, onChange, ...rowProps }) => (
     onPress={() => onChange(!value)}
     trailing={
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     }
     {...rowProps}
@@ -21,18 +21,28 @@ const SwitchRow = ({ label, value, onChange, ...rowProps }) => (
 
 const styles = StyleSheet.create({
   track: {
-    width: 50,
-    padding: 3,
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.surfaceMuted,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 3,
+    borderColor: colors.actionFill,
+    backgroundColor: colors.actionFill,
+  },
+  thumb: {
+    width: 18,
+    height: 18,
     borderRadius: radii.pill,
     backgroundColor: colors.fieldBorder,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.actionFill },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: radii.pill,
-    backgroundColor: colors.onFill,
-  },
+  thumbOn: { width: 24, height: 24, backgroundColor: colors.onFill },
 });
 
 export default SwitchRow;

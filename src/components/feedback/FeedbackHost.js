@@ -6,10 +6,11 @@ import OptionSheet from './OptionSheet';
 import Toast from './Toast';
 
 const FeedbackHost = () => {
-  const { confirmation, optionSheet, toast } = useStore(feedbackStore);
+  const { confirmation, optionSheet, toast, footerSize } =
+    useStore(feedbackStore);
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} footerHeight={footerSize?.height} />}
       {optionSheet && <OptionSheet key={optionSheet.title} {...optionSheet} />}
       {confirmation && <ConfirmModal {...confirmation} />}
     </>

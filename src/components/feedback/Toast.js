@@ -10,15 +10,20 @@ import Touchable from '../common/Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears a header, the tab bar, or a footer with one row of buttons.
+// Clears a header or the tab bar.
 const EDGE_OFFSET = 88;
 
-const Toast = ({ toast }) => {
+const Toast = ({ toast, footerHeight = 0 }) => {
   const { message, isError, action } = toast;
   const insets = useSafeAreaInsets();
   const position = useKeyboardVisible()
     ? { top: insets.top + EDGE_OFFSET }
-    : { bottom: insets.bottom + EDGE_OFFSET };
+    : {
+        bottom: Math.max(
+          insets.bottom + EDGE_OFFSET,
+          footerHeight + spacing.md,
+        ),
+      };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);

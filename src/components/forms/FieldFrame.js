@@ -2,16 +2,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
 import Text from '../common/Text';
+import FieldError from './FieldError';
 
 const FieldFrame = ({ label, error, hint, children }) => (
   <View style={styles.frame}>
     <Text variant="label">{label}</Text>
     {children}
-    {error ? (
-      <Text role="alert" aria-live="polite" variant="secondary" color="danger">
-        {error}
-      </Text>
-    ) : null}
+    {error ? <FieldError message={error} /> : null}
     {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
   </View>
 );

@@ -2,6 +2,10 @@
 // and a question before unsaved input is discarded.
 import { FormikProvider } from 'formik';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import {
+  ErrorElementsContext,
+  useRevealFirstError,
+} from '../../hooks/useRevealFirstError';
 import Button from '../common/Button';
 import Text from '../common/Text';
 import StackScreen from '../layout/StackScreen';
@@ -13,29 +17,35 @@ const FormScreen = ({
   footer,
   ...screenProps
 }) => {
+  const { scrollViewRef, errorElements } = useRevealFirstError(
+    form.submitCount,
+  );
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
     <FormikProvider value={form}>
-      <StackScreen
-        footer={
-          <>
-            {form.submitCount > 0 && !form.isValid && (
-              <Text variant="label" color="danger">
-                Not saved. Check the fields marked in red.
-              </Text>
-            )}
-            {footer ?? (
-              <Button
-                label={submitLabel}
-                variant={submitVariant}
-                isBusy={form.isSubmitting}
-                onPress={form.submit}
-              />
-            )}
-          </>
-        }
-        {...screenProps}
-      />
+      <ErrorElementsContext value={errorElements}>
+        <StackScreen
+          scrollViewRef={scrollViewRef}
+          footer={
+            <>
+              {form.submitCount > 0 && !form.isValid && (
+                <Text variant="label" color="danger">
+                  Not saved. Check the fields marked in red.
+                </Text>
+              )}
+              {footer ?? (
+                <Button
+                  label={submitLabel}
+                  variant={submitVariant}
+                  isBusy={form.isSubmitting}
+                  onPress={form.submit}
+                />
+              )}
+            </>
+          }
+          {...screenProps}
+        />
+      </ErrorElementsContext>
     </FormikProvider>
   );
 };

@@ -3,7 +3,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
+import {
+  colors,
+  MAX_HEADER_FONT_SCALE,
+  spacing,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { usePane } from '../../hooks/usePane';
 import IconButton from '../common/IconButton';
@@ -11,6 +16,7 @@ import Row from '../common/Row';
 import Text from '../common/Text';
 import SlowCallSpinner from '../sync/SlowCallSpinner';
 import SyncStatusBar from '../sync/SyncStatusBar';
+import ScreenFooter from './ScreenFooter';
 import ScrollBody from './ScrollBody';
 
 const StackScreen = ({
@@ -19,6 +25,7 @@ const StackScreen = ({
   actions,
   footer,
   isScrollable = true,
+  scrollViewRef,
   children,
 }) => {
   const navigation = useNavigation();
@@ -38,11 +45,20 @@ const StackScreen = ({
           />
         )}
         <View style={styles.fill}>
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              numberOfLines={1}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -52,18 +68,14 @@ const StackScreen = ({
       </Row>
       {pane !== 'detail' && <SyncStatusBar />}
       {isScrollable ? (
-        <ScrollBody bottomInset={footer ? 0 : bottomInset}>
+        <ScrollBody ref={scrollViewRef} bottomInset={footer ? 0 : bottomInset}>
           {children}
         </ScrollBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View
-          style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-        >
-          {footer}
-        </View>
+        <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -81,14 +93,6 @@ const styles = StyleSheet.create({
   },
   titleInset: { width: spacing.sm, height: TOUCH_TARGET },
   fill: { flex: 1 },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    gap: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 });
 
 export default StackScreen;

@@ -1,7 +1,12 @@
 // The frame of a tab: gradient header, offline bar and content. `headerContent` goes below the title.
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../constants/theme';
+import {
+  colors,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import Row from '../common/Row';
 import Text from '../common/Text';
 import SlowCallSpinner from '../sync/SlowCallSpinner';
@@ -19,13 +24,19 @@ const TabScreen = ({ title, subtitle, actions, headerContent, children }) => {
             <Text
               role="heading"
               variant="title"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               color="onFill"
               numberOfLines={2}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" color="onFill" numberOfLines={2}>
+              <Text
+                variant="secondary"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                color="onFill"
+                numberOfLines={2}
+              >
                 {subtitle}
               </Text>
             ) : null}
