@@ -4,7 +4,7 @@ import { normalizePhone } from '../../domain/phones.js';
 
 const MAX_TITLE_ROWS = 25;
 const ADDRESS_PREFIX =
-  '(service|property|job|site|home|bill|billing|ship|shipping|mailing|business|customer|address\\d*)?';
+  '(service|property|job|site|location|home|bill|billing|ship|shipping|mailing|business|customer|address\\d*)?';
 
 const createAddressPattern = parts =>
   new RegExp(`^${ADDRESS_PREFIX}(${parts})$`);
@@ -19,25 +19,28 @@ const PATTERNS_BY_FIELD = {
   phone:
     /^((main|primary|mobile|cell|home|work|business|office|other|alt|customer|contact)?(phone|telephone|tel)|mobile|cell|(home|work)(?=number))(number|no)?s?\d*(value)?$/,
   email:
-    /^(main|primary|home|work|other|additional|customer|contact)?emails?\d*(address|value)?$/,
+    /^(main|primary|home|work|other|additional|customer|contact)?emails?\d*(address|addr|value)?$/,
   unit: createAddressPattern(
     '(street|address|streetaddress)(line)?2|unit|apt|suite|extendedaddress',
   ),
   street: createAddressPattern(
-    '(street|address|streetaddress|fulladdress)(line)?1?',
+    '(street|address|addr|streetaddress|fulladdress)(line)?1?',
   ),
-  city: createAddressPattern('city|town'),
-  state: createAddressPattern('state|region|province|stateprovince'),
-  zip: createAddressPattern('zip(code)?|post(al)?code|zippostalcode'),
+  city: createAddressPattern('city|town|citystate(zip)?'),
+  state: createAddressPattern(
+    'st|state(text|region|province)?|region|province',
+  ),
+  zip: createAddressPattern('zip(code|4)?|post(al)?code|zippostalcode'),
   lat: /^(geo)?lat(itude)?$/,
   lng: /^(geo)?(lng|lon|long|longitude)$/,
   createdAt:
-    /^(date|created(date|time|at|on)?|date(created|added)|added(on)?|customersince|leaddate)$/,
-  source: /^(lead)?source$/,
+    /^(date|createdate|created(date|time|at|on)?|date(created|added)|added(on)?|customersince|leaddate)$/,
+  source: /^(lead)?source(name)?$/,
   issue: /^((roof)?(issue|problem)|(job)?description|message)$/,
   notes: /^(customer)?(notes?|comments?)$/,
 };
 
+export const NAME_FIELDS = ['name', 'firstName', 'lastName', 'companyName'];
 const ADDRESS_FIELDS = ['street', 'unit', 'city', 'state', 'zip'];
 
 const normalizeHeader = header => header.toLowerCase().replace(/[^a-z\d]/g, '');
@@ -61,6 +64,15 @@ export const getAddressGroup = ({ header, field }) =>
 
 const countMatchedColumns = row =>
   row.filter(cell => matchColumn(cell) !== 'extra').length;
+
+/** True when one of the first rows names a column for a person and one for reaching them. Cells may be of any type. */
+export const hasContactHeader = rows =>
+  rows.slice(0, MAX_TITLE_ROWS).some(row => {
+    const fields = row.map(cell => matchColumn(String(cell)));
+    return [NAME_FIELDS, ['phone', 'email', 'street']].every(alternatives =>
+      alternatives.some(field => fields.includes(field)),
+    );
+  });
 
 const holdsContactData = row =>
   row.some(cell => cell.includes('@') || normalizePhone(cell));

@@ -1,13 +1,14 @@
 // Converts a sheet row to a contact. A value that fits no field is kept in the notes.
-import groupBy from 'lodash-es/groupBy.js';
 import mapValues from 'lodash-es/mapValues.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { normalizeEmail } from '../../domain/emails.js';
 import { normalizePhone } from '../../domain/phones.js';
-import { getAddressGroup } from './columnMatching.js';
+import { getAddressGroup, NAME_FIELDS } from './columnMatching.js';
+import { readAddress } from './contactAddress.js';
 
-const PHONE_SEPARATOR = /:::|[;,|\n]| \/ | or |\b[a-z]+\s*:/i;
+const PHONE_SEPARATOR = /:::|[;,|\n]| \/ |(?<=\d{4})\/| or |\b[a-z]+\s*:/i;
 const EMAIL_SEPARATOR = /:::|mailto:|[;,|<>\s]/i;
+const PLACEHOLDER_PATTERN = /^(#?n\/a|none|[-–—]+)$/i;
 const SOURCE_PATTERNS = {
   website: /web|online/i,
   referral: /refer|word of mouth/i,
@@ -17,7 +18,6 @@ const COORDINATE_LIMITS = { lat: 90, lng: 180 };
 const MAX_LENGTHS = { name: 200, address: 300, issue: 5000, notes: 10000 };
 
 const formatNote = ({ header, value }) => `${header}: ${value}`;
-const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 const findValue = (cells, field) =>
   cells.find(cell => cell.field === field)?.value;
 const collapseSpaces = text => text.replace(/\s+/g, ' ');
@@ -27,7 +27,7 @@ const readName = cells => {
     findValue(cells, 'firstName'),
     findValue(cells, 'lastName'),
   ];
-  const personName = joinPresent(firstAndLast, ' ');
+  const personName = firstAndLast.filter(Boolean).join(' ');
   const name = collapseSpaces(
     (firstAndLast.every(Boolean) && personName) ||
       findValue(cells, 'name') ||
@@ -35,9 +35,7 @@ const readName = cells => {
       findValue(cells, 'companyName') ||
       '',
   );
-  const nameCells = cells.filter(({ field }) =>
-    ['name', 'firstName', 'lastName', 'companyName'].includes(field),
-  );
+  const nameCells = cells.filter(({ field }) => NAME_FIELDS.includes(field));
   return {
     value: name,
     notes: nameCells
@@ -90,58 +88,6 @@ const readEmail = cells =>
     },
   );
 
-const formatAddress = cells => {
-  const joinValues = field =>
-    joinPresent(
-      [
-        ...new Set(
-          cells.filter(cell => cell.field === field).map(cell => cell.value),
-        ),
-      ],
-      ', ',
-    );
-  // Spreadsheets drop a ZIP code's leading zeros.
-  const zip = joinValues('zip').replace(/^\d{3,4}$/, digits =>
-    digits.padStart(5, '0'),
-  );
-  const lines = [
-    joinValues('street'),
-    joinValues('unit'),
-    joinValues('city'),
-    joinPresent([joinValues('state'), zip], ' '),
-  ];
-  return collapseSpaces(
-    joinPresent(
-      lines.flatMap(line => line.split('\n').map(part => part.trim())),
-      ', ',
-    ),
-  );
-};
-
-// The roof's address comes before one that only receives bills.
-const readAddress = cells => {
-  const groups = Object.values(
-    groupBy(
-      cells.filter(cell => cell.addressGroup !== null),
-      'addressGroup',
-    ),
-  );
-  const hasStreet = group => group.some(cell => cell.field === 'street');
-  const addresses =
-    groups.filter(hasStreet).length > 1 ? groups : [groups.flat()];
-  const orderedAddresses = sortBy(addresses, [
-    group => !hasStreet(group),
-    group => /bill|mailing|business/.test(group[0]?.addressGroup),
-  ]);
-  const [value, ...otherAddresses] = new Set(
-    orderedAddresses.map(formatAddress),
-  );
-  return {
-    value,
-    notes: otherAddresses.map(address => `Other address: ${address}`),
-  };
-};
-
 /** Reads `field` with `parse`. Cells that do not become the value become notes. */
 const readParsed = (cells, field, parse) => {
   const fieldCells = cells.filter(cell => cell.field === field);
@@ -185,7 +131,10 @@ export const createContactReader = (columns, { kind, parseDate }) => {
         addressGroup,
         value: row[index],
       }))
-      .filter(cell => cell.value);
+      .filter(
+        ({ field, value }) =>
+          value && (field === 'extra' || !PLACEHOLDER_PATTERN.test(value)),
+      );
     const readings = {
       name: readName(cells),
       phone: readPhone(cells),

@@ -1,4 +1,5 @@
 // Works out what importing a sheet would do, without the database.
+import isEqual from 'lodash-es/isEqual.js';
 import memoize from 'lodash-es/memoize.js';
 import range from 'lodash-es/range.js';
 import { MAX_IMPORT_ROWS } from '../../domain/imports.js';
@@ -19,14 +20,18 @@ const splitSheet = sheetRows => {
     filledRows.length > 0
       ? findHeaderRowIndex(filledRows.map(row => row.cells))
       : -1;
-  const dataRows = filledRows.slice(headerIndex + 1);
+  const headers = filledRows[headerIndex]?.cells ?? [];
+  // Paginated reports and joined exports repeat their header.
+  const dataRows = filledRows
+    .slice(headerIndex + 1)
+    .filter(row => !isEqual(row.cells, headers));
   if (dataRows.length === 0) {
     throw createFileError('That file has no rows to import.');
   }
   if (dataRows.length > MAX_IMPORT_ROWS) {
     throw createFileError(TOO_MANY_ROWS_MESSAGE);
   }
-  return { headers: filledRows[headerIndex]?.cells ?? [], dataRows };
+  return { headers, dataRows };
 };
 
 const describeColumns = ({ headers, dataRows }, mapping) => {

@@ -1,16 +1,21 @@
 // Reads a CSV or XLSX file as rows of trimmed text.
 import { promisify } from 'node:util';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import maxBy from 'lodash-es/maxBy.js';
 import Papa from 'papaparse';
-import { readSheet } from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '../../domain/imports.js';
 import { InputError } from '../../domain/validation.js';
+import { hasContactHeader } from './columnMatching.js';
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
 // Leaves room for titles and for an empty row after each data row.
 const MAX_PHYSICAL_ROWS = 2 * MAX_IMPORT_ROWS + 100;
+// With more candidates, a Windows file's lone “ñ” is often taken for Central European “ń”.
+const TEXT_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const DELIMITERS = [',', '\t', ';', '|'];
 const UNREADABLE_MESSAGE =
   'We couldn’t read that file. Save it as CSV or XLSX and try again.';
 export const TOO_MANY_ROWS_MESSAGE =
@@ -49,10 +54,22 @@ const assertUnpackedSize = async content => {
   });
 };
 
+const chooseContactSheet = sheets => {
+  const contactSheets = sheets.filter(
+    ({ data }) => data.length > 1 && hasContactHeader(data),
+  );
+  if (contactSheets.length > 1) {
+    throw createFileError(
+      `The sheets “${contactSheets[0].sheet}” and “${contactSheets[1].sheet}” both hold contacts. Save each as its own file and import it.`,
+    );
+  }
+  return contactSheets[0] ?? maxBy(sheets, 'data.length');
+};
+
 const readWorkbookRows = async content => {
   try {
     await assertUnpackedSize(content);
-    return await readSheet(content);
+    return chooseContactSheet(await readWorkbook(content)).data;
   } catch (error) {
     throw error instanceof InputError
       ? error
@@ -60,17 +77,24 @@ const readWorkbookRows = async content => {
   }
 };
 
+// Papa's guess comes second, because title rows and commas in addresses mislead it.
+const chooseDelimiter = sample =>
+  DELIMITERS.find(delimiter =>
+    hasContactHeader(Papa.parse(sample, { delimiter }).data),
+  ) ?? Papa.parse(sample, { skipEmptyLines: 'greedy' }).meta.delimiter;
+
 const readDelimitedRows = content => {
-  const text = iconv.decode(content, chardet.detect(content));
-  if (text.includes('\0')) {
+  const { encoding } = chardet.detect(content, {
+    includeEncodings: TEXT_ENCODINGS,
+    maxBytes: content.length,
+  });
+  const text =
+    encoding && iconv.decode(content, encoding).replace(/\r\n?/g, '\n');
+  if (!encoding || text.includes('\0')) {
     throw createFileError(UNREADABLE_MESSAGE);
   }
-  const { delimiter } = Papa.parse(text.slice(0, 100000), {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-  }).meta;
-  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
-    delimiter,
+  const { data, errors, meta } = Papa.parse(text, {
+    delimiter: chooseDelimiter(text.slice(0, 100000)),
     preview: MAX_PHYSICAL_ROWS,
   });
   if (meta.truncated) {

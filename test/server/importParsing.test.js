@@ -7,6 +7,7 @@ import iconv from 'iconv-lite';
 import moment from 'moment';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
+import { matchColumn } from '../../server/imports/columnMatching.js';
 import { createDateParser } from '../../server/imports/importDates.js';
 import { planImport } from '../../server/imports/importPlan.js';
 import { readSpreadsheet } from '../../server/imports/spreadsheet.js';
@@ -256,6 +257,10 @@ test('every common spelling of a date gives that date', () => {
     'MM/DD/YYYY hh:mm A',
     'M/D/YY H:mm',
     'YYYY-MM-DD HH:mm:ss [UTC]',
+    'YYYY-MM-DD HH:mm:ss ZZ',
+    'YYYY-MM-DDTHH:mm:ss.SSS[Z]',
+    'M/D/YYYY h:mm:ss A [CST]',
+    'MMMM D, YYYY [at] h:mma',
   ];
   fc.assert(
     fc.property(
@@ -267,5 +272,105 @@ test('every common spelling of a date gives that date', () => {
       },
     ),
     { seed: 1, numRuns: 400 },
+  );
+});
+
+for (const [text, expectedInstant] of [
+  ['3/15/24 4:30pm', '2024-03-15T21:30:00.000Z'],
+  ['2024-03-05 12:10:00 -0800', '2024-03-05T20:10:00.000Z'],
+  ['0001-01-01', null],
+  ['2/30/2024', null],
+]) {
+  test(`the date ${text} in Chicago reads as ${expectedInstant}`, () => {
+    assert.equal(
+      createDateParser('monthFirst', 'America/Chicago')(text),
+      expectedInstant,
+    );
+  });
+}
+
+test('a single accent is read correctly wherever it is in the file', async () => {
+  const fillerRow = fc.constantFrom(
+    'Stan Kowalski,9 Post Dr\n',
+    'Zack Novak,4 Prairie Dr\n',
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom('utf-8', 'windows-1252'),
+      fillerRow,
+      fc.constantFrom(0, 3, 10000),
+      async (encoding, row, rowCount) => {
+        const text = `Name,Address\n${row.repeat(rowCount)}Ana Peña,1 Oak St`;
+        const rows = await readSpreadsheet(
+          Buffer.from(iconv.encode(text, encoding)),
+          'contacts.csv',
+        );
+        assert.equal(rows.at(-1)[0], 'Ana Peña');
+      },
+    ),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+test('commas in titles and addresses do not hide a tab separator', async () => {
+  const plan = await planFile(
+    'Reyes Roofing, Inc.\nJanuary 5, 2027\nName\tPhone\tEmail\tFax\tAddress\nLee, Ann\t\t\t\t9 Elm St, Waco',
+  );
+  assert.deepEqual(listValues(plan, 'address'), ['9 Elm St, Waco']);
+});
+
+test('a repeated header row is not a contact', async () => {
+  const plan = await planFile(
+    'Name,Address\nAnn,9 Elm St\nName,Address\nBo,8 Elm St',
+  );
+  assert.deepEqual(listValues(plan, 'name'), ['Ann', 'Bo']);
+});
+
+test('N/A is not an address', async () => {
+  const plan = await planFile('Name,Phone,Address\nAnn Lee,5125550101,N/A');
+  assert.deepEqual(listValues(plan, 'address'), ['']);
+});
+
+test('of two phones joined by a slash the first is used', async () => {
+  const plan = await planFile('Name,Phone\nAnn Lee,512/555-0101/512-555-0102');
+  assert.deepEqual(listValues(plan, 'phone'), ['+15125550101']);
+});
+
+test('abbreviated and compound headers are matched', () => {
+  assert.deepEqual(
+    [
+      'Location Address',
+      'Addr',
+      'ST',
+      'State/Region',
+      'Zip+4',
+      'Create Date',
+    ].map(matchColumn),
+    ['street', 'street', 'state', 'state', 'zip', 'createdAt'],
+  );
+});
+
+const CONTACT_SHEET = [
+  ['Name', 'Phone'],
+  ['Ann Lee', '5125550101'],
+];
+const planWorkbook = async sheets =>
+  planFile(await writeExcelFile(sheets).toBuffer(), 'contacts.xlsx');
+
+test('contacts on a workbook’s later sheet are found', async () => {
+  const plan = await planWorkbook([
+    { sheet: 'Cover', data: [['Exported January 5']] },
+    { sheet: 'Contacts', data: CONTACT_SHEET },
+  ]);
+  assert.deepEqual(listValues(plan, 'name'), ['Ann Lee']);
+});
+
+test('a workbook with two contact sheets is refused with their names', async () => {
+  await assert.rejects(
+    planWorkbook([
+      { sheet: '2025', data: CONTACT_SHEET },
+      { sheet: '2026', data: CONTACT_SHEET },
+    ]),
+    /“2025” and “2026” both hold contacts/,
   );
 });
