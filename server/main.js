@@ -12,6 +12,15 @@ import { createSmtpMailer } from './mail/smtpMailer.js';
 // Leaves running tasks 10 seconds after the last request.
 const SHUTDOWN_TIMEOUT_MS = DRAIN_TIMEOUT_MS + 10000;
 
+const checkDatabaseConnection = async pool => {
+  const client = await pool.connect().catch(error => {
+    throw new Error(
+      `DATABASE_URL cannot be used: ${error.message || error.code}`,
+    );
+  });
+  client.release(true);
+};
+
 const startServer = async () => {
   const config = readConfig(process.env);
   if (!existsSync(config.webDirectory)) {
@@ -19,6 +28,7 @@ const startServer = async () => {
   }
   const logger = createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, { max: config.databasePoolSize });
+  await checkDatabaseConnection(pool);
   const mailer = createSmtpMailer(config.smtp);
   const app = await buildServer({
     pool,
@@ -43,6 +53,6 @@ const startServer = async () => {
 try {
   await startServer();
 } catch (error) {
-  console.error(`Eavesline cannot start: ${error.message || error.code}`);
+  console.error(`Eavesline cannot start: ${error.message}`);
   process.exit(1);
 }

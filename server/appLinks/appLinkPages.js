@@ -6,6 +6,7 @@ const APP_ID = 'com.eavesline.app';
 const APP_PATH_PREFIXES = [
   '/join/',
   '/appointments/',
+  '/change-orders/',
   '/customers/',
   '/jobs',
   '/leads',

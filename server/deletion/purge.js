@@ -2,6 +2,7 @@
 import escapeRegExp from 'lodash-es/escapeRegExp.js';
 import sql from 'sql-template-tag';
 import { FORMER_MEMBER_NAME } from '../../domain/team.js';
+import { recordPurgedTokens } from '../auth/purgedTokens.js';
 import {
   listCompanyTables,
   listPersonalColumns,
@@ -16,6 +17,7 @@ export const purgeCompany = async (context, company) => {
   const owners = await db.queryRows(sql`
     SELECT users.email FROM users JOIN companies USING (company_id, deletion_requested_at)
     WHERE company_id = ${company.id} AND users.role = 'owner'`);
+  await recordPurgedTokens(context, sql`company_id = ${company.id}`);
   // Rows refer to each other in cycles, so foreign keys are checked once all of them are gone.
   await db.execute(sql`SET CONSTRAINTS ALL DEFERRED`);
   await db.execute(sql`DELETE FROM companies WHERE id = ${company.id}`);
@@ -50,6 +52,7 @@ const redactTimelines = async ({ db }, user) => {
 
 export const purgeUser = async (context, user) => {
   const { db } = context;
+  await recordPurgedTokens(context, sql`user_id = ${user.id}`);
   for (const { tableName, columnName } of await listPersonalColumns(context)) {
     await db.execute(sql`
       DELETE FROM ${quoteIdentifier(tableName)}

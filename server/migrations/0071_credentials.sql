@@ -28,3 +28,6 @@ CREATE TABLE recovery_codes (
   PRIMARY KEY (user_id, code_hash),
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
 );
+
+-- Outlives a purge and names nobody. A device that presents one of these tokens is told to erase its data.
+CREATE TABLE purged_tokens (token_hash text PRIMARY KEY);

@@ -1,5 +1,5 @@
 // The optional biometric lock. It engages when a stored session is restored and when the user leaves the app.
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS } from '../../domain/time';
 import { isSystemScreenOpen } from './systemScreens';
@@ -19,6 +19,21 @@ const readSetting = account =>
     values => values[SETTING_NAME] ?? false,
     () => true,
   );
+
+/** Resolves to whether the setting may change. A phone that can no longer authenticate may only disable it. */
+const authorizeSetting = async (biometrics, isEnabled) => {
+  if (await biometrics.isAvailable()) {
+    return biometrics.authenticate(
+      `Turn ${isEnabled ? 'on' : 'off'} the app lock`,
+    );
+  }
+  if (isEnabled) {
+    throw new Error(
+      'Set up a fingerprint, face unlock or passcode in your phone’s settings first.',
+    );
+  }
+  return true;
+};
 
 export const createAppLock = ({ biometrics }, session) => {
   const store = createStore(() => INITIAL_STATE);
@@ -44,12 +59,13 @@ export const createAppLock = ({ biometrics }, session) => {
   };
 
   const lock = () => {
-    store.setState({ isLocked: true });
+    store.setState({ isLocked: true, error: null });
     shouldPromptOnReturn = true;
   };
 
   const handleLeave = () => {
-    if (isSystemScreenOpen()) {
+    // iOS shows system screens inside the app, so there the background always means leaving.
+    if (Platform.OS === 'android' && isSystemScreenOpen()) {
       systemScreenOpenedAtMs = Date.now();
     } else {
       lock();
@@ -106,11 +122,9 @@ export const createAppLock = ({ biometrics }, session) => {
   return {
     store,
     unlock,
-    /** Authenticates first, which also proves that the user will be able to unlock. */
     setEnabled: async isEnabled => {
       const { account } = session.store.getState();
-      const prompt = `Turn ${isEnabled ? 'on' : 'off'} the app lock`;
-      if (await biometrics.authenticate(prompt)) {
+      if (await authorizeSetting(biometrics, isEnabled)) {
         await account.storage.writeValues({ [SETTING_NAME]: isEnabled });
         store.setState({ isEnabled });
       }

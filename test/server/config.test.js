@@ -27,6 +27,13 @@ for (const [overrides, expectedMessage] of [
     /PUBLIC_URL must be a URL that starts with https:/,
   ],
   [{ MAIL_FROM: 'Eavesline' }, /MAIL_FROM must be a valid email/],
+  [{ PUBLIC_URL: 'https://example.com/app' }, /PUBLIC_URL must have no path/],
+  [{ TRUSTED_PROXIES: 'nginx' }, /TRUSTED_PROXIES must be comma-separated IP/],
+  [{ ANDROID_CERT_FINGERPRINTS: '14:6D' }, /FINGERPRINTS must be .* SHA-256/],
+  [
+    { TLS_CERT_FILE: 'app.json', TLS_KEY_FILE: 'app.json' },
+    /TLS_KEY_FILE are not a PEM certificate/,
+  ],
   [{ PORT: 'eighty' }, /PORT must be a number/],
   [{ TLS_CERT_FILE: 'cert.pem' }, /TLS_KEY_FILE is missing/],
   [
@@ -59,6 +66,21 @@ test('a database on another host gets verified TLS', () => {
     databaseUrl,
     'postgres://db.example.com/eavesline?sslmode=verify-full',
   );
+});
+
+test('a database on the host that PGHOST names gets verified TLS', () => {
+  const { databaseUrl } = readConfigWith({
+    DATABASE_URL: 'postgres:///eavesline',
+    PGHOST: 'db.example.com',
+  });
+  assert.equal(databaseUrl, 'postgres:///eavesline?sslmode=verify-full');
+});
+
+test('TRUSTED_PROXIES is read as a list', () => {
+  assert.deepEqual(readConfigWith({}).trustedProxies, [
+    '10.0.0.0/8',
+    '127.0.0.1',
+  ]);
 });
 
 test('a database on a Unix socket needs no TLS', () => {

@@ -153,7 +153,12 @@ test('every table that can hold company data has the company_id that purge and e
     ORDER BY relname`);
   assert.deepEqual(
     tables.map(table => table.relname),
-    ['rate_limits', 'schema_migrations', 'socket_io_attachments'],
+    [
+      'purged_tokens',
+      'rate_limits',
+      'schema_migrations',
+      'socket_io_attachments',
+    ],
   );
 });
 

@@ -1,4 +1,5 @@
 // The lock screen's controls.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
@@ -12,6 +13,7 @@ const UnlockPanel = () => {
   const session = useSession();
   const appLock = useAppLock();
   const { error } = useStore(appLock.store);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <View style={styles.panel}>
       <Text role="heading" variant="title" style={styles.title}>
@@ -29,11 +31,24 @@ const UnlockPanel = () => {
         icon="lock-open-outline"
         onPress={appLock.unlock}
       />
-      <Button
-        label="Sign in with password"
-        variant="text"
-        onPress={() => session.signOut({ shouldKeepUnsentWork: true })}
-      />
+      {isConfirmingSignOut ? (
+        <Notice
+          tone="amber"
+          message="You’ll need signal to sign in again. Unsent changes are kept."
+        >
+          <Button
+            label="Sign out"
+            variant="secondary"
+            onPress={() => session.signOut({ shouldKeepUnsentWork: true })}
+          />
+        </Notice>
+      ) : (
+        <Button
+          label="Sign in with password"
+          variant="text"
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      )}
     </View>
   );
 };

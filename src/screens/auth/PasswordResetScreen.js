@@ -13,13 +13,13 @@ import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 import { requestPasswordReset } from '../../services/authService';
 
-const PasswordResetScreen = ({ navigation }) => {
+const PasswordResetScreen = ({ navigation, route }) => {
   const { publicApi } = useSession();
   const [codeRecipient, setCodeRecipient] = useState(null);
   const openSignIn = () => navigation.popTo('SignIn');
   const form = useForm({
     schema: emailSchema,
-    initialValues: { email: '' },
+    initialValues: { email: route.params?.email ?? '' },
     onSubmit: async ({ email }) => {
       await requestPasswordReset(publicApi, email);
       setCodeRecipient(email);

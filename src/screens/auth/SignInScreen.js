@@ -103,7 +103,9 @@ const SignInScreen = ({ navigation }) => {
         <Button
           variant="text"
           label="Forgot password?"
-          onPress={() => navigation.navigate('PasswordReset')}
+          onPress={() =>
+            navigation.navigate('PasswordReset', { email: form.values.email })
+          }
         />
       )}
     </AuthFrame>

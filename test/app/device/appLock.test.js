@@ -1,10 +1,11 @@
 import { createNativeError, nativeModules } from './nativeModules';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { MINUTE_MS } from '../../../domain/time';
 import { trackSystemScreen } from '../../../src/services/systemScreens';
 import { installApp, pressControl, setAppState, signIn } from './phoneApp';
 
-const { simplePrompt } = nativeModules.ReactNativeBiometrics;
+const { isSensorAvailable, simplePrompt } = nativeModules.ReactNativeBiometrics;
 
 let app;
 
@@ -52,9 +53,9 @@ test('unlocking returns to the screen that was open', async () => {
   expect(screen.getByLabelText('App lock')).toBeChecked();
 });
 
-test('a minute in the camera does not lock the app', async () => {
+test('a minute in the background behind the camera locks the app on iOS only', async () => {
   await trackSystemScreen(() => leaveAndReturn(MINUTE_MS));
-  expect(isLocked()).toBe(false);
+  expect(isLocked()).toBe(Platform.OS === 'ios');
 });
 
 test('six minutes in the camera lock the app', async () => {
@@ -66,6 +67,7 @@ test('the password opens the app when the sensor fails', async () => {
   simplePrompt.mockRejectedValue(createNativeError('biometric_error'));
   await leaveAndReturn();
   await pressControl('Sign in with password');
+  await pressControl('Sign out');
   await signIn();
   expect(await screen.findByText('No appointments today')).toBeOnTheScreen();
 });
@@ -73,4 +75,10 @@ test('the password opens the app when the sensor fails', async () => {
 test('the lock cannot be turned off without authenticating', async () => {
   await pressControl('App lock', 'switch');
   expect(screen.getByLabelText('App lock')).toBeChecked();
+});
+
+test('the lock can be turned off once the phone has no screen lock', async () => {
+  isSensorAvailable.mockResolvedValueOnce({ available: false });
+  await pressControl('App lock', 'switch');
+  expect(screen.getByLabelText('App lock')).not.toBeChecked();
 });

@@ -43,6 +43,7 @@
             <data android:host="${linkHost}" />
             <data android:pathPrefix="/join/" />
             <data android:pathPrefix="/appointments/" />
+            <data android:pathPrefix="/change-orders/" />
             <data android:pathPrefix="/customers/" />
             <data android:pathPrefix="/jobs" />
             <data android:pathPrefix="/leads" />
