@@ -36,9 +36,11 @@ const listValueChanges = (path, encoding, isStrict) =>
       label: `${encoding} ${path.join('.')} = ${valueName}`,
       encoding,
       badField: { path, json },
-      // A password is only hashed, so it may hold any character.
+      // A credential is only hashed or compared, so it may hold any text.
       mustBeRefused:
-        isStrict && valueName in INVALID_VALUES && !/password/i.test(path[0]),
+        isStrict &&
+        valueName in INVALID_VALUES &&
+        !/password|twoStepCode/i.test(path[0]),
     }),
   );
 
