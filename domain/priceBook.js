@@ -18,17 +18,26 @@ export const pricingDefaultFields = {
   taxPct: taxField,
 };
 
+const objectField = (fields, message) =>
+  object(fields).typeError(message).nonNullable(message);
+
 // A tier with no price of its own uses pricePerSquareDefault.
-const tierSchema = object({
-  pricePerSquare: moneyField('Price per square', { max: MAX_PRICE_PER_SQUARE }),
-  product: tierOptionFields.product,
-  warranty: tierOptionFields.warranty,
-}).typeError('A tier must be an object.');
+const tierSchema = objectField(
+  {
+    pricePerSquare: moneyField('Price per square', {
+      max: MAX_PRICE_PER_SQUARE,
+    }),
+    product: tierOptionFields.product,
+    warranty: tierOptionFields.warranty,
+  },
+  'A tier must be an object.',
+);
 
 export const priceBookFields = {
-  tiers: object(
+  tiers: objectField(
     Object.fromEntries(TIERS.map(tier => [tier, tierSchema])),
-  ).typeError('Tiers must be an object with good, better and best.'),
+    'Tiers must be an object with good, better and best.',
+  ),
   savedItems: listField('Saved items', lineItemSchema, {
     maxCount: MAX_SAVED_ITEM_COUNT,
   }),

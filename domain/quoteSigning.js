@@ -44,11 +44,12 @@ export const findSignatureConflict = (
   if (quote.supersededAt || wasLeadWonMeanwhile) {
     return 'lead_won';
   }
-  if (!hasSameFields(quote, content)) {
-    return 'changed';
-  }
   if (quote.declinedAt && quote.declinedAt > signedAt) {
     return 'declined';
   }
-  return wasLeadReassigned ? 'reassigned' : null;
+  // After a reassignment the witness's own edits are refused, so the content may differ for that reason alone.
+  if (wasLeadReassigned) {
+    return 'reassigned';
+  }
+  return hasSameFields(quote, content) ? null : 'changed';
 };

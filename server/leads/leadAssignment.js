@@ -4,12 +4,10 @@ import sql from 'sql-template-tag';
 import { leadAssignmentSchema } from '../../domain/leads.js';
 import { validateInput } from '../../domain/validation.js';
 import { whereVisible } from '../access/records.js';
-import { insertRows } from '../database/rows.js';
+import { recordActivities } from '../activity/activity.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { getActiveUser } from '../team/userQueries.js';
 import leadCollection from './leadCollection.js';
-
-const NAMED_LEAD_COUNT = 3;
 
 /** Resolves to null for a null `assigneeId`. */
 export const getAssignee = (context, assigneeId) =>
@@ -24,35 +22,29 @@ const describeHandOver = (sender, leads) => {
       path: `/leads/${id}`,
     };
   }
-  const names = leads.slice(0, NAMED_LEAD_COUNT).map(lead => lead.name);
-  const remainingCount = leads.length - names.length;
+  // This notification is tied to no lead and outlives access to them, so it names none.
   return {
     title: `${sender.name} gave you ${leads.length} leads`,
-    body: `${names.join(', ')}${remainingCount > 0 ? ` and ${remainingCount} more` : ''}`,
+    body: 'They are in your Leads list.',
     path: '/leads',
   };
 };
 
 /** Adds a timeline entry to each of `leads`, and sends `assignee` one notification for them all. */
 export const announceAssignment = async (context, leads, assignee) => {
-  const { db, company, user, now } = context;
-  await insertRows(
-    db,
-    'activities',
+  await recordActivities(
+    context,
     leads.map(lead => ({
-      companyId: company.id,
-      actorId: user.id,
       entityType: 'lead',
       entityId: lead.id,
       kind: 'assigned',
       summary: assignee ? `Assigned to ${assignee.name}` : 'Unassigned',
-      at: now,
     })),
   );
   await notifyUsers(context, {
     userIds: [assignee?.id],
     kind: 'lead_assigned',
-    ...describeHandOver(user, leads),
+    ...describeHandOver(context.user, leads),
   });
 };
 

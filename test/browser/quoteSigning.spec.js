@@ -1,9 +1,9 @@
+import { createMember } from '../support/accounts.js';
 import { createLead } from '../support/leads.js';
 import {
   createQuote,
   createSentQuote,
   editQuote,
-  getQuote,
   PROPOSAL,
 } from '../support/quotes.js';
 import {
@@ -24,6 +24,30 @@ const chooseBestWithRidgeVent = async page => {
   await page.getByRole('checkbox', { name: /Ridge vent/ }).click();
 };
 
+const signOnScreen = async page => {
+  await getButton(page, 'Continue to sign').click();
+  await fillSignature(page, 'Theo Brandt');
+  await getButton(page, 'Sign and accept').click();
+  await expect(getButton(page, 'Open job')).toBeVisible();
+};
+
+const draftOffline = async (page, account) => {
+  const lead = await createLead(account, { footprintSqft: 2000 });
+  await signIn(page, account, `/leads/${lead.id}`);
+  await getButton(page, 'Create quote').waitFor();
+  await page.context().setOffline(true);
+  await getButton(page, 'Create quote').click();
+  await getField(page, 'Pitch').fill('6');
+  await getButton(page, 'Save Draft').click();
+  await expect(getVisibleText(page, 'Quote saved')).toBeVisible();
+  return lead;
+};
+
+const fetchOnlySignature = async owner => {
+  const [{ id, signatures }] = (await owner.api.get('/quotes')).items;
+  return owner.api.get(`/quotes/${id}/signatures/${signatures[0].id}`);
+};
+
 const signOffline = async (page, owner) => {
   const quote = await createQuote(owner, PROPOSAL);
   await signIn(page, owner, `/quotes/${quote.id}`);
@@ -32,10 +56,7 @@ const signOffline = async (page, owner) => {
   await getButton(page, 'Sign in person').click();
   await getButton(page, 'Continue to sign').waitFor();
   await chooseBestWithRidgeVent(page);
-  await getButton(page, 'Continue to sign').click();
-  await fillSignature(page, 'Theo Brandt');
-  await getButton(page, 'Sign and accept').click();
-  await expect(getButton(page, 'Open job')).toBeVisible();
+  await signOnScreen(page);
   return quote;
 };
 
@@ -73,42 +94,52 @@ test('without JavaScript, the customer is shown the new total before a signature
   expect(await listContractTotals(owner)).toEqual(['13172.00']);
 });
 
-test('a signature taken offline reaches the server with its drawing', async ({
+test('a quote drafted, corrected and signed offline is sold as it was shown', async ({
   page,
   context,
   owner,
 }) => {
-  const quote = await signOffline(page, owner);
-  await context.setOffline(false);
-  await expect.poll(() => listContractTotals(owner)).toEqual(['13172.00']);
-  const { signatures } = await getQuote(owner, quote);
-  const signature = await owner.api.get(
-    `/quotes/${quote.id}/signatures/${signatures[0].id}`,
-  );
-  expect(signature.strokes).toHaveLength(1);
-});
-
-test('a quote both drafted and signed offline is sold without a conflict', async ({
-  page,
-  context,
-  owner,
-}) => {
-  await owner.api.patch('/pricing', {
-    cancellationNotice: 'You may cancel within three days.',
-  });
-  const lead = await createLead(owner, { footprintSqft: 2000 });
-  await signIn(page, owner, `/leads/${lead.id}`);
-  await getButton(page, 'Create quote').waitFor();
-  await context.setOffline(true);
-  await getButton(page, 'Create quote').click();
-  await getField(page, 'Pitch').fill('6');
+  await owner.api.patch('/pricing', { cancellationNotice: 'You may cancel.' });
+  await draftOffline(page, owner);
+  await getButton(page, 'Quote options').click();
+  await getButton(page, 'Open lead').click();
+  await getButton(page, 'Edit details').click();
+  await getField(page, 'Address').fill('29 Quarry Ridge Rd');
+  await getButton(page, 'Save lead').click();
+  await page.getByRole('button', { name: 'New quote' }).click();
   await getButton(page, 'Sign in person').click();
-  await getButton(page, 'Continue to sign').click();
-  await expect(getVisibleText(page, 'You may cancel')).toBeVisible();
-  await fillSignature(page, 'Theo Brandt');
-  await getButton(page, 'Sign and accept').click();
+  await signOnScreen(page);
+
   await context.setOffline(false);
   await expect.poll(() => listContractTotals(owner)).toEqual(['9840.00']);
+  expect(await fetchOnlySignature(owner)).toMatchObject({
+    strokes: [expect.any(Array)],
+    content: {
+      address: '29 Quarry Ridge Rd',
+      cancellationNotice: 'You may cancel.',
+    },
+  });
+});
+
+test('an offline draft’s signature reaches the office after the lead was reassigned', async ({
+  page,
+  context,
+  server,
+  owner,
+}) => {
+  const lead = await draftOffline(page, await createMember(server, owner));
+  await getButton(page, 'Sign in person').click();
+  await signOnScreen(page);
+  await owner.api.patch(`/leads/${lead.id}`, { assigneeId: owner.user.id });
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => owner.api.get('/quotes'))
+    .toMatchObject({
+      items: [
+        { total: '9840.00', signatures: [{ conflictReason: 'reassigned' }] },
+      ],
+    });
 });
 
 test('an offline signature that meets another edit is put to the user', async ({

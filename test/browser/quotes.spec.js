@@ -1,5 +1,5 @@
 import { formatMoney } from '../../domain/numbers.js';
-import { createLead } from '../support/leads.js';
+import { createLead, listAllLeads } from '../support/leads.js';
 import { createQuote, createSentQuote, editQuote } from '../support/quotes.js';
 import { sampleQuoteInputs } from '../support/randomQuotes.js';
 import {
@@ -162,7 +162,7 @@ test('discounting an insurance claim warns about the deductible', async ({
   await expect(getVisibleText(page, /deductible/)).toBeVisible();
 });
 
-test('the list, the builder and a copy show the server’s total for random quotes', async ({
+test('the list and the builder show the server’s total for random quotes', async ({
   page,
   owner,
 }) => {
@@ -177,13 +177,44 @@ test('the list, the builder and a copy show the server’s total for random quot
     await expect(getTotals(page)).toContainText(`Total${formatMoney(total)}`);
     await getButton(page, 'Back').click();
   }
+});
 
-  await page.getByRole('button', { name: quotes[0].number }).click();
+test('a copy for another lead keeps the prices and takes that lead’s footprint', async ({
+  page,
+  owner,
+}) => {
+  const quote = await createQuote(owner, {
+    sections: [{ areaSqft: 900, pitchRise: 4 }],
+    pricePerSquare: 500,
+  });
+  await createLead(owner, { name: 'Hal Dunmore', footprintSqft: 2000 });
+  await signIn(page, owner, `/quotes/${quote.id}`);
   await getButton(page, 'Quote options').click();
-  await getButton(page, 'Copy this quote').click();
-  await expect(page.getByRole('heading', { name: 'New quote' })).toBeVisible();
-  await getButton(page, 'Save Draft').click();
+  await getButton(page, 'Copy to another lead').click();
+  await page.getByRole('button', { name: 'Hal Dunmore' }).click();
+  await getField(page, 'Pitch').fill('6');
+  await expect(getTotals(page)).toContainText('Total$12,300.00');
+});
+
+test('a quote declined, accepted and then lost, all offline, arrives in that order', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await startQuote(page, owner, { footprintSqft: 2000 });
+  await context.setOffline(true);
+  await getButton(page, 'Mark Declined').click();
+  await getButton(page, 'Yes, declined').click();
+  await getButton(page, 'Mark Accepted').click();
+  await getButton(page, 'Yes, accepted').click();
+  await getButton(page, 'Open job').waitFor();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Mark lost').click();
+  await getButton(page, 'Put off for now').click();
+
+  await context.setOffline(false);
   await expect
-    .poll(async () => (await listQuotes(owner))[0])
-    .toMatchObject({ number: 'Q-0004', total: quotes[0].total });
+    .poll(() => listAllLeads(owner))
+    .toMatchObject([{ status: 'lost', statusBeforeLost: 'won' }]);
 });

@@ -168,6 +168,7 @@
 .quote-submit {
   width: 100%;
   margin: 0.75rem 0 0.25rem;
+  padding: 0.5rem;
 }
 .quote-replies {
   padding-block: 0.25rem;

@@ -1,11 +1,11 @@
 // A customer's jobs and leads, newest first.
 import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash-es/orderBy.js';
+import truncate from 'lodash-es/truncate.js';
 import { useCallback, useMemo } from 'react';
 import { JOB_SORT_KEYS } from '../../../domain/jobs';
 import { formatMoney } from '../../../domain/numbers';
 import { formatInstant } from '../../../domain/time';
-import { truncateText } from '../../../domain/truncateText';
 import { useCompany } from '../../hooks/useAccount';
 import { useLeadList } from '../../hooks/useLeadList';
 import { useRecordList } from '../../hooks/useRecordList';
@@ -17,7 +17,7 @@ import Text from '../common/Text';
 import JobStatusBadge from '../jobs/JobStatusBadge';
 import LeadStatusBadge from '../leads/LeadStatusBadge';
 
-const ISSUE_PREVIEW_LENGTH = 60;
+const ISSUE_PREVIEW_OPTIONS = { length: 44, separator: ' ', omission: '…' };
 
 const CustomerHistory = ({ customerId }) => {
   const navigation = useNavigation();
@@ -61,7 +61,7 @@ const CustomerHistory = ({ customerId }) => {
               title={lead.address || 'No address yet'}
               detail={describeRecord(
                 lead,
-                truncateText(lead.issue, ISSUE_PREVIEW_LENGTH),
+                truncate(lead.issue, ISSUE_PREVIEW_OPTIONS),
               )}
               trailing={<LeadStatusBadge status={lead.status} />}
               onPress={() =>

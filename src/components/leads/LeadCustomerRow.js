@@ -19,7 +19,9 @@ const LeadCustomerRow = ({ lead, suggestedCustomers, onLink }) => {
       <ListRow
         icon="home-account"
         title="Customer history"
-        detail={linkedCustomer?.name}
+        detail={
+          linkedCustomer?.name === lead.name ? null : linkedCustomer?.name
+        }
         onPress={() => navigation.navigate('CustomerDetail', { customerId })}
       />
     );

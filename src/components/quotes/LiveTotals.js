@@ -1,5 +1,5 @@
 // The totals of the form as it stands. `preview` comes from previewQuote.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TIER_LABELS } from '../../../domain/quoteTiers';
 import { calculateQuote } from '../../../domain/quoteTotals';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
@@ -7,9 +7,13 @@ import AmountRow from '../common/AmountRow';
 import Row from '../common/Row';
 import Text from '../common/Text';
 
+const MIN_DETAIL_WINDOW_HEIGHT = 600;
+
 const LiveTotals = ({ preview: { quote, message } }) => {
-  // The keyboard leaves room for the total alone.
-  const showsDetail = !useKeyboardVisible();
+  const { height, fontScale } = useWindowDimensions();
+  // The keyboard, a short window or large text leaves room for the total alone.
+  const showsDetail =
+    !useKeyboardVisible() && height / fontScale >= MIN_DETAIL_WINDOW_HEIGHT;
   if (!quote) {
     return (
       <View role="group" aria-label="Totals">

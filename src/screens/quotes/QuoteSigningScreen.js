@@ -28,7 +28,9 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
   const [selection, setSelection] = useState(
     quote.selection ?? getDefaultSelection(quote),
   );
-  const [step, setStep] = useState('review');
+  // Null during the review. A photo shared after it must not become part of what is signed.
+  const [reviewedPhotos, setReviewedPhotos] = useState(null);
+  const step = reviewedPhotos ? 'signature' : 'review';
   const company = useCompany();
   const photos = useSharedPhotos(quote.leadId);
   const terms = useQuoteTerms(quote.termsId);
@@ -47,7 +49,7 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
       if (!isAccepted && quote.validUntil < today) {
         throw new Error('This quote has expired. Give it a new date first.');
       }
-      await signQuote(quote, { photos, selection, signature });
+      await signQuote(quote, { photos: reviewedPhotos, selection, signature });
       showToast('Signed. Thank you!');
       onSigned();
     },
@@ -67,7 +69,7 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
             <Button
               label="Continue to sign"
               disabled={!terms.record}
-              onPress={() => setStep('signature')}
+              onPress={() => setReviewedPhotos(photos)}
             />
           ) : (
             <Button
@@ -99,7 +101,7 @@ const QuoteSigning = ({ initialQuote, onSigned }) => {
           <Button
             label="Read the quote again"
             variant="text"
-            onPress={() => setStep('review')}
+            onPress={() => setReviewedPhotos(null)}
           />
         </>
       )}

@@ -4,6 +4,7 @@ import {
   buildSortName,
   pickSharedCorrections,
 } from '../../../domain/customers';
+import { editLeadLocally } from './leadWrites';
 
 const getCustomerPath = ({ id }) => `/customers/${id}`;
 
@@ -71,7 +72,7 @@ export const customerWrites = {
       url: `/customers/${id}`,
       data: changes,
     }),
-    applyLocally: (draft, { id, changes }) => {
+    applyLocally: (draft, { id, changes }, { at }) => {
       const customer = draft.get('customers', id);
       if (!customer) {
         return;
@@ -84,10 +85,11 @@ export const customerWrites = {
         .list('leads')
         .filter(lead => lead.customerId === id)
         .forEach(lead =>
-          draft.update(
-            'leads',
+          editLeadLocally(
+            draft,
             lead.id,
             pickSharedCorrections(customer, changes, lead),
+            at,
           ),
         );
     },

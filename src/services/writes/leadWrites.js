@@ -1,4 +1,5 @@
 // Outbox write types for leads.
+import filter from 'lodash-es/filter.js';
 import { scoreLead } from '../../../domain/leadScore';
 import {
   advanceLeadStatus,
@@ -28,6 +29,19 @@ const updateLeadLocally = (draft, leadId, changes, at) =>
     ...changes,
     ...scoreLead({ ...lead, ...changes }, at),
   }));
+
+/** Quotes carry their lead's name and address, and one signed offline must show the corrected ones. */
+export const editLeadLocally = (draft, leadId, changes, at) => {
+  updateLeadLocally(draft, leadId, changes, at);
+  if ('name' in changes || 'address' in changes) {
+    for (const quote of filter(draft.list('quotes'), { leadId })) {
+      draft.update('quotes', quote.id, {
+        customerName: changes.name ?? quote.customerName,
+        address: changes.address ?? quote.address,
+      });
+    }
+  }
+};
 
 /** Mirrors the server's automatic status transition, for other subjects' write types. */
 export const advanceLeadLocally = (draft, leadId, targetStatus, at) => {
@@ -68,7 +82,7 @@ export const leadWrites = {
       data: changes,
     }),
     applyLocally: (draft, { id, changes }, { at }) =>
-      updateLeadLocally(draft, id, changes, at),
+      editLeadLocally(draft, id, changes, at),
   },
 
   'lead.setStatus': {

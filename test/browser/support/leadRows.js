@@ -11,3 +11,10 @@ export const listLeadRowTexts = page =>
       )
       .map(row => row.textContent),
   );
+
+/** Scrolls the lowest mounted row to the top, which mounts the rows after it. */
+export const scrollToLastLeadRow = page =>
+  getLeadRows(page).evaluateAll(rows => {
+    const tops = rows.map(row => row.getBoundingClientRect().top);
+    rows[tops.indexOf(Math.max(...tops))]?.scrollIntoView();
+  });
