@@ -7,13 +7,16 @@ import { whereEndsAfter } from './appointmentCollection.js';
 /** Past appointments keep their assignee. Overlaps are allowed, because no visit may be dropped. */
 export const handOverSchedule = async (context, { fromUserId, toUserId }) => {
   const { db, company, now } = context;
-  await db.execute(sql`
-    UPDATE follow_ups SET assignee_id = ${toUserId}
-    WHERE company_id = ${company.id} AND assignee_id = ${fromUserId} AND completed_at IS NULL`);
   const appointmentCount = await db.execute(sql`
-    UPDATE appointments t SET assignee_id = ${toUserId}, version = version + 1
-    WHERE company_id = ${company.id} AND assignee_id = ${fromUserId}
-      AND status = ANY(${OPEN_APPOINTMENT_STATUSES}) AND ${whereEndsAfter(now)}`);
+    UPDATE appointments SET assignee_id = ${toUserId}, version = version + 1
+    WHERE company_id = ${company.id} AND id = ANY(ARRAY(
+      SELECT id FROM appointments t
+      WHERE company_id = ${company.id} AND assignee_id = ${fromUserId}
+        AND status = ANY(${OPEN_APPOINTMENT_STATUSES}) AND ${whereEndsAfter(now)}
+      ORDER BY id FOR NO KEY UPDATE))`);
+  await db.execute(sql`
+    UPDATE follow_ups SET assignee_id = ${toUserId}, is_notified = false
+    WHERE company_id = ${company.id} AND assignee_id = ${fromUserId} AND completed_at IS NULL`);
   if (appointmentCount > 0) {
     await notifyUsers(context, {
       userIds: [toUserId],

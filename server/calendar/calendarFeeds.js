@@ -4,13 +4,10 @@ import { generateToken, hashToken } from '../auth/tokens.js';
 import { scopeToCompany } from '../context.js';
 import { createNotFoundError } from '../http/errors.js';
 
-const whereOwnFeed = ({ company, user }) =>
-  sql`company_id = ${company.id} AND user_id = ${user.id}`;
-
 /** Resolves to `{ createdAt }`, which is null while the feed is off. */
-export const getCalendarFeedStatus = async context =>
-  (await context.db.queryRow(
-    sql`SELECT created_at FROM calendar_feeds WHERE ${whereOwnFeed(context)}`,
+export const getCalendarFeedStatus = async ({ db, company, user }) =>
+  (await db.queryRow(
+    sql`SELECT created_at FROM calendar_feeds WHERE company_id = ${company.id} AND user_id = ${user.id}`,
   )) ?? { createdAt: null };
 
 /** Replaces any earlier address. */
@@ -26,9 +23,9 @@ export const createCalendarFeed = async ({ db, config, user, now }) => {
   };
 };
 
-export const revokeCalendarFeed = async context => {
-  await context.db.execute(
-    sql`DELETE FROM calendar_feeds WHERE ${whereOwnFeed(context)}`,
+export const revokeCalendarFeeds = async ({ db, company }, userIds) => {
+  await db.execute(
+    sql`DELETE FROM calendar_feeds WHERE company_id = ${company.id} AND user_id = ANY(${userIds})`,
   );
 };
 

@@ -2,7 +2,7 @@ import { handleRead, handleWrite } from '../http/handlers.js';
 import {
   createCalendarFeed,
   getCalendarFeedStatus,
-  revokeCalendarFeed,
+  revokeCalendarFeeds,
 } from './calendarFeeds.js';
 
 export default async api => {
@@ -11,5 +11,8 @@ export default async api => {
     '/calendar-feed',
     handleWrite(createCalendarFeed, { statusCode: 201, isReplayable: false }),
   );
-  api.delete('/calendar-feed', handleWrite(revokeCalendarFeed));
+  api.delete(
+    '/calendar-feed',
+    handleWrite(context => revokeCalendarFeeds(context, [context.user.id])),
+  );
 };

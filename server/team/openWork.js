@@ -29,10 +29,13 @@ export const countOpenWork = ({ db, now }, user) => {
       ) AS appointment_count`);
 };
 
+// Locked in id order, as bulk assignment does, so that the two cannot deadlock.
 const handOverLeads = async (context, user, successor) => {
   const leads = await context.db.queryRows(sql`
-    UPDATE leads t SET assignee_id = ${successor.id}, updated_at = ${context.now}
-    WHERE ${whereOpenLeads(user)} RETURNING id, name, address`);
+    UPDATE leads SET assignee_id = ${successor.id}, updated_at = ${context.now}
+    WHERE company_id = ${user.companyId} AND id = ANY(ARRAY(
+      SELECT id FROM leads t WHERE ${whereOpenLeads(user)} ORDER BY id FOR NO KEY UPDATE))
+    RETURNING id, name, address`);
   if (leads.length > 0) {
     await announceAssignment(context, leads, successor);
   }

@@ -9,8 +9,10 @@ import { getRecord } from '../access/records.js';
 import { reserveEmail } from '../auth/accounts.js';
 import { revokeCodes } from '../auth/mailedCodes.js';
 import { revokeUserSessions } from '../auth/signedInDevices.js';
+import { revokeCalendarFeeds } from '../calendar/calendarFeeds.js';
 import { updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
+import { blockAssignments } from './assigneeLock.js';
 import { revokeInvitesSentBy } from './invites.js';
 import { handOverOpenWork } from './openWork.js';
 import { lockTeamAsOwner } from './teamLock.js';
@@ -30,11 +32,13 @@ export const assertNotLastOwner = (user, teamUsers) => {
 export const revokeAccess = async (context, userIds) => {
   await revokeUserSessions(context, userIds);
   await revokeCodes(context, userIds);
+  await revokeCalendarFeeds(context, userIds);
   await revokeInvitesSentBy(context, userIds);
 };
 
 /** The caller holds the team lock. Without `successorId`, the longest-standing owner takes the open work. */
 export const removeFromTeam = async (context, user, successorId) => {
+  await blockAssignments(context, user.id);
   await updateRow(context, 'users', user.id, { active: false });
   await revokeAccess(context, [user.id]);
   const [firstOwnerId] = await listOwnerIds(context);

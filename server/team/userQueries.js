@@ -2,16 +2,25 @@
 import sql from 'sql-template-tag';
 import { InputError } from '../../domain/validation.js';
 import { findRecord, selectRecords } from '../access/records.js';
+import { tryLockAssignee } from './assigneeLock.js';
 import userCollection from './userCollection.js';
 
-/** Throws an InputError on `fieldName` unless `userId` is an active user of the company. */
-export const getActiveUser = async (context, userId, fieldName) => {
-  // A deactivation waits for this lock, so its hand-over includes the work that the caller assigns.
-  await context.db.execute(
-    sql`SELECT FROM users WHERE company_id = ${context.company.id} AND id = ${userId} FOR SHARE`,
-  );
+/**
+ * Resolves to null unless `userId` is an active user of the company. A deactivation waits for the
+ * caller's transaction, so its hand-over includes the work that the caller assigns.
+ */
+export const findActiveUser = async (context, userId) => {
+  if (!(await tryLockAssignee(context, userId))) {
+    return null;
+  }
   const user = await findRecord(context, userCollection, userId);
-  if (!user?.active) {
+  return user?.active ? user : null;
+};
+
+/** Like findActiveUser, and throws an InputError on `fieldName` in place of null. */
+export const getActiveUser = async (context, userId, fieldName) => {
+  const user = await findActiveUser(context, userId);
+  if (!user) {
     throw new InputError({ [fieldName]: 'Choose someone who is on the team.' });
   }
   return user;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import countBy from 'lodash-es/countBy.js';
 import times from 'lodash-es/times.js';
+import sql from 'sql-template-tag';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { DAY_MS } from '../../domain/time.js';
 import {
@@ -12,7 +13,9 @@ import {
   getTokenState,
   TEST_PASSWORD,
 } from '../support/accounts.js';
+import { buildAppointment } from '../support/appointments.js';
 import { createBusyCompany } from '../support/busyCompany.js';
+import { createLead } from '../support/leads.js';
 import { connectSocket } from '../support/sockets.js';
 import { extractLink, startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -211,5 +214,33 @@ test('leads assigned during a deactivation do not stay with that user', async ()
   assert.equal(
     (await owner.api.get(`/users/${member.user.id}/open-work`)).leadCount,
     0,
+  );
+});
+
+const waitForBlockedQueries = expectedCount =>
+  waitUntil(async () => {
+    const { count } = await server.db.queryRow(sql`
+      SELECT count(*)::int FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+    return count === expectedCount;
+  });
+
+test('a booking that holds the user’s lead does not deadlock with their deactivation', async () => {
+  const owner = await createOwner(server);
+  const member = await createMember(server, owner);
+  const assigneeId = member.user.id;
+  const { id: leadId } = await createLead(owner, { assigneeId });
+  const booking = await buildAppointment(owner, { leadId, assigneeId });
+  const requests = [];
+  // Both requests queue for the lead, the booking first.
+  await server.db.runTransaction(async db => {
+    await db.execute(sql`SELECT FROM leads WHERE id = ${leadId} FOR UPDATE`);
+    requests.push(owner.api.request('POST', '/appointments', booking));
+    await waitForBlockedQueries(1);
+    requests.push(deactivateUser(owner, member));
+    await waitForBlockedQueries(2);
+  });
+  assert.deepEqual(
+    (await Promise.all(requests)).map(response => response.status),
+    [400, 200],
   );
 });
