@@ -8,8 +8,12 @@ import {
 } from '../access/visibility.js';
 import { FOLLOWS_LEAD } from '../sync/changeScope.js';
 
-const selectLeadColumn = column =>
-  sql`SELECT ${column} FROM leads WHERE company_id = t.company_id AND id = t.lead_id`;
+const selectContactColumn = column => sql`
+  CASE WHEN t.job_id IS NULL
+    THEN (SELECT ${column} FROM leads WHERE company_id = t.company_id AND id = t.lead_id)
+    ELSE (SELECT ${column} FROM customers WHERE company_id = t.company_id
+      AND id = (SELECT customer_id FROM jobs WHERE company_id = t.company_id AND id = t.job_id))
+  END`;
 
 export default {
   name: 'followUps',
@@ -27,8 +31,8 @@ export default {
     'outcome',
   ],
   computeFields: () => ({
-    contactName: selectLeadColumn(sql`name`),
-    phone: selectLeadColumn(sql`phone`),
+    contactName: selectContactColumn(sql`name`),
+    phone: selectContactColumn(sql`phone`),
   }),
   whereVisible: viewer =>
     sql`CASE WHEN t.job_id IS NULL THEN ${whereParentLeadVisible(viewer)} ELSE ${whereParentJobVisible(viewer)} END`,

@@ -1,4 +1,5 @@
 // Notifies each assignee once when a follow-up falls due.
+import differenceBy from 'lodash-es/differenceBy.js';
 import groupBy from 'lodash-es/groupBy.js';
 import sql from 'sql-template-tag';
 import { getFollowUpParentPath } from '../../domain/followUps.js';
@@ -6,6 +7,7 @@ import { selectRecords } from '../access/records.js';
 import { scopeToCompany } from '../context.js';
 import { runInTransaction } from '../database/database.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { listOwnerIds } from '../team/userQueries.js';
 import followUpCollection from './followUpCollection.js';
 
 const BATCH_SIZE = 200;
@@ -19,6 +21,18 @@ const claimDueFollowUps = ({ db, now }) =>
     UPDATE follow_ups t SET is_notified = true FROM due, users
     WHERE (t.company_id, t.id) = (due.company_id, due.id) AND users.id = t.assignee_id
     RETURNING t.company_id, t.id, t.assignee_id, users.role`);
+
+// An owner sees every follow-up, and is notified by the next batch.
+const reassignToOwner = async (context, claims) => {
+  const [ownerId] = await listOwnerIds(context);
+  // A company that awaits its purge has no active owner.
+  if (!ownerId) {
+    return;
+  }
+  await context.db.execute(sql`
+    UPDATE follow_ups SET assignee_id = ${ownerId}, is_notified = false
+    WHERE company_id = ${context.company.id} AND id = ANY(${claims.map(claim => claim.id)})`);
+};
 
 const notifyAssignee = async (context, claims) => {
   const { companyId, assigneeId, role } = claims[0];
@@ -38,6 +52,10 @@ const notifyAssignee = async (context, claims) => {
       path: getFollowUpParentPath(followUp),
     });
   }
+  const hiddenClaims = differenceBy(claims, followUps, 'id');
+  if (hiddenClaims.length > 0) {
+    await reassignToOwner(companyContext, hiddenClaims);
+  }
 };
 
 const notifyBatch = async context => {
@@ -52,7 +70,7 @@ const notifyDueFollowUps = async context => {
   let claimCount;
   do {
     claimCount = await runInTransaction(context, notifyBatch);
-  } while (claimCount === BATCH_SIZE);
+  } while (claimCount > 0);
 };
 
 export default {

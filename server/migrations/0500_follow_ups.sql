@@ -29,6 +29,18 @@ CREATE TRIGGER refresh_follow_ups AFTER UPDATE ON leads FOR EACH ROW
 WHEN ((OLD.name, OLD.phone) IS DISTINCT FROM (NEW.name, NEW.phone))
 EXECUTE FUNCTION touch_referencing_rows('follow_ups', 'lead_id');
 
+CREATE FUNCTION refresh_customer_follow_ups() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE follow_ups SET job_id = job_id
+  WHERE company_id = NEW.company_id
+    AND job_id IN (SELECT id FROM jobs WHERE (company_id, customer_id) = (NEW.company_id, NEW.id));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER refresh_follow_ups AFTER UPDATE ON customers FOR EACH ROW
+WHEN ((OLD.name, OLD.phone) IS DISTINCT FROM (NEW.name, NEW.phone))
+EXECUTE FUNCTION refresh_customer_follow_ups();
+
 -- Open follow-ups move with their lead, so that none stays with a member who can no longer see it.
 CREATE FUNCTION reassign_lead_follow_ups() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
