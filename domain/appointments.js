@@ -85,6 +85,10 @@ export const appointmentStatusSchema = object({
   status: enumField('Status', Object.keys(APPOINTMENT_STATUS_LABELS), {
     required: true,
   }),
+  previousStatus: enumField(
+    'Previous status',
+    Object.keys(APPOINTMENT_STATUS_LABELS),
+  ),
   at: instantField('Time'),
 });
 

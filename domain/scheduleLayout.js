@@ -98,9 +98,15 @@ export const listTimelineHours = (blocks, nowMinute) => {
   );
 };
 
-/** Returns `[{ hour, startMinute }]` for each of `hours` that has free time, with its first free minute. */
+/**
+ * Returns `[{ hour, startMinute }]` for each of `hours` that has free time, with its first free minute.
+ * `blocks` come from assignLanes. One that shares the width leaves room beside it, so it takes no slot.
+ */
 export const listFreeSlots = (hours, blocks) => {
-  const sortedBlocks = sortBy(blocks, 'startMinute');
+  const sortedBlocks = sortBy(
+    blocks.filter(block => block.laneCount === 1),
+    'startMinute',
+  );
   const skipBlock = (minute, block) =>
     block.startMinute <= minute ? Math.max(minute, block.endMinute) : minute;
   return hours

@@ -57,6 +57,16 @@ export const publishBooking = async (context, appointment, assignee) => {
   await notifyAssignee(context, appointment, 'New appointment');
 };
 
+const notifyOfEdit = async (context, previous, changes) => {
+  const appointment = { ...previous, ...changes };
+  if (changes.assigneeId) {
+    await notifyAssignee(context, appointment, 'New appointment');
+    await notifyAssignee(context, previous, 'Appointment reassigned');
+  } else if (hasTimeChange(changes)) {
+    await notifyAssignee(context, appointment, 'Appointment moved');
+  }
+};
+
 export const publishEdit = async (context, previous, changes) => {
   const appointment = { ...previous, ...changes };
   if (hasTimeChange(changes)) {
@@ -86,10 +96,9 @@ export const publishEdit = async (context, previous, changes) => {
       summary: 'Reassigned',
       details: [{ label: 'To', value: assignee.name }],
     });
-    await notifyAssignee(context, appointment, 'New appointment');
-    await notifyAssignee(context, previous, 'Appointment reassigned');
-  } else if (hasTimeChange(changes)) {
-    await notifyAssignee(context, appointment, 'Appointment moved');
+  }
+  if (appointment.status !== 'cancelled') {
+    await notifyOfEdit(context, previous, changes);
   }
 };
 

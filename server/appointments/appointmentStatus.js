@@ -7,6 +7,9 @@ import { clampToPast } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { getRecord } from '../access/records.js';
 import { updateRow } from '../database/rows.js';
+import { HttpError } from '../http/errors.js';
+import { assertNotCancelled, reloadJob } from '../jobs/jobQueries.js';
+import { findActiveUser } from '../team/userQueries.js';
 import appointmentCollection from './appointmentCollection.js';
 import {
   publishStatusChange,
@@ -15,7 +18,35 @@ import {
 import { lockEditableAppointment } from './appointmentQueries.js';
 import { assertNoOverlap } from './overlapCheck.js';
 
-/** `appointment` must be locked. A command older than the current status only joins the timeline. */
+/** Returns why `command` must leave the status unchanged, or null. */
+const findSupersedingReason = (appointment, { status, previousStatus, at }) => {
+  if (appointment.statusChangedAt && at < appointment.statusChangedAt) {
+    return 'the later change stands';
+  }
+  const missedCancellation =
+    appointment.status === 'cancelled' &&
+    (previousStatus ?? 'cancelled') !== 'cancelled';
+  // Work that was done counts, even when the device had not received the cancellation.
+  return missedCancellation && status !== 'completed'
+    ? 'the cancellation stands'
+    : null;
+};
+
+const assertCanRestore = async (context, restored, input) => {
+  if (restored.jobId) {
+    assertNotCancelled(await reloadJob(context, restored.jobId));
+  }
+  if (!(await findActiveUser(context, restored.assigneeId))) {
+    throw new HttpError(
+      409,
+      'assignee_inactive',
+      'The person who had this appointment has left the team. Book a new one.',
+    );
+  }
+  await assertNoOverlap(context, [restored], input);
+};
+
+/** `appointment` must be locked. A superseded command only joins the timeline. */
 export const applyStatusCommand = async (context, appointment, input) => {
   const command = validateInput(appointmentStatusSchema, input);
   const { status } = command;
@@ -23,16 +54,17 @@ export const applyStatusCommand = async (context, appointment, input) => {
   if (status === appointment.status) {
     return;
   }
-  if (appointment.statusChangedAt && at < appointment.statusChangedAt) {
+  const reason = findSupersedingReason(appointment, { ...command, at });
+  if (reason) {
     await recordOnAppointment(context, appointment, {
       kind: 'appointment_status_superseded',
-      summary: `Marked ${APPOINTMENT_STATUS_LABELS[status]} with no signal; the later change stands`,
+      summary: `Marked ${APPOINTMENT_STATUS_LABELS[status]} with no signal; ${reason}`,
       at,
     });
     return;
   }
-  if (appointment.status === 'cancelled') {
-    await assertNoOverlap(context, [{ ...appointment, status }], input);
+  if (appointment.status === 'cancelled' && status !== 'completed') {
+    await assertCanRestore(context, { ...appointment, status }, input);
   }
   await updateRow(context, 'appointments', appointment.id, {
     status,

@@ -22,14 +22,18 @@ export const useAppointmentStatus = appointment => {
   const offerVisitUpdate = useOfferVisitUpdate();
   const { id, installId, status: currentStatus } = appointment;
 
-  const buildCommand = status => ({
+  const buildCommand = (previousStatus, status) => ({
     id,
     installId,
     status,
+    previousStatus,
     at: new Date().toISOString(),
   });
-  const submitStatus = status =>
-    submitWrite('appointment.changeStatus', buildCommand(status));
+  const submitStatus = (previousStatus, status) =>
+    submitWrite(
+      'appointment.changeStatus',
+      buildCommand(previousStatus, status),
+    );
 
   const [changeStatus] = useAction(async status => {
     if (status === currentStatus) {
@@ -37,18 +41,20 @@ export const useAppointmentStatus = appointment => {
     }
     // The slot may have been taken since the cancellation.
     if (currentStatus === 'cancelled') {
-      await submitBooking('appointment.changeStatus', buildCommand(status), [
-        { ...appointment, status },
-      ]);
+      await submitBooking(
+        'appointment.changeStatus',
+        buildCommand(currentStatus, status),
+        [{ ...appointment, status }],
+      );
       return;
     }
     if (status === 'cancelled' && !(await confirmCancellation(appointment))) {
       return;
     }
-    await submitStatus(status);
+    await submitStatus(currentStatus, status);
     showToast(`Marked ${APPOINTMENT_STATUS_LABELS[status].toLowerCase()}`, {
       label: 'Undo',
-      onPress: () => submitStatus(currentStatus).catch(showError),
+      onPress: () => submitStatus(status, currentStatus).catch(showError),
     });
     if (status === 'en_route' && currentStatus === 'scheduled') {
       await offerVisitUpdate('enRoute', appointment);

@@ -18,9 +18,14 @@ test('acceptance check 9: a member’s Settings has no pricing or team, and the 
   page,
   server,
   owner,
+  openDevice,
 }) => {
   const member = await createMember(server, owner);
-  await signIn(page, member, '/settings');
+  const ownerPage = await openDevice();
+  await Promise.all([
+    signIn(page, member, '/settings'),
+    signIn(ownerPage, owner, `/team/${member.user.id}`),
+  ]);
   await expect(getButton(page, 'Sign out')).toBeVisible();
   await expect(getButton(page, 'Pricing')).toHaveCount(0);
   await expect(getButton(page, 'Team')).toHaveCount(0);
@@ -33,7 +38,8 @@ test('acceptance check 9: a member’s Settings has no pricing or team, and the 
   expect(responses.map(response => response.status)).toEqual([403, 403, 403]);
 
   // The same locators find both rows for an owner.
-  await owner.api.patch(`/users/${member.user.id}`, { role: 'owner' });
+  await ownerPage.getByRole('radio', { name: 'Owner' }).click();
+  await getButton(ownerPage, 'Change role').click();
   await expect(getButton(page, 'Pricing')).toBeVisible();
   await expect(getButton(page, 'Team')).toBeVisible();
 });
@@ -80,7 +86,7 @@ test('deactivating a member hands over their work and signs their phone out', as
   await expect(getVisibleText(page, '1 lead')).toBeVisible();
   await getButton(page, 'Who takes their work: Dana Reyes').click();
   await page.getByRole('radio', { name: 'Priya Nair' }).click();
-  await getButton(page, 'Deactivate Luis Ortega').click();
+  await getButton(page, 'Deactivate Luis').click();
 
   await expect(
     getVisibleText(memberPage, 'This account is no longer active.'),

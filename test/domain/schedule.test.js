@@ -177,10 +177,23 @@ test('the timeline’s hours hold every block', () => {
 
 test('a partly booked hour offers its first free minute', () => {
   assert.deepEqual(
-    listFreeSlots([8, 9, 10], [{ startMinute: 480, endMinute: 570 }]),
+    listFreeSlots(
+      [8, 9, 10],
+      assignLanes([{ startMinute: 480, endMinute: 570 }]),
+    ),
     [
       { hour: 9, startMinute: 570 },
       { hour: 10, startMinute: 600 },
     ],
   );
+});
+
+test('the empty lane beside a colleague’s all-day install can be booked', () => {
+  const blocks = assignLanes([
+    { startMinute: 480, endMinute: 960 },
+    { startMinute: 540, endMinute: 600 },
+  ]);
+  assert.deepEqual(listFreeSlots([13], blocks), [
+    { hour: 13, startMinute: 780 },
+  ]);
 });

@@ -39,8 +39,11 @@ const requestBooking = async overrides =>
 const pickSlot = appointment =>
   pick(appointment, ['assigneeId', 'startAt', 'endAt']);
 
-const changeStatus = (account, { id }, status, at) =>
-  account.api.request('POST', `/appointments/${id}/status`, { status, at });
+const changeStatus = (account, { id }, status, fields) =>
+  account.api.request('POST', `/appointments/${id}/status`, {
+    status,
+    ...fields,
+  });
 
 const requestEdit = (account, { id, version }, changes) =>
   account.api.request('PATCH', `/appointments/${id}`, { version, ...changes });
@@ -181,9 +184,49 @@ test('a status that syncs late does not undo a newer cancellation', async () => 
   await changeStatus(owner, appointment, 'cancelled');
   const earlier = addMilliseconds(server.clock.now(), -HOUR_MS);
   assert.equal(
-    (await changeStatus(member, appointment, 'en_route', earlier)).body.status,
+    (await changeStatus(member, appointment, 'en_route', { at: earlier })).body
+      .status,
     'cancelled',
   );
+});
+
+for (const [status, expectedStatus] of [
+  ['en_route', 'cancelled'],
+  ['completed', 'completed'],
+]) {
+  test(`${status} from a device that missed the cancellation leaves it ${expectedStatus}`, async () => {
+    const appointment = await bookVisit();
+    await changeStatus(owner, appointment, 'cancelled');
+    const { body } = await changeStatus(member, appointment, status, {
+      previousStatus: 'scheduled',
+    });
+    assert.equal(body.status, expectedStatus);
+  });
+}
+
+test('a cancelled appointment is not restored to someone who has left', async () => {
+  const assigneeId = (await createMember(server, owner)).user.id;
+  const appointment = await bookVisit({ assigneeId });
+  await changeStatus(owner, appointment, 'cancelled');
+  await owner.api.post(`/users/${assigneeId}/deactivate`);
+  assert.equal(
+    (await changeStatus(owner, appointment, 'scheduled')).body.code,
+    'assignee_inactive',
+  );
+});
+
+test('moving a cancelled appointment does not announce a new time', async () => {
+  const appointment = await bookVisit();
+  await changeStatus(owner, appointment, 'cancelled');
+  await requestEdit(
+    owner,
+    appointment,
+    buildTimeRange('14:00', '15:00', getFreeDate()),
+  );
+  assert.deepEqual(await listNotificationTitles(member, appointment), [
+    'New appointment',
+    'Appointment cancelled',
+  ]);
 });
 
 test('the assignee is notified of a booking, a move and a cancellation', async () => {

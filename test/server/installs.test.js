@@ -183,3 +183,14 @@ test('cancelling a job takes its install off the schedule and tells the crew onc
     ['3 appointments cancelled', 'Install booked'],
   );
 });
+
+test('a day of a cancelled job cannot be put back on the schedule', async () => {
+  const { job, appointments } = await createInstall();
+  await owner.api.post(`/jobs/${job.id}/cancel`, { reason: 'Sold the house' });
+  await assert.rejects(
+    owner.api.post(`/appointments/${appointments[0].id}/status`, {
+      status: 'scheduled',
+    }),
+    /job_cancelled/,
+  );
+});

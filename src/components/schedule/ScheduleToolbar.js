@@ -24,7 +24,7 @@ const ScheduleToolbar = ({
   return (
     <View style={isWide && styles.wideToolbar}>
       <View style={isWide && styles.wideSwitches}>
-        <Columns minColumnWidth={80}>
+        <Columns minColumnWidth={110}>
           <SegmentedControl
             label="View"
             value={filters.view}

@@ -21,6 +21,7 @@ import AppointmentBlock from './AppointmentBlock';
 const TimelineColumn = ({ blocks, hours, hourHeight, onOpen, onBook }) => {
   const { timeZone } = useCompany();
   const usersById = useRecordsById('users');
+  const laneBlocks = assignLanes(blocks);
   const toOffset = minute => (minute / 60 - hours[0]) * hourHeight;
 
   const renderBlock = block => {
@@ -48,7 +49,7 @@ const TimelineColumn = ({ blocks, hours, hourHeight, onOpen, onBook }) => {
 
   return (
     <View style={{ height: hours.length * hourHeight }}>
-      {listFreeSlots(hours, blocks).map(({ hour, startMinute }) => (
+      {listFreeSlots(hours, laneBlocks).map(({ hour, startMinute }) => (
         <Touchable
           key={hour}
           aria-label={`Book ${formatHour(hour)}`}
@@ -59,7 +60,7 @@ const TimelineColumn = ({ blocks, hours, hourHeight, onOpen, onBook }) => {
           ]}
         />
       ))}
-      {assignLanes(blocks).map(renderBlock)}
+      {laneBlocks.map(renderBlock)}
     </View>
   );
 };

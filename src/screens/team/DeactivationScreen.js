@@ -1,6 +1,7 @@
 // Deactivates a person, and asks who takes their open work.
 import { useState } from 'react';
 import { isOwner } from '../../../domain/access';
+import { getFirstName } from '../../../domain/names';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
@@ -35,7 +36,7 @@ const DeactivationScreen = ({ navigation, route }) => {
           subtitle={user.name}
           footer={
             <Button
-              label={`Deactivate ${user.name}`}
+              label={`Deactivate ${getFirstName(user.name)}`}
               variant="danger"
               isBusy={isSubmitting}
               onPress={submitDeactivation}

@@ -53,10 +53,10 @@ export const appointmentWrites = {
     ...APPOINTMENT_WRITE,
     describe: ({ id, status }, records) =>
       `${APPOINTMENT_STATUS_LABELS[status]}: ${describeAppointment(id, records)}`,
-    buildRequest: ({ id, status, at, confirmOverlap }) => ({
+    buildRequest: ({ id, status, previousStatus, at, confirmOverlap }) => ({
       method: 'POST',
       url: `/appointments/${id}/status`,
-      data: { status, at, confirmOverlap },
+      data: { status, previousStatus, at, confirmOverlap },
     }),
     applyLocally: (draft, { id, status }) =>
       draft.update('appointments', id, { status }),
