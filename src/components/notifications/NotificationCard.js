@@ -22,7 +22,7 @@ const NotificationCard = ({ notification, isNew, now, onPress }) => {
           <Row style={styles.content}>
             <Text variant="strong" style={styles.text}>
               {title}
-            </Text>{' '}
+            </Text>
             <Row gap="xs">
               {isNew && <View style={styles.newDot} />}
               <Text variant="secondary">{age}</Text>
