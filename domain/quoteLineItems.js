@@ -1,5 +1,6 @@
 // Line items of quotes, change orders and the price book.
 import Big from 'big.js';
+import memoize from 'lodash-es/memoize.js';
 import { object } from 'yup';
 import {
   booleanField,
@@ -48,9 +49,11 @@ export const listValidLineItems = items =>
     item => validateListItem(creditableLineItemSchema, item).value ?? [],
   );
 
-/** Returns the unrounded amount, as a Big. */
-export const calculateLineAmount = ({ qty, unitPrice }) =>
-  new Big(qty).times(unitPrice);
+/** Returns the unrounded amount, as a Big. It is cached by the identity of the item, which must not be mutated. */
+export const calculateLineAmount = memoize(({ qty, unitPrice }) =>
+  new Big(qty).times(unitPrice),
+);
+calculateLineAmount.cache = new WeakMap();
 
 /** `40 ft × $9.50` */
 export const describeQuantity = ({ qty, unit, unitPrice }) =>
