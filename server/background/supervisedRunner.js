@@ -5,6 +5,8 @@ import { run } from 'graphile-worker';
 import { holdRunnerLease } from './runnerLease.js';
 
 const RESTART_DELAY_MS = 1000;
+// `runner.stop` can hang after a connection failure, which must not block the replacement.
+const STOP_TIMEOUT_MS = 10000;
 // By default, a failure to record a job's result is an unhandled rejection, which ends the process.
 // With batching on, it is a `pool:fatalError` event, after which the runner takes no more jobs.
 const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
@@ -30,7 +32,12 @@ const startLeasedRunner = async options => {
   });
   try {
     const runner = await run({ ...options, events, preset: PRESET });
-    return { failure, stop: () => runner.stop().finally(releaseLease) };
+    const stop = () =>
+      Promise.race([
+        runner.stop(),
+        sleep(STOP_TIMEOUT_MS, null, { ref: false }),
+      ]).finally(releaseLease);
+    return { failure, stop };
   } catch (error) {
     releaseLease();
     throw error;
