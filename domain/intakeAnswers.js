@@ -102,7 +102,7 @@ export const listIntakeAnswers = body => {
       body: 'Send one request at a time, as named fields.',
     });
   }
-  const leaves = listLeaves(body, []).filter(leaf => leaf.value);
+  const leaves = listLeaves(body).filter(leaf => leaf.value);
   if (
     leaves.length > MAX_ANSWER_COUNT ||
     sumBy(leaves, 'value.length') > MAX_TOTAL_LENGTH

@@ -1,5 +1,7 @@
-// Reads a website request. Only a missing name, or no way to reply, refuses it: any other
+// Reads a website request. Only its name, phone or e-mail can refuse it: any other
 // answer that does not fit its field is kept as typed.
+import isEmpty from 'lodash-es/isEmpty.js';
+import pickBy from 'lodash-es/pickBy.js';
 import { listIntakeAnswers } from './intakeAnswers.js';
 import {
   isCaptured,
@@ -12,34 +14,43 @@ import { TEXT_LIMITS } from './leads.js';
 import { InputError } from './validation.js';
 
 const LOCAL_PHONE_PATTERN = /^[2-9]\d\d[ .-]?\d{4}$/;
+const DECLINED_ANSWER_PATTERN = /^(n\/?a|no|none|-+)$/i;
+const MISTYPED_CONTACT_MESSAGES = {
+  phone: 'Enter a phone number with its area code.',
+  email: 'Enter an e-mail like name@example.com.',
+};
 
-const listErrors = (answers, { name }, contacts) => {
-  const errors = {};
+const findNameError = name => {
   if (!name) {
-    errors.name = 'Name is required.';
-  } else if (name.length > TEXT_LIMITS.name) {
-    errors.name = `Name can be up to ${TEXT_LIMITS.name} characters.`;
+    return 'Name is required.';
   }
-  if (contacts.length === 0) {
-    const [hasPhone, hasEmail] = ['phone', 'email'].map(
-      field => listTexts(answers, field).length > 0,
-    );
-    if (hasPhone || !hasEmail) {
-      errors.phone = hasPhone
-        ? 'Enter a phone number with its area code.'
-        : 'Enter a phone number or an e-mail.';
-    }
-    if (hasEmail) {
-      errors.email = 'Enter an e-mail like name@example.com.';
-    }
+  return name.length > TEXT_LIMITS.name
+    ? `Name can be up to ${TEXT_LIMITS.name} characters.`
+    : null;
+};
+
+const findContactErrors = (answers, fields, { hasContact, canAskAgain }) => {
+  const mistypedErrors = pickBy(
+    MISTYPED_CONTACT_MESSAGES,
+    (message, field) =>
+      !fields[field] &&
+      listTexts(answers, field).some(
+        text => !DECLINED_ANSWER_PATTERN.test(text),
+      ),
+  );
+  if (hasContact) {
+    return canAskAgain ? mistypedErrors : {};
   }
-  return errors;
+  return isEmpty(mistypedErrors)
+    ? { phone: 'Enter a phone number or an e-mail.' }
+    : mistypedErrors;
 };
 
 /**
  * Returns `{ fields, otherAnswers, contacts }` or throws an InputError. `fields` holds only what was
- * answered, and `contacts` are the values that identify a repeat. Unless `canAskAgain`, a phone
- * without its area code is enough, because the sender would never see a refusal.
+ * answered, and `contacts` are the values that identify a repeat. With `canAskAgain`, any mistyped
+ * phone or e-mail is refused. Without it, even a phone with no area code is enough, because the
+ * sender would never see a refusal.
  */
 export const parseIntakeRequest = (body, { canAskAgain = false } = {}) => {
   const answers = listIntakeAnswers(body);
@@ -51,8 +62,14 @@ export const parseIntakeRequest = (body, { canAskAgain = false } = {}) => {
     fields.phone ?? localPhone?.replace(/\D/g, ''),
     fields.email,
   ].filter(Boolean);
-  const errors = listErrors(answers, fields, contacts);
-  if (Object.keys(errors).length > 0) {
+  const errors = pickBy({
+    name: findNameError(fields.name),
+    ...findContactErrors(answers, fields, {
+      hasContact: contacts.length > 0,
+      canAskAgain,
+    }),
+  });
+  if (!isEmpty(errors)) {
     throw new InputError(errors);
   }
   const otherAnswers = answers

@@ -62,7 +62,7 @@ export const sendEstimateReceipt = (reply, company, { hasRefusedPhoto }) =>
 /** Redirects to the receipt, or shows the form again with everything that was typed. */
 export const answerBrowserSubmission = async (context, reply, submission) => {
   try {
-    await acceptSubmission(context, submission, { canAskAgain: true });
+    await acceptSubmission(context, submission, { isBrowser: true });
   } catch (cause) {
     const error = toHttpError(cause, reply.log);
     return sendEstimateForm(reply.code(error.statusCode), context.company, {

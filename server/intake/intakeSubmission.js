@@ -32,16 +32,16 @@ export const readSubmission = async (request, key) => {
   };
 };
 
-/** A refused file is noted on the lead and never refuses the request. `options` go to parseIntakeRequest. */
+/** A refused file is noted on the lead and never refuses the request. `isBrowser` is true when a visitor will see the response. */
 export const acceptSubmission = async (
   context,
   { key, clientIp, fields, photos, photoError },
-  options,
+  { isBrowser = false } = {},
 ) => {
   if (fields[HONEYPOT_FIELD]) {
     return;
   }
-  const request = parseIntakeRequest(fields, options);
+  const request = parseIntakeRequest(fields, { canAskAgain: isBrowser });
   if (photoError) {
     request.otherAnswers.push({
       label: 'Attachment not saved',
@@ -51,6 +51,7 @@ export const acceptSubmission = async (
   await consumeIntakeLimits(context, {
     key,
     clientIp,
+    isBrowser,
     contacts: request.contacts,
   });
   await runInTransaction(context, transactionContext =>

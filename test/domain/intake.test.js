@@ -180,6 +180,29 @@ test('a phone without its area code is refused only when the sender can correct 
   );
 });
 
+for (const [field, body] of Object.entries({
+  phone: { name, phone: '512-555-019', email: 'ines@example.com' },
+  email: { name, phone, email: 'ines@example' },
+})) {
+  test(`a visitor is asked to correct a mistyped ${field} although the other contact is usable`, () => {
+    assert.throws(
+      () => parseIntakeRequest(body, { canAskAgain: true }),
+      error => field in error.fields,
+    );
+  });
+
+  test(`a webhook's mistyped ${field} is kept as typed`, () => {
+    assert.equal(parseIntakeRequest(body).otherAnswers[0].value, body[field]);
+  });
+}
+
+test('a visitor who gives an e-mail can answer "n/a" for the phone', () => {
+  const body = { name, phone: 'n/a', email: 'ines@example.com' };
+  assert.deepEqual(parseIntakeRequest(body, { canAskAgain: true }).contacts, [
+    'ines@example.com',
+  ]);
+});
+
 test('a message past the issue limit is kept whole', () => {
   const message = '🏠'.repeat(TEXT_LIMITS.issue);
   const { fields, otherAnswers } = parseWithContact({ message });

@@ -56,6 +56,17 @@ for (const [encoding, body] of Object.entries({
   });
 }
 
+test('a plain HTML form that posts to the webhook address ends on the receipt', async () => {
+  const { formKey, webhookUrl } = await createWebsite();
+  const response = await server.app.inject({
+    method: 'POST',
+    url: webhookUrl,
+    headers: { 'sec-fetch-mode': 'navigate' },
+    payload: buildFormData(EMERGENCY_REQUEST),
+  });
+  assert.equal(response.headers.location, `/estimate/${formKey}/sent`);
+});
+
 test('a script on another origin can read a refusal', async () => {
   const response = await postBody((await createWebsite()).webhookUrl, '{}');
   assert.deepEqual(
@@ -141,7 +152,21 @@ test('a sender past their limit does not shut out the next homeowner', async () 
   assert.equal((await postFrom(generateEmail())).status, 200);
 });
 
-test('one address can send a storm’s requests, and its excess does not block another address', async () => {
+test('the hosted form takes 20 requests from one IP address, and still takes another address’s', async () => {
+  const { formKey } = await createWebsite();
+  const postFrom = remoteAddress =>
+    server.app.inject({
+      method: 'POST',
+      url: `/estimate/${formKey}`,
+      remoteAddress,
+      payload: buildFormData({ name: 'Ines', email: generateEmail() }),
+    });
+  const responses = await Promise.all(times(22, () => postFrom('203.0.113.9')));
+  assert.deepEqual(countBy(responses, 'statusCode'), { 303: 20, 429: 2 });
+  assert.equal((await postFrom('203.0.113.10')).statusCode, 303);
+});
+
+test('a form tool’s address can send a storm’s requests, and its excess does not block another address', async () => {
   const { formKey } = await createWebsite();
   const context = createContext(server.app.services, { company: { formKey } });
   const consumeFrom = clientIp =>
