@@ -28,6 +28,10 @@ export const createCustomerLink = async (
   return `${config.publicUrl}/c/${token}${pagePath}`;
 };
 
+/** Resolves to a new link that opens the message's document, or else scrolls to the conversation. */
+export const createMessageLink = (context, thread, { attachment }) =>
+  createCustomerLink(context, thread, attachment?.pagePath ?? '#messages');
+
 export const revokeCustomerLinks = async ({ db, company }, thread) => ({
   revokedCount: await db.execute(
     sql`DELETE FROM customer_links WHERE company_id = ${company.id} AND thread_id = ${thread.id}`,

@@ -21,7 +21,7 @@ import { mailFreshLink } from './linkRenewal.js';
 import { summarizeProject } from './projectSummary.js';
 
 const SEE_OTHER = 303;
-const PREVIEW_PHOTO_COUNT = 6;
+const PREVIEW_PHOTO_COUNT = 4;
 const querySchema = object({ before: integerField('Page', { max: 1e9 }) });
 
 const sendCustomerPage = async (reply, link, { before = null, form }) => {
@@ -103,6 +103,10 @@ const showPhoto = async (request, reply) => {
   return sendPhoto(context, reply, photoId, size);
 };
 
+// A link that was cut short or gained a slash would otherwise open the staff sign-in screen.
+const redirectToCustomerPage = async (request, reply) =>
+  reply.redirect((await readCustomerLink(request)).basePath);
+
 const renewLink = async (request, reply) => {
   const { context, thread } = await readCustomerLink(request);
   await mailFreshLink(context, thread);
@@ -117,9 +121,8 @@ export default async site => {
   registerMultipart(site);
   site.get('/c/:token', showPage);
   site.post('/c/:token/messages', receiveReply);
-  // A browser that restores its tab after a refused reply requests the form's address.
-  site.get('/c/:token/messages', showPage);
   site.get('/c/:token/photos', showGallery);
   site.get('/c/:token/photos/:photoId/:size', showPhoto);
   site.post('/c/:token/renewal', renewLink);
+  site.get('/c/:token/*', redirectToCustomerPage);
 };

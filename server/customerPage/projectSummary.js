@@ -1,12 +1,9 @@
 // The visit, job, documents and photos on a customer's page. All belong to the thread's own lead.
 import sql from 'sql-template-tag';
 import { APPOINTMENT_TYPE_LABELS } from '../../domain/appointments.js';
-import { QUOTE_STATUS_LABELS } from '../../domain/quotes.js';
-import { listCustomerBilling } from '../billing/customerBilling.js';
 import { listSharedPhotos } from '../photos/sharedPhotos.js';
-import { listCustomerQuotes } from '../quotes/customerQuotes.js';
+import { listCustomerDocuments } from './customerDocuments.js';
 
-const CUSTOMER_QUOTE_LABELS = { ...QUOTE_STATUS_LABELS, sent: 'To review' };
 const JOB_STEPS = ['Approved', 'Scheduled', 'Under way', 'Finished'];
 const JOB_PROGRESS = {
   pending: { stepIndex: 0, text: 'We’ll be in touch to set a start date.' },
@@ -38,24 +35,12 @@ const findNextVisit = async ({ db, company, now }, { leadId, customerId }) => {
   return visit && { ...visit, label: APPOINTMENT_TYPE_LABELS[visit.type] };
 };
 
-const describeQuote = ({ number, status, total, pagePath }) => ({
-  label: `Quote ${number}`,
-  status: CUSTOMER_QUOTE_LABELS[status],
-  amount: total,
-  pagePath,
-});
-
-const listDocuments = async (context, leadId) => [
-  ...(await listCustomerQuotes(context, leadId)).map(describeQuote),
-  ...(await listCustomerBilling(context, leadId)),
-];
-
 export const summarizeProject = async (context, thread) => {
   const { leadId } = thread;
   const [visit, job, documents, photos] = await Promise.all([
     findNextVisit(context, thread),
     leadId && findJobProgress(context, leadId),
-    leadId ? listDocuments(context, leadId) : [],
+    leadId ? listCustomerDocuments(context, leadId) : [],
     leadId ? listSharedPhotos(context, leadId) : [],
   ]);
   return { visit, job, documents, photos };

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { formatPhotoCount } from '../../domain/messages.js';
 import { findRecord, getRecord } from '../access/records.js';
-import { createCustomerLink } from '../customerPage/customerLinks.js';
+import { createMessageLink } from '../customerPage/customerLinks.js';
 import { updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { queueCustomerMail } from '../mail/customerMail.js';
@@ -21,7 +21,7 @@ const ACTION_LABELS = {
 export const mailMessage = async (context, thread, message) => {
   const { id, userId, body, photoIds, attachment, mailOptions } = message;
   const author = await findRecord(context, userCollection, userId);
-  const url = await createCustomerLink(context, thread, attachment?.pagePath);
+  const url = await createMessageLink(context, thread, message);
   const mailId = await queueCustomerMail(
     context,
     {

@@ -3,6 +3,7 @@ import { listRecordPage } from '../access/paging.js';
 import { getRecord } from '../access/records.js';
 import {
   createCustomerLink,
+  createMessageLink,
   revokeCustomerLinks,
 } from '../customerPage/customerLinks.js';
 import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
@@ -24,9 +25,18 @@ const listMessages = async (context, { params, query }) => {
   });
 };
 
-const createLink = async (context, threadId, pagePath) => {
-  const thread = await lockThread(context, await getThread(context, threadId));
-  return { url: await createCustomerLink(context, thread, pagePath) };
+const createThreadUrl = async (context, { params }) => {
+  const thread = await lockThread(context, await getThread(context, params.id));
+  return { url: await createCustomerLink(context, thread) };
+};
+
+const createMessageUrl = async (context, { params }) => {
+  const message = await getRecord(context, messageCollection, params.id);
+  const thread = await lockThread(
+    context,
+    await getThread(context, message.threadId),
+  );
+  return { url: await createMessageLink(context, thread, message) };
 };
 
 export default async api => {
@@ -52,30 +62,14 @@ export default async api => {
       createMessage(context, params.id, body),
     ),
   );
-  api.post(
-    '/threads/:id/links',
-    handleWrite(
-      (context, { params }) => createLink(context, params.id),
-      LINK_OPTIONS,
-    ),
-  );
+  api.post('/threads/:id/links', handleWrite(createThreadUrl, LINK_OPTIONS));
   api.delete(
     '/threads/:id/links',
     handleWrite(async (context, { params }) =>
       revokeCustomerLinks(context, await getThread(context, params.id)),
     ),
   );
-  api.post(
-    '/messages/:id/links',
-    handleWrite(async (context, { params }) => {
-      const message = await getRecord(context, messageCollection, params.id);
-      return createLink(
-        context,
-        message.threadId,
-        message.attachment?.pagePath,
-      );
-    }, LINK_OPTIONS),
-  );
+  api.post('/messages/:id/links', handleWrite(createMessageUrl, LINK_OPTIONS));
   api.post(
     '/messages/:id/retry',
     handleWrite((context, { params }) => retryMessageMail(context, params.id)),

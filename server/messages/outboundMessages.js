@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { messageSchema } from '../../domain/messages.js';
 import { validateInput } from '../../domain/validation.js';
 import { createRecordOnce, getRecord } from '../access/records.js';
-import { createCustomerLink } from '../customerPage/customerLinks.js';
+import { createMessageLink } from '../customerPage/customerLinks.js';
 import { recordLeadContact } from '../leads/leadProgress.js';
 import { filterPhotoIds } from '../photos/photoStore.js';
 import { appendMessage } from './appendMessage.js';
@@ -76,7 +76,7 @@ export const postOutboundMessage = async (
   });
   const url = thread.email
     ? await mailMessage(context, thread, row)
-    : await createCustomerLink(context, thread, attachment?.pagePath);
+    : await createMessageLink(context, thread, row);
   const message = await getRecord(context, messageCollection, row.id);
   return { message, url, isMailed: message.isMailed };
 };

@@ -240,6 +240,12 @@ describe('links', () => {
     assert.equal(await fetchStatus(textedUrl), 200);
   });
 
+  for (const suffix of ['/', '/quot', '/messages']) {
+    it(`lead to the customer’s page when they end in ${suffix}`, async () => {
+      assert.equal((await fetch(pageUrl + suffix)).url, pageUrl);
+    });
+  }
+
   it('can be revoked by staff', async () => {
     await owner.api.delete(`/threads/${lead.id}/links`);
     assert.equal(await fetchStatus(), 404);

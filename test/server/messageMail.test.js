@@ -13,7 +13,7 @@ import {
   listNotifiedUserIds,
   sendMessage,
 } from '../support/messages.js';
-import { startTestServer } from '../support/testServer.js';
+import { extractLink, startTestServer } from '../support/testServer.js';
 
 const MAILS_PER_HOUR = 2;
 const MAX_DELIVERY_ATTEMPTS = 8;
@@ -80,6 +80,19 @@ it('keeps markup and line breaks as text in the body and the headers', async () 
   );
   assert.doesNotMatch(mail.html, /<script|<b>/);
   assert.match(mail.text, /<script>alert\(1\)<\/script>/);
+});
+
+it('writes a message’s line breaks as <br> elements', async () => {
+  await sendMessage(owner, lead.id, { body: 'Charcoal\nSlate' });
+  assert.match(
+    (await server.waitForMail(lead.email)).html,
+    /Charcoal<br>Slate/,
+  );
+});
+
+it('links to the conversation on the customer’s page', async () => {
+  await sendMessage(owner, lead.id);
+  assert.match(extractLink(await server.waitForMail(lead.email)), /#messages$/);
 });
 
 it('never mails a Team-only note, even on retry', async () => {

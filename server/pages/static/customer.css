@@ -1,4 +1,4 @@
-body:has(.project) {
+body:has(.project, .all-photos) {
   --content-width: 64rem;
 }
 p,
@@ -8,9 +8,12 @@ figure {
 .greeting {
   display: flex;
   align-items: center;
-  justify-content: space-between;
+  flex-wrap: wrap;
   gap: 0.75rem;
   margin: 0.25rem 0 1rem;
+}
+.greeting > div {
+  flex: 1 1 9rem;
 }
 .greeting h1 {
   margin: 0;
@@ -30,6 +33,7 @@ figure {
   }
   .project {
     flex: 2;
+    min-width: 0;
   }
   .conversation {
     flex: 3;
@@ -49,8 +53,13 @@ figure {
   font-size: 0.75rem;
   font-weight: 600;
 }
+.pill.waiting {
+  background: #fef3c7;
+  color: #78350f;
+}
 .steps {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.25rem;
   margin: 0.75rem 0;
   padding: 0;
@@ -60,6 +69,7 @@ figure {
   flex: 1;
   color: var(--secondary);
   font-size: 0.75rem;
+  overflow-wrap: normal;
 }
 .steps li::before {
   content: '';
@@ -110,20 +120,31 @@ figure {
 }
 .gallery {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(6rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(45%, 1fr));
   gap: 0.5rem;
 }
-.gallery img,
-.thumbnails img {
+.all-photos .gallery {
+  grid-template-columns: repeat(auto-fill, minmax(min(16rem, 100%), 1fr));
+  gap: 1rem;
+}
+/* Not cropped, because an arrow or a circle can be at the edge. */
+.gallery img {
   display: block;
   width: 100%;
-  aspect-ratio: 1;
+  aspect-ratio: 4 / 3;
   border-radius: 0.5rem;
-  object-fit: cover;
+  background: var(--page);
+  object-fit: contain;
 }
 .gallery figcaption {
+  margin-top: 0.25rem;
   color: var(--secondary);
-  font-size: 0.75rem;
+  font-size: 0.875rem;
+}
+.project figcaption {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 .thumbnails {
   display: flex;
@@ -131,7 +152,15 @@ figure {
   gap: 0.25rem;
 }
 .thumbnails img {
-  width: 7rem;
+  display: block;
+  width: 5rem;
+  aspect-ratio: 1;
+  border-radius: 0.5rem;
+  object-fit: cover;
+}
+.thumbnails :only-child img {
+  width: 10rem;
+  max-width: 100%;
 }
 /* A reversed column opens scrolled to the newest message, with no script. */
 .message-scroller {
@@ -185,16 +214,6 @@ figure {
   display: block;
   resize: vertical;
 }
-.reply ::file-selector-button {
-  margin-right: 0.75rem;
-  padding: 0.375rem 0.75rem;
-  border: 0;
-  border-radius: 0.5rem;
-  background: var(--tint);
-  color: var(--action);
-  font: inherit;
-  font-weight: 600;
-}
 .reply .button {
   width: 100%;
   margin-top: 1rem;
@@ -205,7 +224,8 @@ figure {
   border-radius: 0.5rem;
   font-weight: 500;
 }
-.sent {
+.sent,
+.pill.settled {
   background: #d1fae5;
   color: #065f46;
 }

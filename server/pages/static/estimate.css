@@ -78,13 +78,3 @@
   stroke-linecap: round;
   stroke-linejoin: round;
 }
-.estimate-form ::file-selector-button {
-  margin-right: 0.75rem;
-  padding: 0.5rem 0.75rem;
-  border: 0;
-  border-radius: 0.5rem;
-  background: var(--tint);
-  color: var(--action);
-  font: inherit;
-  font-weight: 600;
-}

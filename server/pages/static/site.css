@@ -62,6 +62,16 @@ textarea {
   color: inherit;
   font: inherit;
 }
+::file-selector-button {
+  margin-right: 0.75rem;
+  padding: 0.375rem 0.75rem;
+  border: 0;
+  border-radius: 0.5rem;
+  background: var(--tint);
+  color: var(--action);
+  font: inherit;
+  font-weight: 600;
+}
 .masthead {
   padding: 0.5rem 0;
   border-radius: 0 0 1.25rem 1.25rem;
