@@ -56,6 +56,14 @@ export const buildPreview = ({ internal, body, photoIds }) => {
     : formatPhotoCount(photoIds.length);
 };
 
+/** The text that is sent from a user's own phone. It names the company, because the number does not. */
+export const composeHandOffText = ({ companyName, message, url }) => {
+  const text = message.includes(companyName)
+    ? message
+    : `${companyName}: ${message}`.trim();
+  return url ? `${text}\n${url}` : text;
+};
+
 /** Returns the thread fields that describe `message` as its latest. */
 export const summarizeLastMessage = message => ({
   lastMessageAt: message.createdAt,

@@ -58,7 +58,7 @@ export const useComposer = thread => {
     await sendMessage(thread, draft);
     updateDraft({ body: '', photos: [] });
     if (!draft.internal && !thread.email) {
-      offerText(thread, draft.body.trim());
+      offerText(thread, { body: draft.body.trim() });
     }
   });
 

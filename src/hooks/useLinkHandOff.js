@@ -1,6 +1,7 @@
 // Hands a message and its link to the phone's SMS composer, share sheet or clipboard. The user
 // sends it from there, so the app never reports it as delivered.
 import { Linking, Platform } from 'react-native';
+import { composeHandOffText } from '../../domain/messages';
 import { showActionMenu, showToast } from '../services/feedback';
 import { useCompany } from './useAccount';
 import { useDevice } from './useDevice';
@@ -21,7 +22,11 @@ export const useLinkHandOff = () => {
   const company = useCompany();
 
   return ({ url, phone, message }) => {
-    const text = [message, url].filter(Boolean).join('\n');
+    const text = composeHandOffText({
+      companyName: company.name,
+      message,
+      url,
+    });
     return showActionMenu('Send it from your phone', [
       phone && {
         label: 'Send as a text',

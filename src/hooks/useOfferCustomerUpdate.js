@@ -20,7 +20,7 @@ export const useOfferCustomerUpdate = () => {
     if (thread.email) {
       showToast('Message queued to send');
     } else {
-      await textCustomer(thread, body);
+      await textCustomer(thread, { body });
     }
   };
 

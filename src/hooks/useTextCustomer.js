@@ -1,4 +1,5 @@
 // Offers to send a message from the phone itself, with a link to the customer's page.
+import { showToast } from '../services/feedback';
 import {
   createMessageLink,
   createThreadLink,
@@ -6,12 +7,11 @@ import {
 import { useAccount } from './useAccount';
 import { useLinkHandOff } from './useLinkHandOff';
 
-/** Returns `textCustomer(thread, text, messageId?)`. With `messageId`, the link opens that message's document. */
+/** Returns `textCustomer(thread, message)`. `message` is a saved one, or `{ body }` for one just queued. */
 export const useTextCustomer = () => {
   const { api, outbox } = useAccount();
   const handOffLink = useLinkHandOff();
 
-  // A text often gets through where data does not, so offline it goes without the link.
   const createLinkIfOnline = async (threadId, messageId) => {
     if (!api.store.getState().isOnline) {
       return null;
@@ -29,10 +29,14 @@ export const useTextCustomer = () => {
     }
   };
 
-  return async ({ id, phone }, message, messageId) =>
-    handOffLink({
-      url: await createLinkIfOnline(id, messageId),
-      phone,
-      message,
-    });
+  return async (thread, { id, body, attachment }) => {
+    const url = await createLinkIfOnline(thread.id, id);
+    const needsLink = !body || Boolean(attachment);
+    // An SMS often gets through where data does not, so plain text goes without its link.
+    if (url || !needsLink) {
+      await handOffLink({ url, phone: thread.phone, message: body });
+    } else {
+      showToast('This text needs a link. Tap Text it when you have signal.');
+    }
+  };
 };

@@ -1,6 +1,7 @@
 import range from 'lodash-es/range.js';
 import { BOUNCING_DOMAIN } from '../../dev/server/mailCatcher.js';
 import { generateEmail } from '../support/accounts.js';
+import { createAppointment } from '../support/appointments.js';
 import { getEstimateFormUrl } from '../support/intake.js';
 import { createLead } from '../support/leads.js';
 import { listMessages, sendMessage } from '../support/messages.js';
@@ -17,6 +18,7 @@ import {
   test,
 } from './support/fixtures.js';
 import { getNotificationBanner } from './support/notifications.js';
+import { choosePhotos } from './support/photos.js';
 
 const typeAndSend = async (page, text) => {
   await getField(page, 'Message').fill(text);
@@ -26,9 +28,7 @@ const typeAndSend = async (page, text) => {
 
 const attachPhoto = async page => {
   await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles(await createPhotoFile());
+  await choosePhotos(getButton(page, 'Choose from library'));
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();
 };
 
@@ -144,11 +144,11 @@ test('a refused e-mail shows as failed, and Retry sends it to the corrected addr
   await expect(getVisibleText(page, /· Sent$/)).toBeVisible();
 });
 
-test('an edited quick reply is filled in, and handed off for a phone-only lead', async ({
+test('an edited quick reply is filled in with the name and the arrival time', async ({
   page,
   owner,
 }) => {
-  const lead = await createLead(owner, { email: null });
+  const lead = await createLead(owner);
   await signIn(page, owner, '/settings/quick-replies');
   await page.getByRole('button', { name: /^On my way/ }).click();
   await getField(page, 'Message').fill('{name}, see you at {time}.');
@@ -162,8 +162,29 @@ test('an edited quick reply is filled in, and handed off for a phone-only lead',
   await expect(getField(page, 'Message')).toHaveValue(
     /^Theo, see you at \d+:\d[05] [AP]M\.$/,
   );
+});
+
+test('setting off for a phone-only lead offers a text that names the company and links to their page', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const lead = await createLead(owner, { email: null });
+  const { id } = await createAppointment(owner, { leadId: lead.id });
+  const openedUrls = [];
+  await page.exposeFunction('recordUrl', url => openedUrls.push(url));
+  await page.addInitScript('window.open = url => recordUrl(url)');
+  await signIn(page, owner, `/appointments/${id}`);
+  await getButton(page, 'On my way').click();
   await getButton(page, 'Send message').click();
-  await expect(getButton(page, 'Send as a text')).toBeVisible();
+  await getButton(page, 'Send as a text').click();
+  await expect
+    .poll(() => openedUrls.map(decodeURIComponent))
+    .toEqual([
+      expect.stringMatching(
+        `^sms:\\+15125550142\\?body=.*Reyes Roofing.*\\n${server.url}/c/`,
+      ),
+    ]);
 });
 
 test('Copy on a quote card gives a link that opens the quote', async ({
@@ -195,4 +216,19 @@ test('a long thread opens at its newest message and pages back to its first', as
     await page.mouse.wheel(0, -5000);
     await expect(page.getByText('Update 1.')).toBeInViewport({ timeout: 200 });
   }).toPass();
+});
+
+test('the newest message stays in view when a keyboard takes part of the screen', async ({
+  page,
+  owner,
+}) => {
+  const lead = await createLead(owner, { email: null });
+  await sendMessage(owner, lead.id, { body: 'Long story. '.repeat(150) });
+  await sendMessage(owner, lead.id, { body: 'Is Monday fine?' });
+  await signIn(page, owner, `/threads/${lead.id}`);
+  const newestMessage = getVisibleText(page, 'Is Monday fine?');
+  await expect(newestMessage).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(getField(page, 'Message')).toBeInViewport();
+  await expect(newestMessage).toBeInViewport();
 });

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import range from 'lodash-es/range.js';
 import {
   buildPreview,
+  composeHandOffText,
   getDeliveryLabel,
   messageSchema,
   orderThreadMessages,
@@ -141,6 +142,10 @@ describe('formatThreadTime', () => {
 });
 
 describe('getFirstName', () => {
+  it('capitalizes a name typed in lower case', () => {
+    assert.equal(getFirstName('ines carvalho'), 'Ines');
+  });
+
   it('takes the first word', () => {
     assert.equal(getFirstName('Theo Brandt'), 'Theo');
   });
@@ -196,5 +201,22 @@ describe('quick replies', () => {
       ),
       SEED,
     );
+  });
+});
+
+describe('hand-off text', () => {
+  const companyName = 'Reyes Roofing';
+
+  it('starts with the company and ends with the link', () => {
+    const url = 'https://crm.example.com/c/token';
+    assert.equal(
+      composeHandOffText({ companyName, message: 'On our way.', url }),
+      `Reyes Roofing: On our way.\n${url}`,
+    );
+  });
+
+  it('does not repeat a company that the message names', () => {
+    const message = 'This is Dana from Reyes Roofing.';
+    assert.equal(composeHandOffText({ companyName, message }), message);
   });
 });

@@ -1,8 +1,9 @@
 // The quote, invoice or other document in a message, with Copy and Share for its link.
 import { StyleSheet, View } from 'react-native';
+import { composeHandOffText } from '../../../domain/messages';
 import { formatMoney } from '../../../domain/numbers';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useCompany } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
 import { useOpenAttachment } from '../../hooks/useOpenAttachment';
@@ -19,6 +20,7 @@ const AttachmentCard = ({ message }) => {
   // Only a quote's label is short enough to share a line with its amount.
   const isSingleLine = kind === 'quote';
   const { api } = useAccount();
+  const company = useCompany();
   const { clipboard, share } = useDevice();
   const openAttachment = useOpenAttachment(message.attachment);
 
@@ -29,7 +31,14 @@ const AttachmentCard = ({ message }) => {
 
   const [shareLink] = useAction(async () => {
     const url = await createMessageLink(api, message.id);
-    await share.shareText({ title: label, message: `${message.body}\n${url}` });
+    await share.shareText({
+      title: label,
+      message: composeHandOffText({
+        companyName: company.name,
+        message: message.body,
+        url,
+      }),
+    });
   });
 
   return (

@@ -13,9 +13,7 @@ const MailActions = ({ message, contact }) => {
   const [sendMail, isMailing] = useAction(() =>
     callOnline(retryMessageMail, message.id),
   );
-  const [sendText] = useAction(() =>
-    textCustomer(contact, message.body, message.id),
-  );
+  const [sendText] = useAction(() => textCustomer(contact, message));
 
   return (
     <MessageActions

@@ -16,6 +16,7 @@ const MessageList = ({ thread, history }) => {
   const { messages, error, loadEarlierMessages } = history;
   const now = useNow();
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   // Rows get only these fields, so that a new message does not render them all again.
   const { id, phone, email } = thread;
   const contact = useMemo(() => ({ id, phone, email }), [id, phone, email]);
@@ -28,6 +29,19 @@ const MessageList = ({ thread, history }) => {
       listRef.current.scrollToEnd();
     }
   }, [lastQueuedId]);
+
+  // FlashList keeps its top edge still, so the keyboard or a growing composer would cover the newest messages.
+  const keepBottomEdgeInView = ({ nativeEvent: { layout } }) => {
+    const lostHeight = heightRef.current - layout.height;
+    heightRef.current = layout.height;
+    // The height is 0 while another screen covers this one in a browser.
+    if (lostHeight > 0 && layout.height > 0) {
+      listRef.current.scrollToOffset({
+        offset: listRef.current.getAbsoluteLastScrollOffset() + lostHeight,
+        animated: false,
+      });
+    }
+  };
 
   return (
     <FlashList
@@ -44,6 +58,7 @@ const MessageList = ({ thread, history }) => {
           now={now}
         />
       )}
+      onLayout={keepBottomEdgeInView}
       onStartReached={error ? undefined : loadEarlierMessages}
       onStartReachedThreshold={1}
       maintainVisibleContentPosition={CHAT_SCROLLING}

@@ -55,7 +55,11 @@ const ThreadCard = ({ thread, now, onOpen }) => {
               aria-label={`${thread.unreadCount} unread`}
               style={styles.unreadPill}
             >
-              <Text variant="caption" color="onFill">
+              <Text
+                variant="caption"
+                color="onFill"
+                maxFontSizeMultiplier={1.3}
+              >
                 {thread.unreadCount}
               </Text>
             </View>

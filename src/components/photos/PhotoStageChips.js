@@ -29,7 +29,7 @@ const PhotoStageChips = ({ photos, stage, onChange }) => {
             key={label}
             role="radio"
             aria-checked={value === stage}
-            label={count ? `${label} ${count}` : label}
+            label={count ? `${label} (${count})` : label}
             isActive={value === stage}
             onPress={() => onChange(value)}
           />

@@ -1,20 +1,14 @@
 // A link, key or snippet with a button that copies it.
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useDevice';
-import { showToast } from '../../services/feedback';
+import { useCopyText } from '../../hooks/useCopyText';
 import Button from '../common/Button';
 import Row from '../common/Row';
 import Text from '../common/Text';
 import FieldFrame from '../forms/FieldFrame';
 
 const CopyableValue = ({ label, value, hint }) => {
-  const { clipboard } = useDevice();
-  const [copyValue] = useAction(async () => {
-    await clipboard.copyText(value);
-    showToast(`${label} copied`);
-  });
+  const copyText = useCopyText();
   return (
     <FieldFrame label={label} hint={hint}>
       <Row style={styles.box}>
@@ -32,7 +26,7 @@ const CopyableValue = ({ label, value, hint }) => {
           icon="content-copy"
           label="Copy"
           aria-label={`Copy ${label.toLowerCase()}`}
-          onPress={copyValue}
+          onPress={() => copyText(value, `${label} copied`)}
         />
       </Row>
     </FieldFrame>
