@@ -4,6 +4,7 @@ import { createSerialRunner } from '../utils/createSerialRunner';
 import { openAccount } from './account';
 import { createAccountStorage } from './accountStorage';
 import { createApiClient } from './apiClient';
+import { feedbackStore } from './feedback';
 import { removePersistedRecords } from './sync/recordPersistence';
 import { startSyncTriggers } from './sync/syncTriggers';
 
@@ -27,6 +28,13 @@ export const createSession = device => {
       device.photoFiles.removeAll(userId),
     ]);
 
+  const stopAccount = account => {
+    store.setState({ status: 'loading', account: null, hasSignedOut: true });
+    // An open sheet or confirmation can name a customer.
+    feedbackStore.setState(feedbackStore.getInitialState());
+    return account.stop();
+  };
+
   const closeAccount = async (
     account,
     { shouldKeepUnsentWork, notice = null },
@@ -34,9 +42,8 @@ export const createSession = device => {
     if (store.getState().account !== account) {
       return;
     }
-    store.setState({ status: 'loading', account: null });
     try {
-      await account.stop();
+      await stopAccount(account);
       await device.storage.removeItem(ACTIVE_ACCOUNT_KEY);
       tabChannel?.postMessage(null);
       await Promise.all([
@@ -47,7 +54,7 @@ export const createSession = device => {
           : eraseUserData(account.userId),
       ]);
     } finally {
-      store.setState({ status: 'signedOut', hasSignedOut: true, notice });
+      store.setState({ status: 'signedOut', notice });
     }
   };
 
@@ -87,8 +94,7 @@ export const createSession = device => {
   const otherTabFollower = createSerialRunner(async () => {
     const { account } = store.getState();
     if (account) {
-      store.setState({ status: 'loading', account: null, hasSignedOut: true });
-      await account.stop();
+      await stopAccount(account);
     }
     await restoreSession();
   });

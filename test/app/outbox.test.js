@@ -254,3 +254,24 @@ describe('while a site photo is uploading', () => {
     expect(await app.listServerLeads()).toMatchObject([{ assigneeId: null }]);
   });
 });
+
+test('a pending record keeps its identity when another write is queued', async () => {
+  app.setFaults({ isUnreachable: true });
+  await app.submitLead('First');
+  const [lead] = app.listRecords('leads');
+  await app.submitLead('Second');
+  expect(app.listRecords('leads')[0]).toBe(lead);
+});
+
+test('an unsent edit is laid over a teammate’s later change', async () => {
+  const { id } = await createLead(app.owner);
+  await app.receiveChanges();
+  app.setFaults({ writeStatus: 403 });
+  await app.submitWrite('lead.update', { id, changes: { notes: 'Mine' } });
+  app.setFaults({ writeStatus: null });
+  await app.owner.api.patch(`/leads/${id}`, { issue: 'Theirs' });
+  await app.receiveChanges();
+  expect(app.listRecords('leads')).toMatchObject([
+    { notes: 'Mine', issue: 'Theirs' },
+  ]);
+});

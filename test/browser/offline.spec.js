@@ -1,4 +1,5 @@
 import { createAppointment } from '../support/appointments.js';
+import { createLead } from '../support/leads.js';
 import {
   expect,
   getButton,
@@ -72,14 +73,45 @@ test('a conflict found on arrival keeps the edit until the user decides', async 
   });
 });
 
-test('signing out warns of unsent work', async ({ page, owner }) => {
-  await signIn(page, owner, '/leads/form');
-  await page.route('**/api/**', route => route.abort());
-  await addLead(page, 'Hal Dunmore');
-  await expect(getButton(page, /1 change waiting/)).toBeVisible();
-  await page.goto('/settings');
+test('signing out warns of work that another tab has not sent', async ({
+  page,
+  owner,
+  context,
+}) => {
+  await signIn(page, owner, '/settings');
+  const otherTab = await context.newPage();
+  await context.route('**/api/**', route => route.abort());
+  await otherTab.goto('/leads/form');
+  await addLead(otherTab, 'Hal Dunmore');
+  await expect(getButton(page, /1 change/)).toBeVisible();
   await getButton(page, 'Sign out').click();
   await expect(
     page.getByRole('dialog', { name: '1 change not sent yet' }),
   ).toBeVisible();
+});
+
+test('signing out offline also signs out the other tab', async ({
+  page,
+  owner,
+  context,
+}) => {
+  await signIn(page, owner);
+  const otherTab = await context.newPage();
+  await context.route('**/api/**', route => route.abort());
+  await otherTab.goto('/settings');
+  await getButton(otherTab, 'Sign out').click();
+  await expect(getField(page, 'E-mail')).toBeVisible();
+});
+
+test('a timeline that was viewed is readable after an offline restart', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, `/leads/${(await createLead(owner)).id}`);
+  await expect(getVisibleText(page, 'Lead added')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await page.route('**/api/**', route => route.abort());
+  await page.goto('/leads');
+  await getButton(page, /Theo Brandt/).click();
+  await expect(getVisibleText(page, 'Lead added')).toBeVisible();
 });

@@ -41,7 +41,7 @@ const UnsentChangeCard = ({ entry, isSendable }) => {
   // While online, a sendable entry may already be in flight.
   const isDiscardable = !useIsOnline() || !isSendable;
   // When the record has been given to someone else, this is the only copy of the text.
-  const typedText = hasFailed ? getTypedText(entry.payload) : '';
+  const typedText = isSendable ? '' : getTypedText(entry.payload);
 
   return (
     <Card style={styles.card}>

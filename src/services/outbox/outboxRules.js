@@ -39,19 +39,20 @@ export const listSendableEntries = entries => {
   );
 };
 
-/** Returns the oldest entry of the bulk or the regular lane that may overtake every entry before it. */
-export const findNextEntry = (entries, { isBulk }) => {
+/** Returns the entries that may overtake every entry before them. */
+const listUnblockedEntries = sendableEntries => {
   const writtenIds = new Set();
   const readIds = new Set();
   const orderKeys = new Set();
-  for (const [index, entry] of listSendableEntries(entries).entries()) {
+  const unblockedEntries = [];
+  for (const [index, entry] of sendableEntries.entries()) {
     const isBlocked =
       dependsOnAny(entry, writtenIds) ||
       readIds.has(entry.recordId) ||
       (entry.orderKey !== null && orderKeys.has(entry.orderKey)) ||
       (entry.isHandOver && index > 0);
-    if (!isBlocked && entry.isBulk === isBulk) {
-      return entry;
+    if (!isBlocked) {
+      unblockedEntries.push(entry);
     }
     listWrittenIds(entry).forEach(id => writtenIds.add(id));
     orderKeys.add(entry.orderKey);
@@ -60,7 +61,22 @@ export const findNextEntry = (entries, { isBulk }) => {
       entry.dependencyIds.forEach(id => readIds.add(id));
     }
   }
-  return null;
+  return unblockedEntries;
+};
+
+/** Returns a lane's next entry: the oldest, except that an upload which a message or a document awaits goes first. */
+export const findNextEntry = (entries, { isBulk }) => {
+  const sendableEntries = listSendableEntries(entries);
+  const candidates = listUnblockedEntries(sendableEntries).filter(
+    entry => entry.isBulk === isBulk,
+  );
+  const awaitedIds = new Set(
+    sendableEntries.flatMap(entry => (entry.isBulk ? [] : entry.dependencyIds)),
+  );
+  return (
+    candidates.find(entry => isBulk && awaitedIds.has(entry.recordId)) ??
+    candidates[0]
+  );
 };
 
 /** Returns `discardedEntry` and the later entries that need a record which would never be created. */

@@ -1,6 +1,10 @@
 // Lays outbox entries over the server's records. A record that an unsent entry touches
 // gets `syncState`: 'pending' or 'failed'.
+import { createOverlayDraft, toMarkingDraft } from './overlayDraft';
 import { isEntryRefused } from './outboxRules';
+
+// Without this, each acknowledged write would recompute every quote that is still queued.
+const effectsByEntry = new WeakMap();
 
 // A refused new record or edit is the user's work, and stays in view. A refused command, such as
 // a payment or a status change, did not happen, so it must not count in any figure.
@@ -10,72 +14,48 @@ const shouldTakeEffect = (entry, writeType) =>
   'changes' in entry.payload ||
   writeType.isShownWhenRefused;
 
-/** Returns a draft that sets only the `syncState` of existing records. */
-const toMarkingDraft = draft => ({
-  ...draft,
-  insert: () => {},
-  update: (name, id) => draft.update(name, id, {}),
-  remove: (name, id) => draft.update(name, id, {}),
-});
+const computeEffect = (records, entry, { writeTypes, userId }) => {
+  const { draft, effect } = createOverlayDraft(records, entry);
+  try {
+    const writeType = writeTypes[entry.type];
+    writeType.applyLocally(
+      shouldTakeEffect(entry, writeType) ? draft : toMarkingDraft(draft),
+      entry.payload,
+      { userId, at: entry.createdAt },
+    );
+  } catch (error) {
+    // Entries are applied at every start, so one that throws must not stop the app. It is still sent.
+    console.error(`applyLocally failed for write type ${entry.type}`, error);
+  }
+  return effect;
+};
 
-export const applyOutboxEntries = (
-  serverRecords,
-  entries,
-  { writeTypes, userId },
-) => {
+const isEffectCurrent = (effect, records) =>
+  effect?.hasListedRecords === false &&
+  effect.reads.every(({ name, id, record }) => records[name]?.[id] === record);
+
+export const applyOutboxEntries = (serverRecords, entries, options) => {
   if (entries.length === 0) {
     return serverRecords;
   }
   const records = { ...serverRecords };
-
-  const getWritableCollection = name => {
-    if (records[name] === serverRecords[name]) {
-      records[name] = { ...serverRecords[name] };
-    }
-    return records[name];
-  };
-
-  const createDraft = entry => {
-    const get = (name, id) => records[name]?.[id];
-    const put = (name, record) => {
-      const earlierState = get(name, record.id)?.syncState;
-      const syncState =
-        earlierState === 'failed' || entry.state === 'sent' || entry.isSilent
-          ? earlierState
-          : entry.state;
-      getWritableCollection(name)[record.id] = { ...record, syncState };
-    };
-    return {
-      get,
-      list: name => Object.values(records[name] ?? {}),
-      /** Keeps the server's record when it has already arrived. */
-      insert: (name, record) => put(name, get(name, record.id) ?? record),
-      /** `changes` is an object, or a function of the record. A missing record is skipped. */
-      update: (name, id, changes) => {
-        const record = get(name, id);
-        if (record) {
-          put(name, {
-            ...record,
-            ...(typeof changes === 'function' ? changes(record) : changes),
-          });
-        }
-      },
-      remove: (name, id) => delete getWritableCollection(name)[id],
-    };
-  };
-
   for (const entry of entries) {
-    try {
-      const writeType = writeTypes[entry.type];
-      const draft = createDraft(entry);
-      writeType.applyLocally(
-        shouldTakeEffect(entry, writeType) ? draft : toMarkingDraft(draft),
-        entry.payload,
-        { userId, at: entry.createdAt },
-      );
-    } catch (error) {
-      // Entries are applied at every start, so one that throws must not stop the app. It is still sent.
-      console.error(`applyLocally failed for write type ${entry.type}`, error);
+    if (!isEffectCurrent(effectsByEntry.get(entry), records)) {
+      effectsByEntry.set(entry, computeEffect(records, entry, options));
+    }
+    for (const [name, writtenById] of Object.entries(
+      effectsByEntry.get(entry).writes,
+    )) {
+      if (records[name] === serverRecords[name]) {
+        records[name] = { ...serverRecords[name] };
+      }
+      for (const [id, record] of Object.entries(writtenById)) {
+        if (record) {
+          records[name][id] = record;
+        } else {
+          delete records[name][id];
+        }
+      }
     }
   }
   return records;
