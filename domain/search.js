@@ -1,5 +1,6 @@
 // One text normalization for the server's search index and the device's offline search.
 import deburr from 'lodash-es/deburr.js';
+import memoize from 'lodash-es/memoize.js';
 
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]*\d[\s().+-]*$/;
 
@@ -31,11 +32,9 @@ export const parseSearchTerms = query => {
     .map(term => (term.length < 3 ? ` ${term}` : term));
 };
 
-const searchTextCache = new WeakMap();
+/** buildSearchText, cached for as long as the `contact` object lives. */
+export const getSearchText = memoize(buildSearchText);
+getSearchText.cache = new WeakMap();
 
-export const matchesSearchTerms = (contact, terms) => {
-  if (terms.length > 0 && !searchTextCache.has(contact)) {
-    searchTextCache.set(contact, buildSearchText(contact));
-  }
-  return terms.every(term => searchTextCache.get(contact).includes(term));
-};
+export const matchesSearchTerms = (contact, terms) =>
+  terms.every(term => getSearchText(contact).includes(term));

@@ -26,7 +26,9 @@ export const useForm = ({ schema, initialValues, onSubmit }) => {
     formik.setErrors(toFormikErrors(tryValidateInput(schema, values).fields)),
   );
   useEffect(() => {
-    validateValues(formik.values);
+    // The timeout lets the keystroke be drawn first.
+    const timer = setTimeout(validateValues, 0, formik.values);
+    return () => clearTimeout(timer);
   }, [formik.values, validateValues]);
 
   const showSubmitError = error => {

@@ -56,18 +56,14 @@ export const useRecordList = (
     fetchNextPage,
   ]);
 
-  const sortedRecords = useMemo(
+  const matches = useMemo(
     () =>
       orderBy(
-        records,
+        records.filter(predicate),
         sortKeys,
         sortKeys.map(() => (isAscending ? 'asc' : 'desc')),
       ),
-    [records, sortKeys, isAscending],
-  );
-  const matches = useMemo(
-    () => sortedRecords.filter(predicate),
-    [sortedRecords, predicate],
+    [records, predicate, sortKeys, isAscending],
   );
   const items = useMemo(
     () => matches.slice(0, pageCount * PAGE_SIZE),

@@ -1,23 +1,23 @@
 // Selects records from the working set, with pending writes laid over it.
+import memoize from 'lodash-es/memoize.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { fetchRecord } from '../services/recordService';
 import { useAccount } from './useAccount';
+import { useRecordSelector } from './useRecordSelector';
 import { useServerQuery } from './useServerQuery';
 
 const NO_RECORDS = {};
 
-export const useRecordsById = collectionName =>
-  useStore(
-    useAccount().recordStore,
-    records => records[collectionName] ?? NO_RECORDS,
-  );
+// One array per version of a collection, shared by every component.
+const listRecords = memoize(Object.values);
+listRecords.cache = new WeakMap();
 
-export const useRecords = collectionName => {
-  const recordsById = useRecordsById(collectionName);
-  return useMemo(() => Object.values(recordsById), [recordsById]);
-};
+export const useRecordsById = collectionName =>
+  useRecordSelector(records => records[collectionName] ?? NO_RECORDS);
+
+export const useRecords = collectionName =>
+  listRecords(useRecordsById(collectionName));
 
 export const useRecordsWhere = (collectionName, fieldName, value) => {
   const records = useRecords(collectionName);
@@ -29,7 +29,7 @@ export const useRecordsWhere = (collectionName, fieldName, value) => {
 
 /** Returns the record if the device holds it. Never uses the network. */
 export const useCachedRecord = (collectionName, id) =>
-  useStore(useAccount().recordStore, records => records[collectionName]?.[id]);
+  useRecordSelector(records => records[collectionName]?.[id]);
 
 /** Returns `{ record, error, retry }`, fetching a record that lies outside the working set. */
 export const useRecord = (collectionName, id) => {

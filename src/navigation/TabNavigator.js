@@ -1,6 +1,7 @@
 // The bottom tab bar.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { colors, fonts, spacing } from '../constants/theme';
@@ -19,6 +20,11 @@ const createIconRenderer =
 
 const renderNoTabBar = () => null;
 
+const isSelectedTab = ({ navigation, route }) => {
+  const { routes, index } = navigation.getState();
+  return routes[index].key === route.key;
+};
+
 const buildTabOptions = (tab, unreadCount) => ({
   tabBarIcon: createIconRenderer(tab),
   ...(unreadCount > 0 && {
@@ -31,11 +37,15 @@ const TabNavigator = () => {
   const { bottom } = useSafeAreaInsets();
   const isOffice = useIsOfficeLayout();
   const badgeCounts = { Inbox: useUnreadMessageCount() };
+  // The other tabs mount after the first frame, so that a tap on one has nothing to render.
+  const isFirstFrame = useDeferredValue(false, true);
   return (
     <Tab.Navigator
       backBehavior="history"
       tabBar={isOffice ? renderNoTabBar : undefined}
-      screenOptions={{
+      screenOptions={screen => ({
+        lazy: isFirstFrame,
+        sceneStyle: isSelectedTab(screen) ? undefined : styles.hiddenScene,
         headerShown: false,
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.secondary,
@@ -43,7 +53,7 @@ const TabNavigator = () => {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom }],
-      }}
+      })}
     >
       {tabs.map(tab => (
         <Tab.Screen
@@ -58,6 +68,8 @@ const TabNavigator = () => {
 };
 
 const styles = StyleSheet.create({
+  // Phones detach the other tabs. A browser would paint them, and let the Tab key into them.
+  hiddenScene: Platform.select({ web: { contentVisibility: 'hidden' } }),
   bar: { paddingTop: spacing.xs },
   // The margin takes back the item's padding, so that “Schedule” fits at 320 points.
   label: {
