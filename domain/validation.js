@@ -2,6 +2,8 @@
 import { ValidationError } from 'yup';
 import { findStructureProblem } from './inputStructure.js';
 
+const YUP_NULL_SUFFIX = 'cannot be null';
+
 export class InputError extends Error {
   /** `fields` maps a field path, such as `lineItems[0].qty`, to its user-facing message. */
   constructor(fields) {
@@ -42,8 +44,11 @@ export const validateInput = (schema, input, context) => {
       throw error;
     }
     const fields = {};
-    for (const { path, message } of error.inner) {
-      fields[path] ??= message;
+    for (const { path, type, message } of error.inner) {
+      fields[path] ??=
+        type === 'nullable' && message.endsWith(YUP_NULL_SUFFIX)
+          ? `Give ${path} a value, or leave it out.`
+          : message;
     }
     throw new InputError(fields);
   }

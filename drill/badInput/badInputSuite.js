@@ -14,7 +14,7 @@ const MAX_ERROR_LENGTH = 20000;
 const UPLOAD_ROUTE = 'POST /c/:token/messages';
 // yup's default messages name paths and types instead of telling the user what to do.
 const LIBRARY_MESSAGE_PATTERN =
-  /must be a `|is a required field|must be defined|\[object /;
+  /must be a `|cannot be null|is a required field|must be defined|\[object /;
 
 const isClearError = text => {
   const { code, message } = JSON.parse(text);
