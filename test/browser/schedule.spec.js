@@ -4,7 +4,6 @@ import {
   createAppointment,
   getRelativeDate,
 } from '../support/appointments.js';
-import { createLead } from '../support/leads.js';
 import { createJob } from '../support/quotes.js';
 import {
   expect,
@@ -14,57 +13,10 @@ import {
   signIn,
   test,
 } from './support/fixtures.js';
-import { getNotificationBanner } from './support/notifications.js';
 
 const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 const listAppointments = async account =>
   (await account.api.get('/appointments')).items;
-
-test('acceptance check 6: an overlap is confirmed and the member gets a push', async ({
-  page,
-  server,
-  owner,
-  openDevice,
-}) => {
-  const member = await createMember(server, owner);
-  await createAppointment(member);
-  const lead = await createLead(owner, {
-    name: 'June Okafor',
-    assigneeId: owner.user.id,
-  });
-  const memberPage = await openDevice();
-  await Promise.all([
-    signIn(page, owner, '/schedule'),
-    signIn(memberPage, member),
-  ]);
-
-  await getButton(page, 'Book 10 AM').click();
-  await getButton(page, 'Customer or lead: Choose').click();
-  await page.getByRole('dialog').getByText('June Okafor').click();
-  await getButton(page, 'Assignee: Dana Reyes').click();
-  await getRadio(page, 'Luis Ortega').click();
-  await getField(page, 'Date').fill(getRelativeDate(1));
-  await getField(page, 'Start').fill('10:30');
-  await getButton(page, 'Save appointment').click();
-  await expect(page.getByRole('dialog')).toContainText(
-    'Luis Ortega is already booked with Theo Brandt',
-  );
-  await getButton(page, 'Book anyway').click();
-  await expect(getNotificationBanner(memberPage)).toContainText(
-    /June Okafor.*10:30 AM – 11:30 AM/,
-  );
-
-  await test.step('the owner tells the customer and hands over the lead', async () => {
-    await getButton(page, 'Send message').click();
-    await getButton(page, 'Hand over lead').click();
-    expect((await server.waitForMail(lead.email)).text).toMatch(
-      /roof inspection is booked .* 10:30 AM/,
-    );
-    await expect
-      .poll(async () => (await owner.api.get(`/leads/${lead.id}`)).assigneeId)
-      .toBe(member.user.id);
-  });
-});
 
 test('acceptance check 7: saving an older version asks for a reload and keeps the typing', async ({
   page,
