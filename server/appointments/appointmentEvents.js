@@ -10,7 +10,7 @@ import {
   formatAppointmentTitle,
 } from '../../domain/appointmentText.js';
 import { getRecord } from '../access/records.js';
-import { recordActivity } from '../activity/activity.js';
+import { recordActivities, recordActivity } from '../activity/activity.js';
 import { notifyUsers } from '../notifications/notify.js';
 import userCollection from '../team/userCollection.js';
 
@@ -21,12 +21,18 @@ const getParentEntity = ({ jobId, leadId, customerId }) =>
     { entityType: 'customer', entityId: customerId },
   ].find(entity => entity.entityId);
 
+export const recordOnAppointments = (context, appointments, entry) =>
+  recordActivities(
+    context,
+    appointments.map(({ id }) => ({
+      ...entry,
+      entityType: 'appointment',
+      entityId: id,
+    })),
+  );
+
 export const recordOnAppointment = (context, appointment, entry) =>
-  recordActivity(context, {
-    ...entry,
-    entityType: 'appointment',
-    entityId: appointment.id,
-  });
+  recordOnAppointments(context, [appointment], entry);
 
 const recordOnAppointmentAndParent = async (context, appointment, entry) => {
   await recordOnAppointment(context, appointment, entry);

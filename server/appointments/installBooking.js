@@ -15,16 +15,20 @@ import { recordJobActivity } from '../jobs/jobEvents.js';
 import { assertNotCancelled, lockLeadAndJob } from '../jobs/jobQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { getActiveUser } from '../team/userQueries.js';
+import { recordOnAppointments } from './appointmentEvents.js';
 import { selectInstall } from './installQueries.js';
 import { assertNoOverlap } from './overlapCheck.js';
 
-const publishInstallBooking = async (context, job, install, startAt) => {
+const publishInstallBooking = async (context, job, install, appointments) => {
+  const [{ startAt }] = appointments;
   const schedule = `${formatDayCount(install.dayCount)} from ${formatInstant(startAt, context.company.timeZone)}`;
-  await recordJobActivity(context, job.id, {
+  const entry = {
     kind: 'install_booked',
     summary: 'Install booked',
     details: [{ label: 'When', value: schedule }],
-  });
+  };
+  await recordJobActivity(context, job.id, entry);
+  await recordOnAppointments(context, appointments, entry);
   await notifyUsers(context, {
     userIds: install.crewIds,
     kind: 'appointment_changed',
@@ -67,6 +71,6 @@ export const bookInstall = async (context, jobId, input) => {
     crewIds: union(job.crewIds, install.crewIds),
     updatedAt: now,
   });
-  await publishInstallBooking(context, job, install, appointments[0].startAt);
+  await publishInstallBooking(context, job, install, appointments);
   return selectInstall(context, job.id, install.id);
 };

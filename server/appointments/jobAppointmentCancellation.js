@@ -11,6 +11,7 @@ import { clampToPast, formatInstant } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { recordOnAppointments } from './appointmentEvents.js';
 import { lockInstall, selectInstall } from './installQueries.js';
 
 const cancelAppointments = async (context, condition, at) => {
@@ -19,6 +20,11 @@ const cancelAppointments = async (context, condition, at) => {
     UPDATE appointments SET status = 'cancelled', status_changed_at = ${at}
     WHERE company_id = ${company.id} AND status = ANY(${OPEN_APPOINTMENT_STATUSES}) AND ${condition}
     RETURNING id, assignee_id, type, contact_name, start_at`);
+  await recordOnAppointments(context, rows, {
+    kind: 'appointment_status_changed',
+    summary: 'Cancelled',
+    at,
+  });
   for (const assigneeRows of Object.values(groupBy(rows, 'assigneeId'))) {
     const first = minBy(assigneeRows, 'startAt');
     await notifyUsers(context, {

@@ -9,6 +9,7 @@ import { validateInput } from '../../domain/validation.js';
 import { HttpError } from '../http/errors.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { recordOnAppointments } from './appointmentEvents.js';
 import { lockInstall, selectInstall } from './installQueries.js';
 import { assertNoOverlap } from './overlapCheck.js';
 
@@ -35,9 +36,10 @@ const saveMoves = ({ db, company }, moves, at) =>
 const publishRainDelay = async (context, job, moves) => {
   const formatTime = instant =>
     formatInstant(instant, context.company.timeZone);
+  const entry = { kind: 'rain_delay', summary: 'Rain delay' };
+  await recordOnAppointments(context, moves, entry);
   await recordJobActivity(context, job.id, {
-    kind: 'rain_delay',
-    summary: 'Rain delay',
+    ...entry,
     details: [
       { label: 'From', value: formatTime(moves[0].previousStartAt) },
       { label: 'To', value: formatTime(moves[0].startAt) },

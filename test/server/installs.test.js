@@ -119,6 +119,19 @@ test('a rain delay moves only the remaining days', async () => {
   );
 });
 
+test('an install day’s timeline shows its booking, delay and cancellation', async () => {
+  const install = await createInstall();
+  await requestDelay(install);
+  await owner.api.post(`/jobs/${install.job.id}/installs/${install.id}/cancel`);
+  const { items } = await owner.api.get(
+    `/appointments/${install.appointments.at(-1).id}/activity`,
+  );
+  assert.deepEqual(
+    items.map(({ summary }) => summary),
+    ['Cancelled', 'Rain delay', 'Install booked'],
+  );
+});
+
 test('each person hears once of a booking and once of a rain delay', async () => {
   const roofer = await createMember(server, owner, { name: 'Ana Cole' });
   await requestDelay(await createInstall({ crewIds: [roofer.user.id] }));

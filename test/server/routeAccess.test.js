@@ -2,11 +2,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import snakeCase from 'lodash-es/snakeCase.js';
-import sql, { raw } from 'sql-template-tag';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import { collectApiRoutes } from '../support/apiRoutes.js';
 import { buildTimeRange, getRelativeDate } from '../support/appointments.js';
+import { readCompanyRows } from '../support/companyRows.js';
 import { signInToDemo } from '../support/demo.js';
 import { uploadImport } from '../support/imports.js';
 import { SIMPLE_ROOF } from '../support/quotes.js';
@@ -20,18 +20,7 @@ const demoOwner = await signInToDemo(server);
 await uploadImport(demoOwner, 'Name,Phone\nAnn Lee,5125550101');
 const protectedRoutes = routes.filter(route => route.access !== 'public');
 
-const companyTables = await server.db.queryRows(sql`
-  SELECT table_name FROM information_schema.columns WHERE table_schema = 'public' AND column_name = 'company_id'`);
-
-const readDemoRows = async () => {
-  const rowsByTable = {};
-  for (const { tableName } of companyTables) {
-    rowsByTable[tableName] = await server.db.queryRows(
-      sql`SELECT * FROM ${raw(tableName)} t WHERE company_id = ${demoOwner.company.id} ORDER BY t::text`,
-    );
-  }
-  return rowsByTable;
-};
+const readDemoRows = () => readCompanyRows(server, demoOwner.company.id);
 
 const fillParams = (path, id) =>
   path.replace(':size', 'full').replace(':name', 'sold').replace(/:\w+/g, id);
