@@ -1,4 +1,5 @@
 // The seven days of a week. A dot marks those with appointments.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../domain/time';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -69,4 +70,4 @@ const styles = StyleSheet.create({
   selectedDot: { backgroundColor: colors.onFill },
 });
 
-export default DayStrip;
+export default memo(DayStrip);

@@ -1,5 +1,5 @@
 // A day by the hour, with a line at the current time. Overlapping visits sit side by side.
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -126,4 +126,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default DayTimeline;
+export default memo(DayTimeline);

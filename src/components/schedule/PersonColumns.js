@@ -2,6 +2,7 @@
 import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useRecordsById } from '../../hooks/useRecords';
 import Text from '../common/Text';
 import TimelineColumn from './TimelineColumn';
@@ -59,7 +60,7 @@ const PersonColumns = ({
 };
 
 const styles = StyleSheet.create({
-  name: { height: COLUMN_HEADER_HEIGHT },
+  name: { height: COLUMN_HEADER_HEIGHT, paddingRight: spacing.sm },
 });
 
 export default PersonColumns;

@@ -1,4 +1,5 @@
 // The Schedule's controls: Day or Week, Mine or Team, the week, and one person.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useActiveUsers } from '../../hooks/useRecords';
@@ -70,4 +71,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
 });
 
-export default ScheduleToolbar;
+export default memo(ScheduleToolbar);

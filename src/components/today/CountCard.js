@@ -18,7 +18,7 @@ const CountCard = ({ label, count, color, onPress }) => (
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs, borderRadius: radii.largeCard },
-  label: { textTransform: 'uppercase' },
+  label: { flexGrow: 1, textTransform: 'uppercase' },
 });
 
 export default CountCard;

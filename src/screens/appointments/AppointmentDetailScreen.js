@@ -10,6 +10,7 @@ import TimelineCard from '../../components/activity/TimelineCard';
 import AppointmentParentButton from '../../components/appointments/AppointmentParentButton';
 import AppointmentSiteCard from '../../components/appointments/AppointmentSiteCard';
 import AppointmentSummaryCard from '../../components/appointments/AppointmentSummaryCard';
+import NextStepButton from '../../components/appointments/NextStepButton';
 import RainDelayButton from '../../components/appointments/RainDelayButton';
 import TimeZoneNotice from '../../components/appointments/TimeZoneNotice';
 import Button from '../../components/common/Button';
@@ -26,20 +27,6 @@ import { toOptions } from '../../utils/toOptions';
 const STEP_OPTIONS = toOptions(APPOINTMENT_STATUS_LABELS).filter(
   option => option.value !== 'cancelled',
 );
-const NEXT_STEPS = {
-  scheduled: { status: 'en_route', label: 'On my way', icon: 'car-pickup' },
-  en_route: {
-    status: 'on_site',
-    label: 'I’m on site',
-    icon: 'home-map-marker',
-  },
-  on_site: { status: 'completed', label: 'Mark completed', icon: 'check' },
-  cancelled: {
-    status: 'scheduled',
-    label: 'Put back on the schedule',
-    icon: 'restore',
-  },
-};
 
 const AppointmentDetail = ({ record }) => {
   const appointment = { ...record, ...useUnsentContactEdits(record) };
@@ -50,8 +37,9 @@ const AppointmentDetail = ({ record }) => {
   const canEdit = canEditAppointment(user, appointment);
   const isOpen = isAppointmentOpen(appointment);
   const hasNextStep =
-    status === 'cancelled' ? canEdit : appointment.assigneeId === user.id;
-  const nextStep = hasNextStep && NEXT_STEPS[status];
+    status === 'cancelled'
+      ? canEdit
+      : isOpen && appointment.assigneeId === user.id;
 
   return (
     <StackScreen
@@ -70,12 +58,8 @@ const AppointmentDetail = ({ record }) => {
         )
       }
       footer={
-        nextStep && (
-          <Button
-            label={nextStep.label}
-            icon={nextStep.icon}
-            onPress={() => changeStatus(nextStep.status)}
-          />
+        hasNextStep && (
+          <NextStepButton status={status} onChangeStatus={changeStatus} />
         )
       }
     >

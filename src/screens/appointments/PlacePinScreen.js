@@ -42,11 +42,11 @@ const PlacePin = ({ appointment }) => {
   return (
     <StackScreen
       title={TITLE}
-      subtitle={address}
+      subtitle="Tap the roof to drop it"
       isScrollable={false}
       footer={
         <>
-          <Text variant="secondary">Tap the roof to drop the pin.</Text>
+          <Text numberOfLines={3}>{address}</Text>
           <Button
             label="Save pin"
             disabled={!pin}
