@@ -91,6 +91,9 @@ export const createRecordOnce = async (
   if (!id) {
     return createRecord(randomUUID());
   }
-  await acquireLock(context.db, `create:${id}`);
-  return (await findRecord(context, collection, id)) ?? createRecord(id);
+  const [, existingRecord] = await Promise.all([
+    acquireLock(context.db, `create:${id}`),
+    findRecord(context, collection, id),
+  ]);
+  return existingRecord ?? createRecord(id);
 };

@@ -15,11 +15,9 @@ const matchSellerOrCrew = (viewer, job) =>
   sql`(${job}.sold_by_id = ${viewer.id} OR ${job}.crew_ids @> ARRAY[${viewer.id}]::uuid[])`;
 
 // OFFSET 0 keeps these subqueries correlated; otherwise PostgreSQL hashes the company's rows to answer one page.
-const existsLead = condition =>
-  sql`EXISTS (SELECT FROM leads access_lead WHERE access_lead.company_id = t.company_id AND ${condition} OFFSET 0)`;
-
-const existsOwnLead = (viewer, condition) =>
-  existsLead(sql`${condition} AND ${matchAssignee(viewer, sql`access_lead`)}`);
+const existsOwnLead = (viewer, condition) => sql`EXISTS (
+  SELECT FROM leads access_lead
+  WHERE access_lead.company_id = t.company_id AND ${condition} AND ${matchAssignee(viewer, sql`access_lead`)} OFFSET 0)`;
 
 const existsOwnJob = (viewer, condition) => sql`EXISTS (
   SELECT FROM jobs access_job
@@ -53,14 +51,12 @@ export const whereParentLeadOrJobVisible = (viewer, leadId = sql`t.lead_id`) =>
     sql`${whereParentLeadVisible(viewer, leadId)} OR ${existsOwnJob(viewer, sql`access_job.lead_id = ${leadId}`)}`,
   );
 
-/** A customer with no lead counts as unassigned. */
-export const whereCustomerVisible = (viewer, customerId = sql`t.id`) => {
-  const belongsToCustomer = sql`access_lead.customer_id = ${customerId}`;
-  return restrictMembers(
+/** A customer with no lead counts as unassigned: `bool_or` of no rows is NULL. */
+export const whereCustomerVisible = (viewer, customerId = sql`t.id`) =>
+  restrictMembers(
     viewer,
     sql`${customerId} IS NOT NULL AND (
-      NOT ${existsLead(belongsToCustomer)}
-      OR ${existsOwnLead(viewer, belongsToCustomer)}
+      (SELECT bool_or(${matchAssignee(viewer, sql`access_lead`)}) FROM leads access_lead
+        WHERE access_lead.company_id = t.company_id AND access_lead.customer_id = ${customerId}) IS NOT FALSE
       OR ${existsOwnJob(viewer, sql`access_job.customer_id = ${customerId}`)})`,
   );
-};

@@ -9,6 +9,7 @@ import {
 } from '../database/preparedStatements.js';
 import { insertRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
+import { isPurgedToken } from './purgedTokens.js';
 import { generateToken, hashToken } from './tokens.js';
 
 const IDLE_TIMEOUT_MS = 30 * DAY_MS;
@@ -82,12 +83,14 @@ const renewSession = ({ db, now }, sessionId) =>
 /** Resolves to `{ user, company, sessionId }`. */
 export const authenticateToken = async (context, token) => {
   const { db, now } = context;
-  const account =
-    typeof token === 'string'
-      ? await getAccountLoader(db).load(hashToken(token))
-      : null;
-  if (!account?.sessionId) {
+  if (typeof token !== 'string') {
     throw createSignedOutError();
+  }
+  const account = await getAccountLoader(db).load(hashToken(token));
+  if (!account.sessionId) {
+    throw (await isPurgedToken(context, token))
+      ? createAccountClosedError()
+      : createSignedOutError();
   }
   const { user, sessionId, isRevoked, lastUsedAt, expiresAt, ...company } =
     account;

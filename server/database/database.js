@@ -45,14 +45,16 @@ export const createDatabase = (pool, { onCommit } = {}) => {
     const client = await pool.connect();
     let connectionError;
     try {
-      await client.query(beginStatement);
       const commitCallbacks = [];
       const transaction = {
         ...createExecutor(client),
         runTransaction: nestedCallback => nestedCallback(transaction),
         runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
       };
-      const result = await callback(transaction);
+      const [, result] = await Promise.all([
+        client.query(beginStatement),
+        Promise.resolve(transaction).then(callback),
+      ]);
       const [idResult] = await client.query(
         'SELECT pg_current_xact_id_if_assigned() AS id; COMMIT',
       );

@@ -26,8 +26,10 @@ export const createPool = (connectionString, options = {}) => {
     // Detects a failover that sends no reset, which would leave queries and LISTEN waiting for good.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10000,
-    // Compiling a query takes longer than running any of ours.
-    options: '-c jit=off',
+    // Statements that a transaction issues together share a round trip. They still run in order.
+    pipeline: true,
+    // Compiling a query or starting parallel workers takes longer than running a list query.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     ...options,
   });
 };

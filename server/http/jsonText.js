@@ -10,8 +10,10 @@ export const joinJsonArray = itemTexts => `[${itemTexts.join()}]`;
 
 /** The values of `memberTexts` are JSON texts. */
 export const joinJsonObject = memberTexts => {
-  const members = Object.entries(memberTexts).map(
-    ([key, text]) => `${JSON.stringify(key)}:${text}`,
-  );
-  return `{${members.join()}}`;
+  // Unlike Array.join, concatenation does not copy, which matters for a working set of several MB.
+  let members = '';
+  for (const [key, text] of Object.entries(memberTexts)) {
+    members += `${members && ','}${JSON.stringify(key)}:${text}`;
+  }
+  return `{${members}}`;
 };

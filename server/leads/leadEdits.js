@@ -25,17 +25,19 @@ export const createLead = (context, input) =>
     if (fields.customerId) {
       await getRecord(context, customerCollection, fields.customerId);
     }
-    const lead = await insertLead(context, {
-      ...fields,
-      id,
-      readAt: context.now,
-    });
-    await recordActivity(context, {
-      entityType: 'lead',
-      entityId: id,
-      kind: 'created',
-      summary: 'Lead added',
-    });
+    const [lead] = await Promise.all([
+      insertLead(context, {
+        ...fields,
+        id,
+        readAt: context.now,
+      }),
+      recordActivity(context, {
+        entityType: 'lead',
+        entityId: id,
+        kind: 'created',
+        summary: 'Lead added',
+      }),
+    ]);
     if (assignee && assignee.id !== context.user.id) {
       await announceAssignment(context, [lead], assignee);
     }

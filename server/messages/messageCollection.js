@@ -30,6 +30,9 @@ export default {
     SELECT FROM threads thread
     WHERE thread.company_id = t.company_id AND thread.id = t.thread_id AND ${whereThreadVisible(viewer, sql`thread`)})`,
   accessFollows: { leads: whereThreadIdIn, customers: whereThreadIdIn },
+  // A device that gains a long thread pages through its older messages.
+  whereSentOnAccessChange: sql`t.sequence > (
+    SELECT last_sequence FROM threads WHERE company_id = t.company_id AND id = t.thread_id) - ${RECENT_MESSAGE_COUNT}`,
   defineWorkingSet: context => ({
     where: sql`t.id = ANY(ARRAY(
       SELECT recent.id FROM (${buildRecentThreadsQuery(context)}) AS kept (thread_id), LATERAL (

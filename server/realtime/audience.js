@@ -2,38 +2,49 @@
 import groupBy from 'lodash-es/groupBy.js';
 import sql, { join, raw } from 'sql-template-tag';
 import { ROLES } from '../../domain/access.js';
+import { toColumnName } from '../database/rows.js';
 import { listSyncedCollections } from '../sync/changeFeed.js';
 import { hadAccess, whereChanged } from '../sync/changeScope.js';
 
-const buildVisibleNameExpression = (collection, where) => {
+const selectViewerIds = companyId =>
+  sql`SELECT viewer.id FROM users viewer WHERE viewer.company_id = ${companyId} AND viewer.active`;
+
+// Unless the changed rows are read first, PostgreSQL may scan the company's rows for each viewer.
+const selectCollectionAudience = (collection, companyId, where) => {
   const roleConditions = ROLES.map(
     role => sql`(viewer.role = ${role} AND EXISTS (
-      SELECT FROM ${raw(collection.table)} t
-      WHERE t.company_id = viewer.company_id AND ${where} AND (${collection.whereVisible({ role, id: sql`viewer.id` })})))`,
+      SELECT FROM changed_rows t WHERE ${collection.whereVisible({ role, id: sql`viewer.id` })}))`,
   );
-  return sql`CASE WHEN ${join(roleConditions, ' OR ')} THEN ${collection.name}::text END`;
+  return sql`ARRAY(
+    WITH changed_rows AS MATERIALIZED (
+      SELECT * FROM ${raw(collection.table)} t WHERE t.company_id = ${companyId} AND ${where})
+    ${selectViewerIds(companyId)} AND (${join(roleConditions, ' OR ')})
+  ) AS ${raw(toColumnName(collection.name))}`;
 };
 
 const findCompanyAudience = async (services, changes) => {
+  const [{ companyId }] = changes;
   const collections = listSyncedCollections(services);
-  const nameExpressions = collections.flatMap(collection => {
+  const audienceColumns = collections.flatMap(collection => {
     const where = whereChanged(collection, changes);
-    return where ? [buildVisibleNameExpression(collection, where)] : [];
+    return where
+      ? [selectCollectionAudience(collection, companyId, where)]
+      : [];
   });
-  const viewers = await services.db.queryRows(sql`
-    SELECT viewer.id, array_remove(ARRAY[${join([sql`NULL::text`, ...nameExpressions])}], NULL) AS visible_names
-    FROM users viewer WHERE viewer.company_id = ${changes[0].companyId} AND viewer.active`);
+  const { viewerIds, ...viewerIdsByCollection } = await services.db.queryRow(
+    sql`SELECT ${join([sql`ARRAY(${selectViewerIds(companyId)}) AS viewer_ids`, ...audienceColumns])}`,
+  );
 
   const removals = groupBy(
     changes.filter(change => change.kind !== 'saved'),
     'tableName',
   );
-  return viewers.map(({ id, visibleNames }) => ({
+  return viewerIds.map(id => ({
     userId: id,
     collectionNames: collections
       .filter(
         ({ name, table }) =>
-          visibleNames.includes(name) ||
+          viewerIdsByCollection[name]?.includes(id) ||
           removals[table]?.some(change => hadAccess(change, id)),
       )
       .map(collection => collection.name),

@@ -1,5 +1,6 @@
 // Works out which rows of a collection a set of record_changes entries can affect.
 import sql, { join } from 'sql-template-tag';
+import { ALL_ROWS } from '../access/visibility.js';
 
 export const listRecordIds = (changes, tableName, kind) =>
   changes
@@ -28,10 +29,12 @@ export const whereAccessChanged = (collection, changes) =>
 /** Matches rows that were saved or whose visibility may have changed. Returns null when none can. */
 export const whereChanged = (collection, changes) => {
   const savedIds = listRecordIds(changes, collection.table, 'saved');
+  const accessCondition = whereAccessChanged(collection, changes);
   return combineAlternatives(
     [
       savedIds.length > 0 && sql`t.id = ANY(${savedIds})`,
-      whereAccessChanged(collection, changes),
+      accessCondition &&
+        sql`${accessCondition} AND ${collection.whereSentOnAccessChange ?? ALL_ROWS}`,
     ].filter(Boolean),
   );
 };
