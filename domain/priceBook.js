@@ -1,10 +1,15 @@
 // The owner's pricing defaults and price book, and the defaults that they give a new quote.
 import { object } from 'yup';
-import { integerField, moneyField, textField } from './fields.js';
+import { integerField, moneyField } from './fields.js';
 import { listField } from './listField.js';
 import { lineItemSchema } from './quoteLineItems.js';
 import { wasteField } from './quoteRoof.js';
-import { depositField, roofTaxedField, taxField } from './quoteSchema.js';
+import {
+  contractTextField,
+  depositField,
+  roofTaxedField,
+  taxField,
+} from './quoteSchema.js';
 import { MAX_PRICE_PER_SQUARE, tierOptionFields, TIERS } from './quoteTiers.js';
 import { addDays } from './time.js';
 
@@ -51,11 +56,8 @@ export const priceBookFields = {
 };
 
 export const termsFields = {
-  terms: textField('Terms', { maxLength: 30000, defaultValue: '' }),
-  cancellationNotice: textField('Cancellation notice', {
-    maxLength: 3000,
-    defaultValue: '',
-  }),
+  terms: contractTextField('Terms', 30000),
+  cancellationNotice: contractTextField('Cancellation notice', 3000),
 };
 
 export const pricingSchema = object({

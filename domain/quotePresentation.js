@@ -23,6 +23,12 @@ const presentRoof = ({ option, squares, roofCost }) => ({
   amount: roofCost,
 });
 
+// Without the note, the tax would not be the stated rate of the amounts shown.
+const noteUntaxed = (line, isTaxed, { taxPct }) =>
+  isTaxed || new Big(taxPct).eq(0)
+    ? line
+    : { ...line, detail: `${line.detail}, no tax` };
+
 const listMeasurements = (quote, { squares }) => [
   ...listRoofSections(quote).map(section => ({
     name: section.name,
@@ -69,8 +75,12 @@ export const presentQuote = (quote, selection) => {
   const hasRoof = quote.kind !== 'repair';
   const isProposal = quote.alternatives.length > 0;
   const lines = [
-    ...(hasRoof ? [presentRoof(price)] : []),
-    ...price.lineItems.map(presentLineItem),
+    ...(hasRoof
+      ? [noteUntaxed(presentRoof(price), quote.roofTaxed, quote)]
+      : []),
+    ...price.lineItems.map(item =>
+      noteUntaxed(presentLineItem(item), item.taxed, quote),
+    ),
   ];
   return {
     total: price.total,

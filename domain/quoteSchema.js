@@ -35,6 +35,14 @@ export const roofTaxedField = booleanField('Tax the roof', {
   defaultValue: true,
 });
 
+// Word pastes list bullets as private-use characters, which no other font can draw.
+const WORD_BULLET_PATTERN = /[\uf076\uf0a7\uf0b7\uf0d8\uf0fc]/g;
+
+export const contractTextField = (label, maxLength) =>
+  textField(label, { maxLength, defaultValue: '' }).transform(value =>
+    typeof value === 'string' ? value.replace(WORD_BULLET_PATTERN, '•') : value,
+  );
+
 const pricedFieldsSchema = roofSchema.shape({
   ...tierOptionFields,
   alternatives: listField('Other tiers', object(tierOptionFields), {
@@ -99,7 +107,7 @@ const findPriceError = quote => findScopeError(quote) ?? findAmountError(quote);
 
 export const quoteSchema = pricedFieldsSchema
   .shape({
-    notes: textField('Scope of work', { maxLength: 5000, defaultValue: '' }),
+    notes: contractTextField('Scope of work', 5000),
     validUntil: dateField('Valid until', { required: true }),
     termsId: idField('Terms'),
   })

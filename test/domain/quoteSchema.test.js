@@ -40,6 +40,13 @@ for (const pitchRise of ['6/12', ' 6 / 12 ', '6:12', '6 in 12']) {
   });
 }
 
+test('a bullet pasted from Word becomes an ordinary one', () => {
+  assert.equal(
+    validateQuote({ notes: '\uf0b7 Tear-off' }).value.notes,
+    '• Tear-off',
+  );
+});
+
 const REFUSALS = [
   ['a footprint of 99', { footprintSqft: 99 }, 'footprintSqft'],
   ['a footprint of 50,001', { footprintSqft: 50001 }, 'footprintSqft'],

@@ -159,6 +159,21 @@ test('the amounts shown above the subtotal add up to it', () => {
   );
 });
 
+test('a taxed quote marks its untaxed lines', () => {
+  const quote = parseQuote({
+    lineItems: [
+      { description: 'Permit', qty: 1, unitPrice: 160, taxed: false },
+    ],
+    taxPct: 8.25,
+  });
+  assert.deepEqual(
+    presentQuote(quote, getDefaultSelection(quote)).lines.map(
+      line => line.detail,
+    ),
+    ['24.6 squares × $400.00', '1 × $160.00, no tax'],
+  );
+});
+
 test('a discount is spread over taxed and untaxed amounts in proportion', () => {
   const quote = parseQuote({
     lineItems: [

@@ -1,5 +1,4 @@
-// The cards that other subjects add to Lead Detail. They start below the fold, so they render after the first frame.
-import { useDeferredValue } from 'react';
+// The cards that other subjects add to Lead Detail.
 import TimelineCard from '../activity/TimelineCard';
 import AppointmentsCard from '../appointments/AppointmentsCard';
 import FollowUpCard from '../followUps/FollowUpCard';
@@ -9,24 +8,19 @@ import LeadQuotesCard from '../quotes/LeadQuotesCard';
 
 const TIMELINE_SOURCES = ['quotes', 'appointments', 'followUps'];
 
-const LeadWorkCards = ({ lead }) => {
-  const isPastFirstFrame = useDeferredValue(true, false);
-  return (
-    isPastFirstFrame && (
-      <>
-        <LeadQuotesCard lead={lead} />
-        <AppointmentsCard leadId={lead.id} />
-        <FollowUpCard leadId={lead.id} />
-        <SitePhotosCard leadId={lead.id} />
-        <InsuranceClaimCard leadId={lead.id} />
-        <TimelineCard
-          collectionName="leads"
-          id={lead.id}
-          dependsOn={TIMELINE_SOURCES}
-        />
-      </>
-    )
-  );
-};
+const LeadWorkCards = ({ lead }) => (
+  <>
+    <LeadQuotesCard lead={lead} />
+    <AppointmentsCard leadId={lead.id} />
+    <FollowUpCard leadId={lead.id} />
+    <SitePhotosCard leadId={lead.id} />
+    <InsuranceClaimCard leadId={lead.id} />
+    <TimelineCard
+      collectionName="leads"
+      id={lead.id}
+      dependsOn={TIMELINE_SOURCES}
+    />
+  </>
+);
 
 export default LeadWorkCards;

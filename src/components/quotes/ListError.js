@@ -1,11 +1,7 @@
 // An error about a whole list, such as one that must not be empty.
-import Text from '../common/Text';
+import FieldError from '../forms/FieldError';
 
 const ListError = ({ editor: { listError } }) =>
-  listError ? (
-    <Text role="alert" variant="secondary" color="danger">
-      {listError}
-    </Text>
-  ) : null;
+  listError ? <FieldError message={listError} /> : null;
 
 export default ListError;

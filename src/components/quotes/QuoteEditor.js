@@ -13,6 +13,7 @@ import Button from '../common/Button';
 import Notice from '../common/Notice';
 import FollowUpCard from '../followUps/FollowUpCard';
 import FormScreen from '../forms/FormScreen';
+import BelowFold from '../layout/BelowFold';
 import { memoizeOnFields } from '../forms/memoizeOnFields';
 import AcceptedQuote from './AcceptedQuote';
 import CustomerDetailsCard from './CustomerDetailsCard';
@@ -105,10 +106,15 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
         />
       )}
       <MemoizedLineItemsField />
-      <DiscountAndTaxCard leadId={leadId} />
-      <CustomerDetailsCard leadId={leadId} currentTermsId={defaults.termsId} />
-      {status !== 'sent' && answerCard}
-      {quote && <MemoizedFollowUpCard quoteId={quote.id} />}
+      <BelowFold>
+        <DiscountAndTaxCard leadId={leadId} />
+        <CustomerDetailsCard
+          leadId={leadId}
+          currentTermsId={defaults.termsId}
+        />
+        {status !== 'sent' && answerCard}
+        {quote && <MemoizedFollowUpCard quoteId={quote.id} />}
+      </BelowFold>
     </FormScreen>
   );
 };

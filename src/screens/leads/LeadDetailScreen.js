@@ -6,6 +6,7 @@ import Notice from '../../components/common/Notice';
 import ContactActions from '../../components/customers/ContactActions';
 import ContactCard from '../../components/customers/ContactCard';
 import LeadJobCard from '../../components/jobs/LeadJobCard';
+import BelowFold from '../../components/layout/BelowFold';
 import RecordLoader from '../../components/layout/RecordLoader';
 import StackScreen from '../../components/layout/StackScreen';
 import LeadCustomerRow from '../../components/leads/LeadCustomerRow';
@@ -88,8 +89,10 @@ const LeadDetail = ({ lead, navigation }) => {
         />
         <OtherOpenLeadsNotice lead={lead} />
       </ContactCard>
-      <LeadProjectCard lead={lead} />
-      <LeadWorkCards lead={lead} />
+      <BelowFold>
+        <LeadProjectCard lead={lead} />
+        <LeadWorkCards lead={lead} />
+      </BelowFold>
     </StackScreen>
   );
 };
