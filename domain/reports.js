@@ -1,4 +1,5 @@
 // The owner's reports and the periods that they cover.
+import times from 'lodash-es/times.js';
 import { object } from 'yup';
 import { dateField } from './fields.js';
 import { DATE_FORMAT, toZonedMoment } from './time.js';
@@ -45,6 +46,15 @@ export const resolveReportPeriod = (periodName, now, timeZone) => {
       .endOf(unit)
       .format(DATE_FORMAT),
   };
+};
+
+/** Returns each 'YYYY-MM' from `firstMonth` through the month of `lastDate`. */
+export const listMonths = (firstMonth, lastDate) => {
+  const start = toZonedMoment(firstMonth, 'UTC');
+  return times(
+    toZonedMoment(lastDate, 'UTC').diff(start, 'months') + 1,
+    index => start.clone().add(index, 'months').format('YYYY-MM'),
+  );
 };
 
 export const reportPeriodSchema = object({

@@ -1,11 +1,14 @@
 // Each report groups a source's records by `selectKey`. A figure and the records behind it use the
 // same expressions, so they always agree. `buildRows` labels and orders the groups.
+import min from 'lodash-es/min.js';
 import orderBy from 'lodash-es/orderBy.js';
 import sumBy from 'lodash-es/sumBy.js';
+import unionBy from 'lodash-es/unionBy.js';
 import upperFirst from 'lodash-es/upperFirst.js';
 import sql from 'sql-template-tag';
 import { LEAD_SOURCE_LABELS, UNASSIGNED } from '../../domain/leads.js';
-import { formatDate } from '../../domain/time.js';
+import { listMonths } from '../../domain/reports.js';
+import { formatDate, toLocalDate } from '../../domain/time.js';
 import { selectRecords } from '../access/records.js';
 import userCollection from '../team/userCollection.js';
 import {
@@ -42,11 +45,27 @@ const sumCounts = (groups, keys) =>
 const listStagesFrom = stage =>
   FUNNEL_STAGES.slice(FUNNEL_STAGES.indexOf(stage));
 
+// A month with nothing in it is a figure too, from the first month that has one until today.
+const addEmptyMonths = (groups, { company, now }, period) => {
+  if (groups.length === 0) {
+    return [];
+  }
+  const months = listMonths(
+    min(groups.map(group => group.key)),
+    min([period.to, toLocalDate(now, company.timeZone)]),
+  );
+  return unionBy(
+    groups,
+    months.map(key => ({ key, count: 0, amount: '0.00' })),
+    'key',
+  );
+};
+
 const defineMonthlyReport = defineSource => ({
   defineSource,
   selectKey: source => sql`left((${source.date})::text, 7)`,
-  buildRows: groups =>
-    orderBy(groups, 'key').map(group => ({
+  buildRows: (groups, context, period) =>
+    orderBy(addEmptyMonths(groups, context, period), 'key').map(group => ({
       ...group,
       label: formatDate(`${group.key}-01`, 'MMM YYYY'),
     })),

@@ -23,13 +23,14 @@ const resolveReport = ({ company }, reportName, query) => {
   return {
     report,
     key,
+    period: { from, to },
     source: report.defineSource({ from, to, timeZone: company.timeZone }),
   };
 };
 
 /** Resolves to `[{ key, label, count, wonCount?, amount? }]`. */
 export const computeReportRows = async (context, reportName, query) => {
-  const { report, source } = resolveReport(context, reportName, query);
+  const { report, source, period } = resolveReport(context, reportName, query);
   const groups = await context.db.queryRows(sql`
     SELECT ${report.selectKey(source)} AS key, count(*)::integer AS count,
       (${report.countWon ?? sql`NULL`})::integer AS won_count, sum(${source.amount}) AS amount
@@ -39,6 +40,7 @@ export const computeReportRows = async (context, reportName, query) => {
   return report.buildRows(
     groups.map(group => omitBy(group, isNil)),
     context,
+    period,
   );
 };
 

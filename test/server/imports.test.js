@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { DAY_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import {
   buildImportForm,
@@ -8,6 +9,7 @@ import {
   readContactFixture,
   uploadImport,
 } from '../support/imports.js';
+import { connectWebsite } from '../support/intake.js';
 import { createLead } from '../support/leads.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -143,4 +145,30 @@ test('a file over 20 MB is refused', async () => {
     buildImportForm(Buffer.alloc(21 * 1024 * 1024, 'a')),
   );
   assert.equal(status, 413);
+});
+
+test('undo keeps the lead that holds a later website request', async () => {
+  const owner = await createOwner(server);
+  const postRequest = await connectWebsite(server, owner);
+  const { id } = await importContacts(owner, 'Name,Phone\nAnn Lee,5125550101', {
+    kind: 'leads',
+  });
+  await postRequest({ name: 'Ann Lee', phone: '5125550101', issue: 'Leak' });
+  await owner.api.post(`/imports/${id}/undo`);
+  assert.deepEqual(
+    (await listItems(owner, '/leads')).map(lead => lead.issue),
+    ['Leak'],
+  );
+});
+
+test('a draft and its file are deleted after seven days, and a finished import is kept', async () => {
+  const owner = await createOwner(server);
+  const { id } = await importContacts(owner, JOBBER_FILE);
+  await uploadImport(owner, JOBBER_FILE);
+  server.clock.advance(8 * DAY_MS);
+  await server.worker.runTask('pruneImportDrafts');
+  const rows = await server.db.queryRows(sql`
+    SELECT id FROM imports WHERE company_id = ${owner.company.id}
+    UNION SELECT id FROM files WHERE company_id = ${owner.company.id}`);
+  assert.deepEqual(rows, [{ id }]);
 });

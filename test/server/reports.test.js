@@ -166,3 +166,14 @@ test('a name that looks like a formula stays text in the records CSV', async () 
     /2027-02-06,"'=Fox"/,
   );
 });
+
+test('months with no sales are listed up to the current month', async () => {
+  server.clock.setTime('2027-03-01T12:00:00Z');
+  const { rows } = await owner.api.get(
+    '/reports/sold?from=2027-02-01&to=2027-12-31',
+  );
+  assert.deepEqual(rows.map(formatFigure), [
+    'Feb 2027: 2, 18449.75',
+    'Mar 2027: 0, 0.00',
+  ]);
+});
