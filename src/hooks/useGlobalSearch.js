@@ -1,7 +1,6 @@
 // Searches the device at once, and adds the server's results when they arrive.
-import once from 'lodash-es/once.js';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import identity from 'lodash-es/identity.js';
+import { useDeferredValue, useMemo } from 'react';
 import { MIN_SEARCH_LENGTH } from '../../domain/globalSearch';
 import {
   buildSearchIndex,
@@ -9,17 +8,17 @@ import {
   mergeSearches,
   searchDevice,
 } from '../services/searchService';
-import { useAccount } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useRecordSelector } from './useRecordSelector';
 import { useServerQuery } from './useServerQuery';
+
+const NO_RECORDS = {};
 
 /** Returns null while `query` is too short. */
 export const useGlobalSearch = query => {
-  const records = useStore(useAccount().recordStore);
-  const getSearchIndex = useMemo(
-    () => once(() => buildSearchIndex(records)),
-    [records],
-  );
+  // The index is built after the screen's first frame, while the user reaches for the first key.
+  const records = useDeferredValue(useRecordSelector(identity), NO_RECORDS);
+  const searchIndex = useMemo(() => buildSearchIndex(records), [records]);
   const isLongEnough = query.length >= MIN_SEARCH_LENGTH;
   const { data, error, isPending, refetch } = useServerQuery({
     queryKey: ['search', query],
@@ -30,7 +29,7 @@ export const useGlobalSearch = query => {
   if (!isLongEnough) {
     return null;
   }
-  const deviceSearch = searchDevice(getSearchIndex(), query);
+  const deviceSearch = searchDevice(searchIndex, query);
   return {
     ...(data ? mergeSearches(deviceSearch, data) : deviceSearch),
     isLoading: isPending,

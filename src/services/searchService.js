@@ -9,7 +9,7 @@ import {
   MAX_RESULTS_PER_COLLECTION,
 } from '../../domain/globalSearch';
 import { parseQuoteNumber } from '../../domain/quotes';
-import { buildSearchText } from '../../domain/search';
+import { getSearchText } from '../../domain/search';
 
 const getSaleContact = record => ({
   name: record.customerName,
@@ -32,7 +32,7 @@ export const buildSearchIndex = records =>
   mapValues(CONTACT_GETTERS, (getContact, collectionName) =>
     orderBy(records[collectionName], 'createdAt', 'desc').map(record => ({
       record,
-      searchText: buildSearchText(getContact(record, records)),
+      searchText: getSearchText(getContact(record, records)),
     })),
   );
 

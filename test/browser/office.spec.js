@@ -29,6 +29,9 @@ test('the keyboard opens a lead beside its list, replacing the previous one', as
   await expect(
     page.getByRole('heading', { name: 'Walter Ames' }),
   ).toBeVisible();
+  await expect(
+    page.getByTestId('open-record-marker').locator('..'),
+  ).toContainText('Walter');
   await getButton(page, 'Back').press('Enter');
   await expect(getVisibleText(page, 'Nothing open')).toBeVisible();
 });

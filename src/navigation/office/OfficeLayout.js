@@ -49,7 +49,7 @@ const OfficeLayout = ({ state, descriptors, navigation }) => {
             aria-hidden={getPane(index) === 'hidden'}
             style={stylesByPane[getPane(index)]}
           >
-            <PaneContext value={getPane(index)}>
+            <PaneContext value={isOffice ? getPane(index) : 'single'}>
               <OpenRecordContext
                 value={
                   getPane(index) === 'list'
@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    visibility: 'hidden',
+    zIndex: -1,
+    contentVisibility: 'hidden',
   },
   placeholder: { justifyContent: 'center' },
 });
