@@ -3,10 +3,9 @@ import sql from 'sql-template-tag';
 import { array, object } from 'yup';
 import { idField } from '../../domain/fields.js';
 import { validatePatch } from '../../domain/validation.js';
-import { findRecord, getRecord } from '../access/records.js';
+import { getRecord } from '../access/records.js';
 import { acquireLock, updateRow } from '../database/rows.js';
-import userCollection from '../team/userCollection.js';
-import { getActiveUser } from '../team/userQueries.js';
+import { findActiveUser, getActiveUser } from '../team/userQueries.js';
 import websiteSettingsCollection from './websiteSettingsCollection.js';
 
 const MAX_ROUND_ROBIN_SIZE = 200;
@@ -80,13 +79,10 @@ const takeNextTurn = async context => {
 export const chooseAssigneeId = async context => {
   const { roundRobinUserIds, defaultAssigneeId } =
     await getWebsiteSettings(context);
-  if (roundRobinUserIds.length > 0) {
-    return takeNextTurn(context);
-  }
-  const defaultAssignee = await findRecord(
-    context,
-    userCollection,
-    defaultAssigneeId,
-  );
-  return defaultAssignee?.active ? defaultAssignee.id : null;
+  const userId =
+    roundRobinUserIds.length > 0
+      ? await takeNextTurn(context)
+      : defaultAssigneeId;
+  const assignee = userId && (await findActiveUser(context, userId));
+  return assignee?.id ?? null;
 };
