@@ -22,6 +22,10 @@ figure {
   flex: none;
   padding: 0 1rem;
 }
+/* A link to #messages leaves the masthead in view when no card is above the conversation. */
+.conversation:only-child {
+  scroll-margin-top: 100vh;
+}
 @media (min-width: 50rem) {
   .greeting .button {
     display: none;
@@ -37,6 +41,7 @@ figure {
   }
   .conversation {
     flex: 3;
+    scroll-margin-top: 100vh;
   }
 }
 .visit-time {
