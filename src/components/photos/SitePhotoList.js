@@ -24,19 +24,17 @@ const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
 
   return (
     <View onLayout={onLayout} style={styles.container}>
-      {size && (
-        <FlashList
-          data={photos}
-          numColumns={Math.max(
-            MIN_COLUMN_COUNT,
-            Math.ceil(size.width / MAX_TILE_WIDTH),
-          )}
-          keyExtractor={photo => photo.id}
-          renderItem={renderTile}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          contentContainerStyle={styles.content}
-        />
-      )}
+      <FlashList
+        data={photos}
+        numColumns={Math.max(
+          MIN_COLUMN_COUNT,
+          Math.ceil((size?.width ?? 0) / MAX_TILE_WIDTH),
+        )}
+        keyExtractor={photo => photo.id}
+        renderItem={renderTile}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.content}
+      />
     </View>
   );
 };
