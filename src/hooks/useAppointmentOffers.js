@@ -59,6 +59,7 @@ export const useOfferAccess = () => {
       await outbox.submit('job.update', {
         id: job.id,
         changes: { crewIds: [...job.crewIds, assignee.id] },
+        previousCrewIds: job.crewIds,
       });
     }
   };
