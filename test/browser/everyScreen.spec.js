@@ -71,7 +71,9 @@ const openPath = async (page, path) => {
   await page.evaluate(async url => {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise(requestIdleCallback);
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 1000 }),
+    );
   }, path);
   await expect(page).toHaveURL(
     ({ pathname }) => pathname === path.split('?')[0],
