@@ -8,7 +8,7 @@ import { calculateSignedTotal, isNegative } from './jobLedger.js';
 import { buildTaxRow } from './jobScope.js';
 import { formatMoney } from './numbers.js';
 import { lineItemsField } from './quoteLineItems.js';
-import { presentLineItem } from './quotePresentation.js';
+import { buildRoundingRow, presentLineItem } from './quotePresentation.js';
 import { calculateTotals } from './quoteTotals.js';
 import { InputError } from './validation.js';
 
@@ -105,9 +105,11 @@ const getJobBeforeChange = (job, changeOrder) => {
 /** Returns the lines and totals that the app, the customer's page and the PDF all show. */
 export const presentChangeOrder = (job, changeOrder) => {
   const previousJob = getJobBeforeChange(job, changeOrder);
+  const lines = changeOrder.lineItems.map(presentLineItem);
   return {
-    lines: changeOrder.lineItems.map(presentLineItem),
+    lines,
     totalRows: [
+      buildRoundingRow(lines, changeOrder),
       buildTaxRow(changeOrder),
       { label: 'This change', amount: changeOrder.total, isTotal: true },
       {

@@ -11,7 +11,7 @@ import {
   phoneField,
   textField,
 } from './fields.js';
-import { clampToZero, sumAmounts } from './jobLedger.js';
+import { clampToZero, minDecimal, sumAmounts } from './jobLedger.js';
 import { sumDecimals } from './numbers.js';
 
 export const SUPPLEMENT_STATUS_LABELS = {
@@ -72,7 +72,8 @@ export const CLAIM_ENTRY_SCHEMAS = {
  * The carrier first pays replacement cost less depreciation and the deductible, and later the
  * recoverable depreciation and approved supplements. Once the lead has `jobs`, the homeowner owes
  * the part of their balance that is not still to come from the carrier, and `contractShortfall` is
- * how far their contracts fall below the claim.
+ * how far their contracts fall below the claim. `carrierExcess` is the part still to come from the
+ * carrier that their balance no longer needs.
  */
 export const calculateClaim = (claim, jobs) => {
   const replacementCost = new Big(claim.replacementCost ?? 0);
@@ -93,10 +94,9 @@ export const calculateClaim = (claim, jobs) => {
     jobs.length > 0
       ? sumDecimals(jobs.map(job => job.balance)).minus(carrierOwes)
       : claimTotal.minus(carrierShare);
-  const contractShortfall =
-    jobs.length > 0
-      ? claimTotal.minus(sumDecimals(jobs.map(job => job.contractTotal)))
-      : 0;
+  const contractShortfall = jobs.some(job => job.status !== 'cancelled')
+    ? claimTotal.minus(sumDecimals(jobs.map(job => job.contractTotal)))
+    : 0;
   return {
     firstCheck: clampToZero(
       replacementCost.minus(depreciation).minus(deductible),
@@ -106,6 +106,10 @@ export const calculateClaim = (claim, jobs) => {
     checkTotal: checkTotal.toFixed(2),
     carrierOwes: carrierOwes.toFixed(2),
     homeownerOwes: clampToZero(homeownerOwes).toFixed(2),
+    carrierExcess: minDecimal(
+      clampToZero(homeownerOwes.neg()),
+      carrierOwes,
+    ).toFixed(2),
     contractShortfall: clampToZero(contractShortfall).toFixed(2),
   };
 };

@@ -53,26 +53,41 @@ export const calculateContractTax = job => {
 
 /**
  * Returns the invoices in force, earliest due first, each with `creditedAmount`, `paidAmount`
- * and `openAmount`. Payments belong to the job and settle its invoices in that order.
+ * and `openAmount`. Payments belong to the job. They first cover each invoice's `settledAmount`, so
+ * that a new invoice never reopens a paid one, and the remainder goes to the invoice due first.
  */
 export const allocatePayments = job => {
   const documents = excludeVoided(job.invoices);
   const invoices = documents.filter(invoice => !isCreditNote(invoice));
   let unallocatedAmount = clampToZero(sumNetAmounts(job.payments));
-  return sortBy(invoices, 'dueDate').map(invoice => {
+  const allocateUpTo = maxAmount => {
+    const amount = minDecimal(maxAmount, unallocatedAmount);
+    unallocatedAmount = unallocatedAmount.minus(amount);
+    return amount;
+  };
+  const allocations = sortBy(invoices, 'dueDate').map(invoice => {
     const creditedAmount = sumAmounts(
       documents.filter(note => note.creditedInvoiceId === invoice.id),
     );
     const netAmount = new Big(invoice.amount).minus(creditedAmount);
-    const paidAmount = minDecimal(netAmount, unallocatedAmount);
-    unallocatedAmount = unallocatedAmount.minus(paidAmount);
-    return {
-      ...invoice,
-      creditedAmount: creditedAmount.toFixed(2),
-      paidAmount: paidAmount.toFixed(2),
-      openAmount: netAmount.minus(paidAmount).toFixed(2),
-    };
+    const retainedAmount = allocateUpTo(
+      minDecimal(netAmount, invoice.settledAmount ?? 0),
+    );
+    return { invoice, creditedAmount, netAmount, retainedAmount };
   });
+  return allocations.map(
+    ({ invoice, creditedAmount, netAmount, retainedAmount }) => {
+      const paidAmount = retainedAmount.plus(
+        allocateUpTo(netAmount.minus(retainedAmount)),
+      );
+      return {
+        ...invoice,
+        creditedAmount: creditedAmount.toFixed(2),
+        paidAmount: paidAmount.toFixed(2),
+        openAmount: netAmount.minus(paidAmount).toFixed(2),
+      };
+    },
+  );
 };
 
 export const listOpenInvoices = job =>

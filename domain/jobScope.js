@@ -2,18 +2,20 @@
 import Big from 'big.js';
 import { isPositive, negateAmount } from './jobLedger.js';
 import { formatNumber } from './numbers.js';
-import { presentLineItem } from './quotePresentation.js';
+import { buildRoundingRow, presentLineItem } from './quotePresentation.js';
 import { describeSection } from './quoteRoof.js';
 import { TIER_LABELS } from './quoteTiers.js';
 
 const listRoofFacts = scope =>
   [
-    { label: 'Squares', value: scope.squares },
-    { label: 'Waste included', value: `${scope.wastePct}%` },
+    {
+      label: 'Size',
+      value: `${scope.squares} squares, with ${formatNumber(scope.wastePct)}% waste`,
+    },
     { label: 'Material', value: scope.product || TIER_LABELS[scope.tier] },
     { label: 'Warranty', value: scope.warranty },
     ...scope.sections.map(section => ({
-      label: section.name,
+      label: scope.sections.length > 1 ? section.name : 'Measurements',
       value: describeSection(section),
     })),
   ].filter(fact => fact.value);
@@ -34,20 +36,22 @@ export const buildTaxRow = ({ taxPct, subtotal, total }) => {
 
 export const presentJobScope = scope => {
   const hasRoof = isPositive(scope.squares);
+  const lines = [
+    hasRoof && {
+      description: 'Roof',
+      qty: scope.squares,
+      unit: 'squares',
+      unitPrice: scope.pricePerSquare,
+    },
+    ...scope.lineItems,
+  ]
+    .filter(Boolean)
+    .map(presentLineItem);
   return {
     roofFacts: hasRoof ? listRoofFacts(scope) : [],
-    lines: [
-      hasRoof && {
-        description: 'Roof',
-        qty: scope.squares,
-        unit: 'squares',
-        unitPrice: scope.pricePerSquare,
-      },
-      ...scope.lineItems,
-    ]
-      .filter(Boolean)
-      .map(presentLineItem),
+    lines,
     totalRows: [
+      buildRoundingRow(lines, scope),
       isPositive(scope.discount) && {
         label: 'Discount',
         amount: negateAmount(scope.discount),

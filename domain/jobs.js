@@ -1,5 +1,7 @@
 // A job's statuses, input rules and list filters.
 import Big from 'big.js';
+import difference from 'lodash-es/difference.js';
+import union from 'lodash-es/union.js';
 import { array, object } from 'yup';
 import {
   enumField,
@@ -42,6 +44,17 @@ export const jobSchema = object({
     .default([]),
   notes: textField('Notes', { maxLength: 5000, defaultValue: '' }),
 });
+
+export const crewBaselineSchema = object({
+  previousCrewIds: jobSchema.fields.crewIds,
+});
+
+/** Applies to the job's crew only what was added and removed since `previousCrewIds`, so concurrent edits merge. */
+export const mergeCrewIds = (job, { crewIds, previousCrewIds = job.crewIds }) =>
+  union(
+    difference(job.crewIds, difference(previousCrewIds, crewIds)),
+    difference(crewIds, previousCrewIds),
+  );
 
 export const jobStatusSchema = object({
   status: enumField('Status', SELECTABLE_JOB_STATUSES, { required: true }),

@@ -1,7 +1,7 @@
 // SQL for invoices and credit notes, which share a table.
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { describeInvoice } from '../../domain/invoices.js';
-import { isCreditNote } from '../../domain/jobLedger.js';
+import { allocatePayments, isCreditNote } from '../../domain/jobLedger.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { toLocalDate } from '../../domain/time.js';
 import { allocateDocumentNumber } from '../database/documentNumbers.js';
@@ -29,6 +29,24 @@ export const insertInvoice = async (context, job, fields) => {
     kind: 'invoice_issued',
     summary: `${describeInvoice(invoice)} issued for ${formatMoney(invoice.amount)}`,
   });
+};
+
+/** Stores `fieldName` of allocatePayments in `columnName` of the job's invoices, and 0 for those not in force. */
+export const saveAllocatedAmounts = (
+  { db, company },
+  job,
+  columnName,
+  fieldName,
+) => {
+  const amountsById = JSON.stringify(
+    Object.fromEntries(
+      allocatePayments(job).map(invoice => [invoice.id, invoice[fieldName]]),
+    ),
+  );
+  const amount = sql`coalesce((${amountsById}::jsonb ->> id::text)::numeric, 0)`;
+  return db.execute(sql`
+    UPDATE invoices SET ${raw(columnName)} = ${amount}
+    WHERE company_id = ${company.id} AND job_id = ${job.id} AND ${raw(columnName)} <> ${amount}`);
 };
 
 export const readBillTo = async ({ db, company }, invoiceId) => {

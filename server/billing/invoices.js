@@ -15,7 +15,11 @@ import { getEntry, resolveEntryId } from '../access/entries.js';
 import { HttpError } from '../http/errors.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
 import { lockJob } from '../jobs/jobQueries.js';
-import { insertInvoice, voidInvoiceRows } from './invoiceQueries.js';
+import {
+  insertInvoice,
+  saveAllocatedAmounts,
+  voidInvoiceRows,
+} from './invoiceQueries.js';
 import { reconcileJob } from './reconcileJob.js';
 
 const getToday = ({ now, company }) => toLocalDate(now, company.timeZone);
@@ -36,6 +40,7 @@ export const issueInvoice = async (context, jobId, input) => {
   const invoice = validateInput(invoiceSchema, input);
   invoice.dueDate ??= getDefaultDueDate(invoice.kind, today);
   assertInvoiceAllowed(job, invoice, today);
+  await saveAllocatedAmounts(context, job, 'settled_amount', 'paidAmount');
   await insertInvoice(context, job, { ...invoice, id });
   return getInvoice(context, await reconcileJob(context, job.id), id);
 };

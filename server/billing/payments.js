@@ -1,5 +1,6 @@
 // Recording and voiding payments and refunds.
 import Big from 'big.js';
+import { isOwner } from '../../domain/access.js';
 import { findEntry } from '../../domain/entryLists.js';
 import { isRefund } from '../../domain/jobLedger.js';
 import { reasonSchema } from '../../domain/jobs.js';
@@ -12,7 +13,7 @@ import { toLocalDate } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { getEntry, resolveEntryId } from '../access/entries.js';
 import { insertRows, updateRow } from '../database/rows.js';
-import { HttpError } from '../http/errors.js';
+import { createOwnerOnlyError, HttpError } from '../http/errors.js';
 import { notifyOfJob, recordJobActivity } from '../jobs/jobEvents.js';
 import { lockJob } from '../jobs/jobQueries.js';
 import { listOwnerIds } from '../team/userQueries.js';
@@ -28,6 +29,10 @@ export const recordPayment = async (context, jobId, input) => {
   }
   const today = toLocalDate(now, company.timeZone);
   const payment = validateInput(paymentSchema, input);
+  // A refund reverses a payment as voiding does, so it needs the same role.
+  if (isRefund(payment) && !isOwner(user)) {
+    throw createOwnerOnlyError();
+  }
   payment.paymentDate ??= today;
   assertPaymentAllowed(job, payment, today);
 

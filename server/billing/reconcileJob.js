@@ -1,25 +1,8 @@
 // The last step of every write to a job's money: issues the credit notes that are due and stores the totals.
-import sql from 'sql-template-tag';
-import {
-  calculateJobTotals,
-  listOpenInvoices,
-  planCreditNotes,
-} from '../../domain/jobLedger.js';
+import { calculateJobTotals, planCreditNotes } from '../../domain/jobLedger.js';
 import { updateRow } from '../database/rows.js';
 import { reloadJob } from '../jobs/jobQueries.js';
-import { insertInvoice } from './invoiceQueries.js';
-
-const saveOpenAmounts = ({ db, company }, job) => {
-  const amountsById = JSON.stringify(
-    Object.fromEntries(
-      listOpenInvoices(job).map(({ id, openAmount }) => [id, openAmount]),
-    ),
-  );
-  const openAmount = sql`coalesce((${amountsById}::jsonb ->> id::text)::numeric, 0)`;
-  return db.execute(sql`
-    UPDATE invoices SET open_amount = ${openAmount}
-    WHERE company_id = ${company.id} AND job_id = ${job.id} AND open_amount <> ${openAmount}`);
-};
+import { insertInvoice, saveAllocatedAmounts } from './invoiceQueries.js';
 
 const issueCreditNotes = async (context, job) => {
   const creditNotes = planCreditNotes(job);
@@ -36,6 +19,6 @@ export const reconcileJob = async (context, jobId) => {
   // balance and due_now are generated columns.
   const { balance, dueNow, ...columns } = totals;
   await updateRow(context, 'jobs', jobId, columns);
-  await saveOpenAmounts(context, job);
+  await saveAllocatedAmounts(context, job, 'open_amount', 'openAmount');
   return { ...job, ...totals };
 };

@@ -6,6 +6,7 @@ import {
   describeChangeOrder,
   getCustomerStatus,
 } from '../../domain/changeOrders.js';
+import { idField } from '../../domain/fields.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { declineReasonField } from '../../domain/quoteAcceptance.js';
 import {
@@ -19,13 +20,18 @@ import { reconcileJob } from '../billing/reconcileJob.js';
 import { updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { notifyStaffAndOwners } from '../jobs/jobEvents.js';
-import { parseContent, recordChangeOrderActivity } from './changeOrderEdits.js';
+import {
+  createChangeOrder,
+  parseContent,
+  recordChangeOrderActivity,
+} from './changeOrderEdits.js';
 import {
   assertEditable,
   getChangeOrder,
   lockChangeOrder,
 } from './changeOrderQueries.js';
 
+const draftTargetSchema = object({ jobId: idField('Job') });
 const declineSchema = object({ reason: declineReasonField });
 
 const publishAnswer = async (context, job, changeOrder, details) => {
@@ -60,8 +66,13 @@ const saveSignature = async (context, job, id, signature) => {
 /**
  * `input.content` is what the device showed the signer. It replaces edits made since, and a
  * signature given before a withdrawal still counts, so a late sync loses nothing that was agreed.
+ * A draft that never arrived is created on `input.jobId`.
  */
 export const signInPerson = async (context, id, input) => {
+  if (input.jobId) {
+    const { jobId } = validateInput(draftTargetSchema, input);
+    await createChangeOrder(context, jobId, { ...input.content, id });
+  }
   const { job, changeOrder } = await lockChangeOrder(context, id);
   const signature = validateInput(signatureSchema, input);
   signature.signedAt = clampToPast(signature.signedAt, context.now);

@@ -1,4 +1,4 @@
-// Drafting, editing, sending and withdrawing change orders.
+// Drafting, editing and withdrawing change orders.
 import { object } from 'yup';
 import {
   assertChangeFitsContract,
@@ -15,7 +15,7 @@ import { allocateDocumentNumber } from '../database/documentNumbers.js';
 import { insertRows, updateRow } from '../database/rows.js';
 import { assertVersion } from '../http/errors.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
-import { lockJob } from '../jobs/jobQueries.js';
+import { lockLeadAndJob } from '../jobs/jobQueries.js';
 import { filterPhotoIds } from '../photos/photoStore.js';
 import changeOrderCollection from './changeOrderCollection.js';
 import {
@@ -51,7 +51,7 @@ export const recordChangeOrderActivity = (
 export const createChangeOrder = (context, jobId, input) =>
   createRecordOnce(context, changeOrderCollection, input, async id => {
     const { db, company, user, now } = context;
-    const job = await lockJob(context, jobId);
+    const job = await lockLeadAndJob(context, jobId);
     if ((await countChangeOrders(context, job.id)) >= MAX_CHANGE_ORDER_COUNT) {
       throw new InputError({
         title: `A job can have up to ${MAX_CHANGE_ORDER_COUNT} change orders.`,

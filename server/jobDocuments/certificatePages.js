@@ -3,7 +3,7 @@ import { resolveCustomerLink } from '../customerPage/customerLinks.js';
 import { createNotFoundError } from '../http/errors.js';
 import { getJob } from '../jobs/jobQueries.js';
 import { sendPdf } from '../pdf/renderPdf.js';
-import { createCertificatePdf } from './jobDocuments.js';
+import { readCustomerCertificate } from './jobDocuments.js';
 
 export default async site => {
   site.get('/c/:token/certificates/:jobId', async (request, reply) => {
@@ -14,7 +14,7 @@ export default async site => {
     }
     return sendPdf(
       reply,
-      await createCertificatePdf(context, job),
+      await readCustomerCertificate(context, job),
       getJobDocumentFilename(job, 'certificate'),
     );
   });

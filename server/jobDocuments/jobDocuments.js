@@ -1,6 +1,7 @@
 // Gathers what a job's PDFs show. Each `job` comes from getJob, which checks access.
 import sql from 'sql-template-tag';
 import { findRecord } from '../access/records.js';
+import { readFile } from '../files/fileStore.js';
 import { HttpError } from '../http/errors.js';
 import claimCollection from '../insurance/claimCollection.js';
 import { getMaterialList } from '../materials/materialLists.js';
@@ -58,4 +59,14 @@ export const createCertificatePdf = async (context, job) => {
     claim: await findRecord(context, claimCollection, job.leadId),
     sharedPhotos: await listSharedPhotos(context, job.leadId),
   });
+};
+
+/** Resolves to the copy that was last sent to the customer, or to a current one if none was. */
+export const readCustomerCertificate = async (context, job) => {
+  const { certificateFileId } = await context.db.queryRow(
+    sql`SELECT certificate_file_id FROM jobs WHERE company_id = ${context.company.id} AND id = ${job.id}`,
+  );
+  return certificateFileId
+    ? (await readFile(context, certificateFileId)).content
+    : createCertificatePdf(context, job);
 };

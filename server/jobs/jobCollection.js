@@ -35,6 +35,7 @@ const COMPUTED_FIELDS = {
     'invoices',
     sql`'id', id, 'jobId', job_id, 'number', number, 'kind', kind, 'amount', amount::text, 'note', note,
       'issueDate', issue_date, 'dueDate', due_date, 'creditedInvoiceId', credited_invoice_id,
+      'settledAmount', settled_amount::text,
       'sentAt', ${toIsoInstant('sent_at')}, 'voidedAt', ${toIsoInstant('voided_at')}, 'voidReason', void_reason`,
   ),
   payments: selectJobEntries(

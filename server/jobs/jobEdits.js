@@ -1,9 +1,12 @@
 // Editing a job's crew and notes.
 import difference from 'lodash-es/difference.js';
-import uniq from 'lodash-es/uniq.js';
 import sql from 'sql-template-tag';
-import { jobSchema } from '../../domain/jobs.js';
-import { validatePatch } from '../../domain/validation.js';
+import {
+  crewBaselineSchema,
+  jobSchema,
+  mergeCrewIds,
+} from '../../domain/jobs.js';
+import { validateInput, validatePatch } from '../../domain/validation.js';
 import { selectRecords } from '../access/records.js';
 import { updateRow } from '../database/rows.js';
 import userCollection from '../team/userCollection.js';
@@ -13,6 +16,8 @@ import { changeJobStatus } from './jobProgress.js';
 import { lockJob, reloadJob } from './jobQueries.js';
 
 const saveCrew = async (context, job, crewIds) => {
+  // Two merged edits can exceed the size limit that each one kept to.
+  validateInput(jobSchema, { crewIds });
   const addedIds = difference(crewIds, job.crewIds);
   for (const userId of addedIds) {
     await getActiveUser(context, userId, 'crewIds');
@@ -40,6 +45,8 @@ const saveNotes = async (context, job, notes) => {
   await recordJobActivity(context, job.id, {
     kind: 'edited',
     summary: 'Crew notes edited',
+    // Keeps a colleague's text when an offline edit replaces it.
+    details: job.notes ? [{ label: 'Before', value: job.notes }] : [],
   });
 };
 
@@ -51,7 +58,14 @@ export const updateJob = async (context, jobId, input) => {
     await changeJobStatus(context, job.id, input);
   }
   if (crewIds !== undefined) {
-    await saveCrew(context, job, uniq(crewIds));
+    const { previousCrewIds } = validateInput(crewBaselineSchema, {
+      previousCrewIds: input.previousCrewIds ?? job.crewIds,
+    });
+    await saveCrew(
+      context,
+      job,
+      mergeCrewIds(job, { crewIds, previousCrewIds }),
+    );
   }
   if (notes !== undefined) {
     await saveNotes(context, job, notes);

@@ -1,5 +1,5 @@
 import { listActivity } from '../activity/activity.js';
-import { handleRead, handleWrite } from '../http/handlers.js';
+import { handleRead, handleWrite, OWNER_ONLY } from '../http/handlers.js';
 import { cancelJob, reopenJob } from './jobCancellation.js';
 import { updateJob } from './jobEdits.js';
 import { changeJobStatus } from './jobProgress.js';
@@ -21,8 +21,8 @@ export default async api => {
   );
   api.patch('/jobs/:id', handleJobWrite(updateJob));
   api.post('/jobs/:id/status', handleJobWrite(changeJobStatus));
-  api.post('/jobs/:id/cancel', handleJobWrite(cancelJob));
-  api.post('/jobs/:id/reopen', handleJobWrite(reopenJob));
+  api.post('/jobs/:id/cancel', OWNER_ONLY, handleJobWrite(cancelJob));
+  api.post('/jobs/:id/reopen', OWNER_ONLY, handleJobWrite(reopenJob));
   api.get(
     '/jobs/:id/activity',
     handleRead(async (context, { params, query }) =>

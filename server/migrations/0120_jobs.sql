@@ -25,6 +25,8 @@ CREATE TABLE jobs (
   completed_at timestamptz(3),
   cancel_reason text,
   cancellation_charge numeric(16, 2),
+  -- The certificate that was last sent to the customer.
+  certificate_file_id uuid,
   site_search_text text NOT NULL DEFAULT '',
   -- The customer's search text followed by site_search_text.
   search_text text NOT NULL DEFAULT '',
@@ -36,11 +38,13 @@ CREATE TABLE jobs (
   FOREIGN KEY (company_id, quote_id) REFERENCES quotes DEFERRABLE,
   FOREIGN KEY (company_id, lead_id) REFERENCES leads DEFERRABLE,
   FOREIGN KEY (company_id, customer_id) REFERENCES customers DEFERRABLE,
+  FOREIGN KEY (company_id, certificate_file_id) REFERENCES files DEFERRABLE,
   FOREIGN KEY (company_id, sold_by_id) REFERENCES users (company_id, id) DEFERRABLE
 );
 CREATE INDEX ON jobs (company_id, lead_id);
 CREATE INDEX ON jobs (company_id, customer_id);
 CREATE INDEX ON jobs (company_id, sold_by_id);
+CREATE INDEX ON jobs (company_id, certificate_file_id) WHERE certificate_file_id IS NOT NULL;
 CREATE INDEX ON jobs USING gin (company_id, crew_ids);
 CREATE INDEX ON jobs USING gin (company_id, search_text gin_trgm_ops);
 CREATE INDEX ON jobs (company_id, created_at DESC, id DESC);

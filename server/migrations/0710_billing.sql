@@ -9,6 +9,8 @@ CREATE TABLE invoices (
   amount numeric(16, 2) NOT NULL CHECK (amount > 0),
   -- The part that credit notes and payments have not covered.
   open_amount numeric(16, 2) NOT NULL DEFAULT 0,
+  -- The payments applied to it when a later invoice was issued, which that invoice cannot take.
+  settled_amount numeric(16, 2) NOT NULL DEFAULT 0,
   note text NOT NULL DEFAULT '',
   -- The customer's { name, address } on the issue date.
   bill_to jsonb NOT NULL,

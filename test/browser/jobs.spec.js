@@ -94,6 +94,29 @@ test('a change order signed and paid with no signal arrives whole', async ({
   ]);
 });
 
+test('a signature is sent even when the edit before it is refused as stale', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  const path = `/change-orders/${(await createChangeOrder(owner, job)).id}`;
+  await signIn(page, owner, path);
+  await context.setOffline(true);
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await getField(page, 'Title').fill('Soft decking');
+  await getButton(page, 'Save change order').click();
+  await getButton(page, 'Sign in person').click();
+  await submitSignature(page, 'Sign change order');
+  await owner.api.patch(path, { title: 'Decking', version: 1 });
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => getJob(owner, job))
+    .toMatchObject({ contractTotal: '10180.00' });
+});
+
 test('the customer signs a change order by link', async ({ page, owner }) => {
   const job = await createJob(owner);
   const { id } = await createChangeOrder(owner, job);

@@ -80,6 +80,18 @@ test('an approved supplement with no change order is a contract shortfall', () =
   assert.equal(contractShortfall, '640.00');
 });
 
+test('a deposit above the deductible leaves the carrier owing more than the balance', () => {
+  const jobs = [{ balance: '7000.00', contractTotal: '10000.00' }];
+  assert.equal(calculateClaim(CLAIM, jobs).carrierExcess, '2500.00');
+});
+
+test('a cancelled job has no contract shortfall', () => {
+  const jobs = [
+    { status: 'cancelled', balance: '0.00', contractTotal: '0.00' },
+  ];
+  assert.equal(calculateClaim(CLAIM, jobs).contractShortfall, '0.00');
+});
+
 test('before any check, the two shares add up to the replacement cost', () => {
   const cents = fc.nat(5000000);
   fc.assert(

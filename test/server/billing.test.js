@@ -37,6 +37,31 @@ test('a deposit recorded before any invoice pays the first one', async () => {
   assert.deepEqual(await getOwed(job), { balance: '6840.00', dueNow: '0.00' });
 });
 
+test('a paid invoice stays paid when a new one is due sooner', async () => {
+  const job = await createJob(owner);
+  await issueInvoice(owner, job, '3000');
+  await recordPayment(owner, job, '3000');
+  await issueInvoice(owner, job, '5000', { kind: 'deposit' });
+  const { items } = await owner.api.get(`/jobs/${job.id}/invoices`);
+  assert.deepEqual(
+    items.map(invoice => invoice.openAmount),
+    ['0.00', '5000.00'],
+  );
+});
+
+test('voiding a payment reopens its invoice after a later one was issued', async () => {
+  const job = await createJob(owner);
+  await issueInvoice(owner, job, '3000');
+  const payment = await recordPayment(owner, job, '3000');
+  await issueInvoice(owner, job, '5000');
+  await voidEntry(owner, 'payments', payment);
+  const { items } = await owner.api.get(`/jobs/${job.id}/invoices`);
+  assert.deepEqual(
+    items.map(invoice => invoice.openAmount),
+    ['3000.00', '5000.00'],
+  );
+});
+
 test('a payment replayed with its id counts once', async () => {
   const job = await createJob(owner);
   const id = randomUUID();
@@ -147,6 +172,16 @@ test('a member cannot void', async () => {
   const payment = await recordPayment(member, job, '500');
   await assert.rejects(voidEntry(member, 'invoices', invoice), /403/);
   await assert.rejects(voidEntry(member, 'payments', payment), /403/);
+});
+
+test('a member cannot record a refund', async () => {
+  const member = await createMember(server, owner);
+  const job = await createJob(member);
+  await recordPayment(member, job, '500');
+  await assert.rejects(
+    recordPayment(member, job, '500', { kind: 'refund' }),
+    /403/,
+  );
 });
 
 test('a sent invoice opens from its mail, with its PDF', async () => {

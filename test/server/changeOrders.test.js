@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { addMilliseconds, HOUR_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
@@ -108,6 +109,32 @@ test('a signature that syncs after an edit keeps the content that was signed', a
   await owner.api.patch(path, { ...TEN_SHEETS, version: 1 });
   await signChangeOrder(owner, changeOrder, { content: changeOrder });
   assert.equal(await getContractTotal(job), '10180.00');
+});
+
+test('a signature whose draft never arrived still changes the contract', async () => {
+  const job = await createJob(owner);
+  await signChangeOrder(
+    owner,
+    { id: randomUUID() },
+    {
+      jobId: job.id,
+      content: { title: 'Rotten decking', lineItems: [DECKING_ITEM] },
+    },
+  );
+  assert.equal(await getContractTotal(job), '10180.00');
+});
+
+test('a change order whose rounded lines exceed its subtotal shows the cent', async () => {
+  const { id } = await createChangeOrder(owner, await createJob(owner), {
+    lineItems: [
+      { description: 'Fascia', qty: '2.5', unitPrice: '85.55' },
+      { description: 'Flashing', qty: '10.5', unitPrice: '3.33' },
+    ],
+  });
+  assert.match(
+    await readPdfText(await owner.api.get(`/change-orders/${id}/pdf`)),
+    /Rounding\s*[-−]\$0\.01/,
+  );
 });
 
 test('a withdrawn change order takes only a signature given before the withdrawal', async () => {

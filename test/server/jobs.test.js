@@ -78,6 +78,48 @@ test('a member sees a job only while on its crew', async () => {
   await assert.rejects(getJob(member, job), /404/);
 });
 
+test('two crew edits made from the same crew both count', async () => {
+  const job = await createJob(owner);
+  for (const { user } of [owner, member]) {
+    await owner.api.patch(`/jobs/${job.id}`, {
+      crewIds: [user.id],
+      previousCrewIds: [],
+    });
+  }
+  assert.deepEqual((await getJob(owner, job)).crewIds, [
+    owner.user.id,
+    member.user.id,
+  ]);
+});
+
+test('a late crew edit does not bring back someone who was removed', async () => {
+  const job = await createCrewJob();
+  await setCrew(owner, job, []);
+  const { crewIds } = await owner.api.patch(`/jobs/${job.id}`, {
+    crewIds: [member.user.id, owner.user.id],
+    previousCrewIds: [member.user.id],
+  });
+  assert.deepEqual(crewIds, [owner.user.id]);
+});
+
+test('replaced crew notes stay in the timeline', async () => {
+  const path = `/jobs/${(await createJob(owner)).id}`;
+  await owner.api.patch(path, { notes: 'Gate code 4412' });
+  await owner.api.patch(path, { notes: 'Dog in the yard' });
+  assert.match(
+    JSON.stringify(await owner.api.get(`${path}/activity`)),
+    /Gate code 4412/,
+  );
+});
+
+test('a crew member cannot cancel the job', async () => {
+  const job = await createCrewJob();
+  await assert.rejects(
+    member.api.post(`/jobs/${job.id}/cancel`, { reason: 'House sold' }),
+    /403/,
+  );
+});
+
 test('a user of another company cannot join the crew', async () => {
   const outsider = await createOwner(server);
   const job = await createJob(owner);
@@ -253,4 +295,13 @@ test('the purge removes every kind of record on a job', async () => {
     );
     assert.deepEqual(rows, [], table);
   }
+});
+
+test('a sent certificate still opens unchanged after its job is put on hold', async () => {
+  const job = await createJob(owner);
+  await changeStatus(owner, job, { status: 'completed' });
+  const { url } = await owner.api.post(`/jobs/${job.id}/certificate/send`);
+  const sentContent = await (await fetch(url)).arrayBuffer();
+  await changeStatus(owner, job, { status: 'on_hold' });
+  assert.deepEqual(await (await fetch(url)).arrayBuffer(), sentContent);
 });

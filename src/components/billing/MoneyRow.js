@@ -1,6 +1,6 @@
 // A ledger line: title, detail and badges on the left, the amount on the right. With `onPress` it is a button.
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { fonts, spacing, TOUCH_TARGET } from '../../constants/theme';
 import Icon from '../common/Icon';
@@ -47,10 +47,18 @@ const MoneyRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   button: { minHeight: TOUCH_TARGET },
   title: { fontFamily: fonts.medium },
-  text: { flex: 1 },
+  // With large text, the amount moves to its own line instead of breaking words.
+  text: { flexGrow: 1, flexBasis: 92 * Math.min(PixelRatio.getFontScale(), 2) },
   badges: { marginTop: spacing.xs },
   struckOut: { textDecorationLine: 'line-through' },
 });

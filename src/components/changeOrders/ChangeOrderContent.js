@@ -6,11 +6,12 @@ import Card from '../common/Card';
 import Text from '../common/Text';
 import PhotoGrid from '../photos/PhotoGrid';
 
-const ChangeOrderContent = ({ job, changeOrder }) => {
+const ChangeOrderContent = ({ job, changeOrder, children }) => {
   const { lines, totalRows } = presentChangeOrder(job, changeOrder);
   return (
     <>
       <Card title={changeOrder.title}>
+        {children}
         {changeOrder.notes ? <Text>{changeOrder.notes}</Text> : null}
         <PhotoGrid photoIds={changeOrder.photoIds} />
         {lines.map((line, index) => (

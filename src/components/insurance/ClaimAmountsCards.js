@@ -24,6 +24,11 @@ const ClaimAmountsCards = ({ claim, jobs }) => {
             : 'Until a quote is accepted, the homeowner’s part is the deductible and any depreciation that isn’t recoverable.'}
         </Text>
       </Card>
+      {isPositive(amounts.carrierExcess) && (
+        <Notice
+          message={`The carrier owes ${formatMoney(amounts.carrierExcess)} more than the job’s balance. That part isn’t owed to you: it goes to the homeowner, or the carrier pays less.`}
+        />
+      )}
       {isPositive(amounts.contractShortfall) && (
         <Notice
           tone="amber"

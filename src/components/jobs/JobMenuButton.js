@@ -10,7 +10,8 @@ const JobMenuButton = ({
 }) => {
   const { navigate } = useNavigation();
   const lead = useCachedRecord('leads', leadId);
-  const canOpenLead = useIsOwner() || Boolean(lead);
+  const isOwner = useIsOwner();
+  const canOpenLead = isOwner || Boolean(lead);
 
   const showMenu = () =>
     showActionMenu('Job', [
@@ -29,12 +30,13 @@ const JobMenuButton = ({
         icon: 'file-document-outline',
         onPress: () => navigate('QuoteBuilder', { quoteId }),
       },
-      status !== 'cancelled' && {
-        label: 'Cancel job',
-        icon: 'cancel',
-        isDestructive: true,
-        onPress: () => navigate('JobCancellation', { jobId: id }),
-      },
+      isOwner &&
+        status !== 'cancelled' && {
+          label: 'Cancel job',
+          icon: 'cancel',
+          isDestructive: true,
+          onPress: () => navigate('JobCancellation', { jobId: id }),
+        },
     ]);
 
   return (

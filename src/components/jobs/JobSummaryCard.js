@@ -5,6 +5,7 @@ import {
   JOB_STATUS_LABELS,
   SELECTABLE_JOB_STATUSES,
 } from '../../../domain/jobs';
+import { useIsOwner } from '../../hooks/useAccount';
 import { useCallContact } from '../../hooks/useCallContact';
 import { useJobStatus } from '../../hooks/useJobStatus';
 import { useOpenThread } from '../../hooks/useOpenThread';
@@ -24,6 +25,7 @@ const STATUS_OPTIONS = toOptions(
 
 const JobSummaryCard = ({ job }) => {
   const navigation = useNavigation();
+  const isOwner = useIsOwner();
   const callContact = useCallContact();
   const openThread = useOpenThread();
   const { changeStatus, reopenJob } = useJobStatus(job);
@@ -43,7 +45,13 @@ const JobSummaryCard = ({ job }) => {
             icon="cancel"
             message={`Cancelled: ${job.cancelReason}`}
           />
-          <Button variant="secondary" label="Reopen job" onPress={reopenJob} />
+          {isOwner && (
+            <Button
+              variant="secondary"
+              label="Reopen job"
+              onPress={reopenJob}
+            />
+          )}
         </>
       ) : (
         <Select

@@ -18,6 +18,7 @@ export const jobScreens = [
     name: 'JobCancellation',
     path: 'jobs/:jobId/cancel',
     component: JobCancellationScreen,
+    isOwnerOnly: true,
   },
   {
     name: 'ChangeOrders',

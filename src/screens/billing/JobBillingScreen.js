@@ -9,8 +9,10 @@ import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import { withJob } from '../../components/jobs/withRecord';
 import StackScreen from '../../components/layout/StackScreen';
+import { useIsOwner } from '../../hooks/useAccount';
 
 const JobBillingScreen = ({ job, navigation }) => {
+  const isOwner = useIsOwner();
   const isRefundOwed = isNegative(job.balance);
   const openPaymentForm = kind =>
     navigation.navigate('PaymentForm', { jobId: job.id, kind });
@@ -21,7 +23,7 @@ const JobBillingScreen = ({ job, navigation }) => {
       subtitle={job.customerName}
       footer={
         <Columns>
-          {isPositive(job.paidTotal) && (
+          {isOwner && isPositive(job.paidTotal) && (
             <Button
               variant={isRefundOwed ? 'primary' : 'secondary'}
               label="Record refund"

@@ -1,8 +1,5 @@
 // One change order, with Send and Sign in person until it is signed.
-import {
-  describeChangeOrder,
-  isChangeOrderEditable,
-} from '../../../domain/changeOrders';
+import { isChangeOrderEditable } from '../../../domain/changeOrders';
 import ChangeOrderContent from '../../components/changeOrders/ChangeOrderContent';
 import ChangeOrderMenuButton from '../../components/changeOrders/ChangeOrderMenuButton';
 import ChangeOrderStatusBadge from '../../components/changeOrders/ChangeOrderStatusBadge';
@@ -26,7 +23,7 @@ const ChangeOrderDetailScreen = ({ job, changeOrder, navigation }) => {
 
   return (
     <StackScreen
-      title={describeChangeOrder(changeOrder)}
+      title={changeOrder.number ?? 'Change order'}
       subtitle={job.customerName}
       actions={<ChangeOrderMenuButton changeOrder={changeOrder} />}
       footer={
@@ -48,10 +45,6 @@ const ChangeOrderDetailScreen = ({ job, changeOrder, navigation }) => {
         )
       }
     >
-      <Row wraps gap="xs">
-        <ChangeOrderStatusBadge status={status} />
-        <SyncBadge record={changeOrder} />
-      </Row>
       {status === 'draft' && sentAt && (
         <Notice
           tone="amber"
@@ -61,7 +54,12 @@ const ChangeOrderDetailScreen = ({ job, changeOrder, navigation }) => {
       {status === 'declined' && declineReason && (
         <Notice tone="amber" message={`Their reason: ${declineReason}`} />
       )}
-      <ChangeOrderContent job={job} changeOrder={changeOrder} />
+      <ChangeOrderContent job={job} changeOrder={changeOrder}>
+        <Row wraps gap="xs">
+          <ChangeOrderStatusBadge status={status} />
+          <SyncBadge record={changeOrder} />
+        </Row>
+      </ChangeOrderContent>
       {signature && (
         <Card title="Signature">
           <SignatureView signature={signature} />

@@ -27,6 +27,7 @@ const ChangeOrderSigningScreen = ({ job, changeOrder, navigation }) => {
       assertChangeFitsContract(job, shownChangeOrder);
       await submitWrite('changeOrder.sign', {
         id: changeOrder.id,
+        jobId: job.id,
         signature: { ...signature, signedAt: new Date().toISOString() },
         content: pickChangeOrderContent(shownChangeOrder),
       });

@@ -33,7 +33,7 @@ const ClaimCheckFormScreen = ({ claim, route, navigation }) => {
   );
   const jobs = useLeadJobs(claim.id);
   const activeJob = jobs.find(job => job.status !== 'cancelled');
-  const hasPayment = Boolean(entry && findCheckPayment(entry, jobs));
+  const recordedPayment = entry && findCheckPayment(entry, jobs);
   const form = useForm({
     schema,
     initialValues: { ...schema.getDefault(), receivedDate: today, ...entry },
@@ -52,7 +52,7 @@ const ClaimCheckFormScreen = ({ claim, route, navigation }) => {
 
   return (
     <FormScreen
-      title={entry ? 'Carrier’s check' : 'New carrier’s check'}
+      title="Check from carrier"
       subtitle={claim.carrier}
       form={form}
       submitLabel="Save check"
@@ -70,7 +70,7 @@ const ClaimCheckFormScreen = ({ claim, route, navigation }) => {
         <TextField name="amount" label="Amount" kind="money" />
         <DateTimeField name="receivedDate" label="Date received" />
         <TextField name="reference" label="Check number" />
-        {activeJob && !hasPayment && (
+        {activeJob && !recordedPayment && (
           <SwitchField
             name="isHandedOver"
             label="Handed over to us"
@@ -78,11 +78,17 @@ const ClaimCheckFormScreen = ({ claim, route, navigation }) => {
           />
         )}
       </Card>
-      {hasPayment && (
-        <Notice message="This check was recorded as a payment on the job. Editing it here doesn’t change that payment." />
+      {recordedPayment && (
+        <Notice
+          message={
+            recordedPayment.voidedAt
+              ? 'This check’s payment was voided. If you still have the money, record it on the job again.'
+              : 'This check was recorded as a payment on the job. Editing it here doesn’t change that payment.'
+          }
+        />
       )}
     </FormScreen>
   );
 };
 
-export default withClaim(ClaimCheckFormScreen, 'Carrier’s check');
+export default withClaim(ClaimCheckFormScreen, 'Check from carrier');

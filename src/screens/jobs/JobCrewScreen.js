@@ -25,7 +25,11 @@ const JobCrewScreen = ({ job, navigation }) => {
     onSubmit: async fields => {
       const changes = pickChangedFields(form.initialValues, fields);
       if (Object.keys(changes).length > 0) {
-        await submitWrite('job.update', { id: job.id, changes });
+        await submitWrite('job.update', {
+          id: job.id,
+          changes,
+          previousCrewIds: form.initialValues.crewIds,
+        });
       }
       navigation.goBack();
     },

@@ -1,5 +1,6 @@
 // One job, from sold to paid. Each card opens its own screen.
-import { isJobSettled } from '../../../domain/jobs';
+import { isNegative } from '../../../domain/jobLedger';
+import { isJobSettled, OPEN_JOB_STATUSES } from '../../../domain/jobs';
 import TimelineCard from '../../components/activity/TimelineCard';
 import AppointmentsCard from '../../components/appointments/AppointmentsCard';
 import InstallCard from '../../components/appointments/InstallCard';
@@ -14,6 +15,7 @@ import JobNextStepButton from '../../components/jobs/JobNextStepButton';
 import JobSummaryCard from '../../components/jobs/JobSummaryCard';
 import JobWorkCard from '../../components/jobs/JobWorkCard';
 import { withJob } from '../../components/jobs/withRecord';
+import BelowFold from '../../components/layout/BelowFold';
 import StackScreen from '../../components/layout/StackScreen';
 import JobDocumentsCard from '../../components/materials/JobDocumentsCard';
 import MaterialsCard from '../../components/materials/MaterialsCard';
@@ -24,12 +26,18 @@ const TIMELINE_SOURCES = ['changeOrders', 'appointments'];
 
 const JobDetailScreen = ({ job }) => {
   const isOwner = useIsOwner();
+  const awaitsOwner =
+    !isOwner &&
+    isNegative(job.balance) &&
+    !OPEN_JOB_STATUSES.includes(job.status);
   return (
     <StackScreen
       title={job.customerName}
       subtitle={job.address}
       actions={<JobMenuButton job={job} />}
-      footer={!isJobSettled(job) && <JobNextStepButton job={job} />}
+      footer={
+        !isJobSettled(job) && !awaitsOwner && <JobNextStepButton job={job} />
+      }
     >
       <JobSummaryCard job={job} />
       {job.notes ? (
@@ -37,24 +45,26 @@ const JobDetailScreen = ({ job }) => {
       ) : null}
       <JobBalanceCard job={job} />
       <JobWorkCard job={job} />
-      {job.status !== 'cancelled' && (
-        <>
-          <InstallCard job={job} />
-          <MaterialsCard job={job} />
-        </>
-      )}
-      <InsuranceClaimCard leadId={job.leadId} />
-      <JobDocumentsCard job={job} />
-      {isOwner && <JobCostsCard job={job} />}
-      <JobContactCard job={job} />
-      <AppointmentsCard jobId={job.id} />
-      <SitePhotosCard leadId={job.leadId} />
-      <FollowUpCard jobId={job.id} />
-      <TimelineCard
-        collectionName="jobs"
-        id={job.id}
-        dependsOn={TIMELINE_SOURCES}
-      />
+      <BelowFold>
+        {job.status !== 'cancelled' && (
+          <>
+            <InstallCard job={job} />
+            <MaterialsCard job={job} />
+          </>
+        )}
+        <InsuranceClaimCard leadId={job.leadId} />
+        <JobDocumentsCard job={job} />
+        {isOwner && <JobCostsCard job={job} />}
+        <JobContactCard job={job} />
+        <AppointmentsCard jobId={job.id} />
+        <SitePhotosCard leadId={job.leadId} />
+        <FollowUpCard jobId={job.id} />
+        <TimelineCard
+          collectionName="jobs"
+          id={job.id}
+          dependsOn={TIMELINE_SOURCES}
+        />
+      </BelowFold>
     </StackScreen>
   );
 };

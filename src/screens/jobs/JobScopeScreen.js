@@ -3,7 +3,6 @@ import { presentJobScope } from '../../../domain/jobScope';
 import MoneyRow from '../../components/billing/MoneyRow';
 import AmountRow from '../../components/common/AmountRow';
 import Card from '../../components/common/Card';
-import Columns from '../../components/common/Columns';
 import LabeledValue from '../../components/common/LabeledValue';
 import Text from '../../components/common/Text';
 import { withJob } from '../../components/jobs/withRecord';
@@ -15,11 +14,9 @@ const JobScopeScreen = ({ job }) => {
     <StackScreen title="Scope sold" subtitle={job.customerName}>
       {roofFacts.length > 0 && (
         <Card title="Roof">
-          <Columns>
-            {roofFacts.map((fact, index) => (
-              <LabeledValue key={index} {...fact} />
-            ))}
-          </Columns>
+          {roofFacts.map((fact, index) => (
+            <LabeledValue key={index} {...fact} />
+          ))}
         </Card>
       )}
       {job.scope.notes ? (

@@ -78,13 +78,15 @@ export const changeOrderWrites = {
   },
 
   'changeOrder.sign': {
+    isSelfContained: true,
     getLinkPath,
     describe: ({ signature, content }) =>
       `${signature.signerName}’s signature on ${content.title}`,
-    buildRequest: ({ id, signature, content }) => ({
+    listDependencyIds: ({ jobId, content }) => [jobId, ...content.photoIds],
+    buildRequest: ({ id, jobId, signature, content }) => ({
       method: 'POST',
       url: `/change-orders/${id}/sign`,
-      data: { ...signature, content },
+      data: { ...signature, jobId, content },
     }),
     applyLocally: signLocally,
   },

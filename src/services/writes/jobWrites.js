@@ -5,6 +5,7 @@ import {
   buildCancellationChanges,
   buildStatusChanges,
   JOB_STATUS_LABELS,
+  mergeCrewIds,
 } from '../../../domain/jobs';
 
 /** Mirrors createJobFromQuote. Insert the customer first. */
@@ -79,12 +80,21 @@ export const jobWrites = {
   'job.update': {
     getLinkPath,
     describe: ({ id }, records) => `Crew for ${describeJob(id, records)}`,
-    buildRequest: ({ id, changes }) => ({
+    isHandOver: ({ changes }) => 'crewIds' in changes,
+    buildRequest: ({ id, changes, previousCrewIds }) => ({
       method: 'PATCH',
       url: `/jobs/${id}`,
-      data: changes,
+      data: { ...changes, previousCrewIds },
     }),
-    applyLocally: (draft, { id, changes }) => draft.update('jobs', id, changes),
+    applyLocally: (draft, { id, changes, previousCrewIds }) =>
+      draft.update('jobs', id, job =>
+        changes.crewIds
+          ? {
+              ...changes,
+              crewIds: mergeCrewIds(job, { ...changes, previousCrewIds }),
+            }
+          : changes,
+      ),
   },
 
   'job.changeStatus': {
