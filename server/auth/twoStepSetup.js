@@ -124,8 +124,18 @@ export const disableTwoStep = async (requestContext, input) => {
   });
 };
 
-export const regenerateRecoveryCodes = async (context, input) => {
-  await confirmPassword(context, validateInput(passwordSchema, input).password);
-  await assertTwoStepEnabled(context);
-  return runInTransaction(context, replaceRecoveryCodes);
+export const regenerateRecoveryCodes = async (requestContext, input) => {
+  await confirmPassword(
+    requestContext,
+    validateInput(passwordSchema, input).password,
+  );
+  return runInTransaction(requestContext, async context => {
+    await assertTwoStepEnabled(context);
+    await queueSecurityNotice(
+      context,
+      'You have new recovery codes',
+      'Your earlier Eavesline recovery codes no longer work.',
+    );
+    return replaceRecoveryCodes(context);
+  });
 };

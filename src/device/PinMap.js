@@ -1,6 +1,4 @@
 // A Google map with one pin. With `onPlacePin`, a tap or a drag places the pin.
-import isEqual from 'lodash-es/isEqual.js';
-import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -24,28 +22,11 @@ const PinMap = ({ pin, initialCenter, onPlacePin }) => {
   const isEditable = Boolean(onPlacePin);
   const center = pin ?? initialCenter;
   const region = center ? toRegion(center) : UNITED_STATES_REGION;
-  const mapRef = useRef(null);
-  const visibleCenterRef = useRef(center);
-
-  const placePin = ({ nativeEvent: { coordinate } }) => {
-    visibleCenterRef.current = {
-      lat: coordinate.latitude,
-      lng: coordinate.longitude,
-    };
-    onPlacePin?.(visibleCenterRef.current);
-  };
-
-  // Follows a pin that was not placed on the map itself, such as the user's position.
-  useEffect(() => {
-    if (isEditable && center && !isEqual(center, visibleCenterRef.current)) {
-      visibleCenterRef.current = center;
-      mapRef.current.animateToRegion(toRegion(center));
-    }
-  }, [isEditable, center]);
+  const placePin = ({ nativeEvent: { coordinate } }) =>
+    onPlacePin?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
   return (
     <MapView
-      ref={mapRef}
       aria-label="Map of the job site"
       provider={PROVIDER_GOOGLE}
       // Aerial imagery shows which roof the pin is on.

@@ -60,8 +60,8 @@ test('a forgotten password is reset with a mailed code', async ({
   owner,
 }) => {
   await page.goto('/');
-  await getButton(page, 'Forgot password?').click();
   await getField(page, 'E-mail').fill(owner.user.email);
+  await getButton(page, 'Forgot password?').click();
   await getButton(page, 'Send me a code').click();
   await getField(page, 'Code').fill(
     await waitForMailedCode(server, owner.user.email),

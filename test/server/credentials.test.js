@@ -204,3 +204,13 @@ test('the log names the user and holds no password, token or e-mail', async () =
     [],
   );
 });
+
+test('replacing the recovery codes is reported by mail', async () => {
+  const owner = await createOwner(server);
+  await enableTwoStep(server, owner);
+  await owner.api.post('/account/two-step/recovery-codes', {
+    password: TEST_PASSWORD,
+  });
+  const mail = await server.waitForMail(owner.user.email, /recovery codes/);
+  assert.match(mail.text, /no longer work/);
+});

@@ -146,6 +146,20 @@ test('the purge leaves no row of the company and does not touch its neighbor', a
   assert.deepEqual(await searchDatabase(neighborId), expectedNeighborRows);
 });
 
+test('a purged company’s token still tells its device to erase its data', async () => {
+  const owner = await createOwner(server);
+  await requestDeletion(owner);
+  await runPurgeAfter(28 * DAY_MS);
+  assert.equal(await getTokenState(owner), 'account_closed');
+});
+
+test('a purged member’s token still tells its device to erase its data', async () => {
+  const member = await createMember(server, await createOwner(server));
+  await requestDeletion(member);
+  await runPurgeAfter(28 * DAY_MS);
+  assert.equal(await getTokenState(member), 'account_closed');
+});
+
 test('every table that can hold company data has the company_id that purge and export look for', async () => {
   const tables = await server.db.queryRows(sql`
     SELECT relname FROM pg_stat_user_tables WHERE schemaname = 'public'

@@ -2,8 +2,15 @@ import { createNativeError, nativeModules } from './nativeModules';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MINUTE_MS } from '../../../domain/time';
+import { confirmAction } from '../../../src/services/feedback';
 import { trackSystemScreen } from '../../../src/services/systemScreens';
-import { installApp, pressControl, setAppState, signIn } from './phoneApp';
+import {
+  installApp,
+  pressControl,
+  runAndFlush,
+  setAppState,
+  signIn,
+} from './phoneApp';
 
 const { isSensorAvailable, simplePrompt } = nativeModules.ReactNativeBiometrics;
 
@@ -51,6 +58,20 @@ test('unlocking returns to the screen that was open', async () => {
   simplePrompt.mockResolvedValue({ success: true });
   await pressControl('Unlock');
   expect(screen.getByLabelText('App lock')).toBeChecked();
+});
+
+test('a prompt that opens behind the lock waits for the unlock', async () => {
+  await leaveAndReturn();
+  await runAndFlush(() =>
+    confirmAction({ title: 'Text Theo Brandt?', confirmLabel: 'Text' }),
+  );
+  expect(
+    screen.queryByText('Text Theo Brandt?', { includeHiddenElements: true }),
+  ).toBeNull();
+  simplePrompt.mockResolvedValue({ success: true });
+  await pressControl('Unlock');
+  expect(screen.getByText('Text Theo Brandt?')).toBeOnTheScreen();
+  await pressControl('Cancel');
 });
 
 test('a minute in the background behind the camera locks the app on iOS only', async () => {

@@ -88,16 +88,3 @@ test('a read-only map is fixed on its pin', () => {
     region: { latitude: 30.27, longitude: -97.74 },
   });
 });
-
-test('an editable map moves to a pin that was set from outside it', () => {
-  const animateToRegion = jest
-    .spyOn(MapView.prototype, 'animateToRegion')
-    .mockImplementation(() => {});
-  render(<PinMap pin={null} onPlacePin={jest.fn()} />);
-  screen.rerender(
-    <PinMap pin={{ lat: 30.27, lng: -97.74 }} onPlacePin={jest.fn()} />,
-  );
-  expect(animateToRegion.mock.calls).toMatchObject([
-    [{ latitude: 30.27, longitude: -97.74 }],
-  ]);
-});
