@@ -159,6 +159,19 @@ describe('access', () => {
     assert.deepEqual(removed.messages, [message.id]);
     assert.equal(changed.messages[0].id, message.id);
   });
+
+  it('sends the next assignee only the latest 20 messages', async () => {
+    await Promise.all(
+      range(22).map(() => sendMessage(member, lead.id, { internal: true })),
+    );
+    const { cursor } = await otherMember.api.get('/changes');
+    await assignLead(otherMember.user.id);
+    const { changed } = await otherMember.api.get(`/changes?cursor=${cursor}`);
+    assert.deepEqual(
+      new Set(changed.messages.map(message => message.sequence)),
+      new Set(range(3, 23)),
+    );
+  });
 });
 
 describe('unread messages', () => {
