@@ -8,6 +8,14 @@ const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
 export const DEFAULT_POOL_SIZE = 16;
 
+const SESSION_SETTINGS = [
+  // Compiling a query or starting parallel workers takes longer than running a list query.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default, 4, suits spinning disks. With it, a company that has outgrown its statistics is sorted for every page.
+  'random_page_cost=1.1',
+];
+
 export const apiTypeParsers = new pg.TypeOverrides();
 apiTypeParsers.setTypeParser(DATE, text => text);
 apiTypeParsers.setTypeParser(TIMESTAMPTZ, text =>
@@ -28,8 +36,7 @@ export const createPool = (connectionString, options = {}) => {
     keepAliveInitialDelayMillis: 10000,
     // Statements that a transaction issues together share a round trip. They still run in order.
     pipeline: true,
-    // Compiling a query or starting parallel workers takes longer than running a list query.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     ...options,
   });
 };

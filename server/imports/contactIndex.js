@@ -17,9 +17,12 @@ const combineKeys = (name, channels, addresses) =>
 
 export const createContactIndex = () => {
   const valuesByKey = new Map();
-  return {
-    addContact: (contact, value) => {
-      const { name, address, channels } = describeContact(contact);
+  // Most names occur once, so a contact's keys are built only when its name is looked up.
+  const unindexedByName = new Map();
+
+  const indexContacts = name => {
+    for (const { address, channels, value } of unindexedByName.get(name) ??
+      []) {
       const addressOnlyChannels = channels.length > 0 ? [ANY] : [ANY, ''];
       for (const key of [
         ...combineKeys(name, channels, [address, ANY]),
@@ -27,11 +30,25 @@ export const createContactIndex = () => {
       ]) {
         valuesByKey.set(key, valuesByKey.get(key) ?? value);
       }
+    }
+    unindexedByName.delete(name);
+  };
+
+  return {
+    addContact: (contact, value) => {
+      const { name, address, channels } = describeContact(contact);
+      const entry = { address, channels, value };
+      if (unindexedByName.has(name)) {
+        unindexedByName.get(name).push(entry);
+      } else {
+        unindexedByName.set(name, [entry]);
+      }
     },
 
     /** Returns the value that the matching contact was added with. A blank address or channel matches any. */
     findMatch: contact => {
       const { name, address, channels } = describeContact(contact);
+      indexContacts(name);
       const keys = [
         ...combineKeys(name, channels, address ? [address, ''] : [ANY]),
         ...combineKeys(

@@ -1,5 +1,6 @@
 // Turns staged rows into records, one transaction per batch, so that progress shows and a restart resumes.
 import pick from 'lodash-es/pick.js';
+import sql from 'sql-template-tag';
 import { buildSearchText } from '../../domain/search.js';
 import { clampToPast } from '../../domain/time.js';
 import { InputError } from '../../domain/validation.js';
@@ -90,6 +91,8 @@ export const importRemainingBatches = async (taskContext, { importId }) => {
       importNextBatch(context, importId),
     );
   }
+  // Until autovacuum notices the new rows, lists would be planned for the company's former size.
+  await taskContext.db.execute(sql`ANALYZE (SKIP_LOCKED) leads, customers`);
 };
 
 /** Imports the first batch at once, and the rest in the background. */

@@ -55,9 +55,12 @@ const describeColumns = ({ headers, dataRows }, mapping) => {
   }));
 };
 
+// Empties `dataRows`, so that the sheet's memory is freed as the contact index grows.
 function* planRows(dataRows, readContact) {
   const contactIndex = createContactIndex();
-  for (const { rowNumber, cells } of dataRows) {
+  dataRows.reverse();
+  while (dataRows.length > 0) {
+    const { rowNumber, cells } = dataRows.pop();
     const contact = readContact(cells);
     const firstRowNumber = contactIndex.findMatch(contact);
     const problem =

@@ -20,13 +20,21 @@ const packBatches = (rows, batchSize) => {
   return batches;
 };
 
-export default async ({ content, filename, settings, batchSize }) => {
-  try {
-    const sheetRows = await readSpreadsheet(
-      Buffer.from(content.buffer, content.byteOffset, content.byteLength),
+// A function of its own, so that nothing refers to the whole sheet while its rows are planned.
+const planFile = async ({ content, filename, settings }) => {
+  const { buffer, byteOffset, byteLength } = content;
+  return planImport(
+    await readSpreadsheet(
+      Buffer.from(buffer, byteOffset, byteLength),
       filename,
-    );
-    const { rows, ...plan } = planImport(sheetRows, settings);
+    ),
+    settings,
+  );
+};
+
+export default async ({ batchSize, ...file }) => {
+  try {
+    const { rows, ...plan } = await planFile(file);
     return { ...plan, packedBatches: packBatches(rows, batchSize) };
   } catch (error) {
     // An error's class does not survive the thread boundary.

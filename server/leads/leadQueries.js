@@ -63,6 +63,11 @@ export const saveLeadChanges = async (context, lead, changes) => {
   return pick({ ...lead, ...columns }, leadCollection.fields);
 };
 
+// A one-item IN list is an equality, which lets the status index supply the order. `= ANY` is not.
+const whereStatusIn = statuses =>
+  statuses.length < LEAD_STATUSES.length &&
+  sql`t.status IN (${join(statuses)})`;
+
 export const listLeads = (context, query) => {
   const { q, status, source, assigneeId, customerId, unread } = validateInput(
     leadFilterSchema,
@@ -72,8 +77,7 @@ export const listLeads = (context, query) => {
     query,
     sortKeys: LEAD_SORT_KEYS,
     conditions: [
-      // A one-item IN list is an equality, which lets the status index supply the order. `= ANY` is not.
-      sql`t.status IN (${join(resolveStatusFilter({ status, q }))})`,
+      whereStatusIn(resolveStatusFilter({ status, q })),
       q && whereSearchMatches(q),
       source && sql`t.source = ${source}`,
       assigneeId &&
