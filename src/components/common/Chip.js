@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: 'row',

@@ -17,7 +17,7 @@ const ListToolbar = ({ search, children }) => (
 const styles = StyleSheet.create({
   toolbar: { padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.sm },
   withoutFilters: { paddingBottom: spacing.md },
-  filters: { rowGap: 0 },
+  filters: { rowGap: 0, columnGap: 6 },
 });
 
 export default ListToolbar;
