@@ -8,6 +8,7 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+import FieldError from '../forms/FieldError';
 import TextField from '../forms/TextField';
 import SignaturePad from './SignaturePad';
 
@@ -52,11 +53,7 @@ const SignatureFields = ({ notice }) => {
           {SIGNATURE_CONSENT_TEXT}
         </Text>
       </Touchable>
-      {touched && error ? (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {touched && error ? <FieldError message={error} /> : null}
     </Card>
   );
 };
