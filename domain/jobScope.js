@@ -20,10 +20,10 @@ const listRoofFacts = scope =>
     })),
   ].filter(fact => fact.value);
 
-/** `24.6 squares, Architectural shingle`, or `Roof repair`. */
+/** `Roof, 24.6 squares, Architectural shingle`, or `Roof repair`. */
 export const summarizeScope = ({ squares, product }) =>
   isPositive(squares)
-    ? [`${squares} squares`, product].filter(Boolean).join(', ')
+    ? ['Roof', `${squares} squares`, product].filter(Boolean).join(', ')
     : 'Roof repair';
 
 /** Returns the tax line of a priced document, or null when it has no tax. */

@@ -59,6 +59,7 @@ export const mergeCrewIds = (job, { crewIds, previousCrewIds = job.crewIds }) =>
 export const jobStatusSchema = object({
   status: enumField('Status', SELECTABLE_JOB_STATUSES, { required: true }),
   at: instantField('Time'),
+  completedAt: instantField('Completion time'),
 });
 
 export const reasonSchema = object({
@@ -72,10 +73,11 @@ export const jobCancellationSchema = reasonSchema.shape({
 export const isJobSettled = job =>
   !OPEN_JOB_STATUSES.includes(job.status) && new Big(job.balance).eq(0);
 
-export const buildStatusChanges = (status, at) => ({
+/** Undo passes the original `completedAt`, because the warranty runs from it. */
+export const buildStatusChanges = (status, at, completedAt) => ({
   status,
   statusChangedAt: at,
-  completedAt: status === 'completed' ? at : null,
+  completedAt: status === 'completed' ? (completedAt ?? at) : null,
   cancelReason: null,
   cancellationCharge: null,
 });

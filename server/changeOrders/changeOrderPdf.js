@@ -34,15 +34,16 @@ export const renderChangeOrderPdf = (context, job, changeOrder) => {
       },
       buildTotalsBlock(totalRows),
       { type: 'text', heading: 'Details', text: notes },
-      {
-        type: 'photos',
-        heading: 'Photos',
-        photos: photoIds.map(id => ({ id })),
-      },
       (signature || isChangeOrderOpen(changeOrder)) && {
         type: 'signature',
         notice: CHANGE_ORDER_TERMS,
         signature,
+      },
+      // Last, so that photos do not push the signature off the page with the price.
+      {
+        type: 'photos',
+        heading: 'Photos',
+        photos: photoIds.map(id => ({ id })),
       },
     ],
   });

@@ -40,7 +40,11 @@ export const markJobScheduled = async (context, jobId) => {
 
 export const changeJobStatus = async (context, jobId, input) => {
   const job = await lockJob(context, jobId);
-  const { status, at: reportedAt } = validateInput(jobStatusSchema, input);
+  const {
+    status,
+    at: reportedAt,
+    completedAt,
+  } = validateInput(jobStatusSchema, input);
   assertNotCancelled(job);
   if (status === job.status) {
     return job;
@@ -55,5 +59,13 @@ export const changeJobStatus = async (context, jobId, input) => {
     return job;
   }
   await recordStatusActivity(context, job.id, status, at);
-  return saveStatus(context, job.id, buildStatusChanges(status, at));
+  return saveStatus(
+    context,
+    job.id,
+    buildStatusChanges(
+      status,
+      at,
+      completedAt && clampToPast(completedAt, context.now),
+    ),
+  );
 };

@@ -6,19 +6,20 @@ import { useSubmitWrite } from './useWrites';
 
 export const useJobStatus = job => {
   const submitWrite = useSubmitWrite();
-  const submitStatus = status =>
+  const submitStatus = ({ status, completedAt }) =>
     submitWrite('job.changeStatus', {
       id: job.id,
       status,
+      completedAt,
       at: new Date().toISOString(),
     });
   const [restoreStatus] = useAction(submitStatus);
 
   const [changeStatus] = useAction(async status => {
-    await submitStatus(status);
+    await submitStatus({ status });
     showToast(`Moved to ${JOB_STATUS_LABELS[status]}`, {
       label: 'Undo',
-      onPress: () => restoreStatus(job.status),
+      onPress: () => restoreStatus(job),
     });
   });
 

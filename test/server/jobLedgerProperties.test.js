@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { listOpenInvoices } from '../../domain/jobLedger.js';
 import { createOwner } from '../support/accounts.js';
 import { formatCents, parseCents, sumCents } from '../support/cents.js';
 import {
@@ -73,6 +74,10 @@ const assertInvariants = (job, model) => {
   assert.ok(invoicedCents >= 0 && invoicedCents <= contractCents);
   assert.equal(parseCents(job.balance), contractCents - model.paidCents);
   assert.equal(parseCents(job.dueNow), invoicedCents - model.paidCents);
+  assert.equal(
+    sumCents(listOpenInvoices(job).map(invoice => invoice.openAmount)),
+    Math.max(invoicedCents - model.paidCents, 0),
+  );
 };
 
 const stepsArbitrary = fc.array(

@@ -101,14 +101,16 @@ export const jobWrites = {
     getLinkPath,
     describe: ({ id, status }, records) =>
       `${JOB_STATUS_LABELS[status]}: ${describeJob(id, records)}`,
-    buildRequest: ({ id, status, at }) => ({
+    buildRequest: ({ id, status, at, completedAt }) => ({
       method: 'POST',
       url: `/jobs/${id}/status`,
-      data: { status, at },
+      data: { status, at, completedAt },
     }),
-    applyLocally: (draft, { id, status, at }) =>
+    applyLocally: (draft, { id, status, at, completedAt }) =>
       draft.update('jobs', id, job =>
-        job.status === 'cancelled' ? {} : buildStatusChanges(status, at),
+        job.status === 'cancelled'
+          ? {}
+          : buildStatusChanges(status, at, completedAt),
       ),
   },
 
