@@ -8,6 +8,7 @@ import Text from '../common/Text';
 import TimelineColumn from './TimelineColumn';
 
 export const COLUMN_HEADER_HEIGHT = 28;
+const MAX_INITIAL_COLUMN_COUNT = 4;
 
 const PersonColumns = ({
   blocks,
@@ -53,7 +54,10 @@ const PersonColumns = ({
         length: columnWidth,
         offset: index * columnWidth,
       })}
-      initialNumToRender={Math.ceil(width / columnWidth)}
+      initialNumToRender={Math.min(
+        Math.ceil(width / columnWidth),
+        MAX_INITIAL_COLUMN_COUNT,
+      )}
       windowSize={2}
     />
   );

@@ -1,7 +1,7 @@
 // The week on a wide screen: a row per person and a column per day. Rows are drawn on demand.
 import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../domain/time';
 import { cardSurface, colors, spacing } from '../../constants/theme';
@@ -9,20 +9,22 @@ import { useRecords } from '../../hooks/useRecords';
 import Text from '../common/Text';
 import WeekGridRow, { NAME_COLUMN_WIDTH } from './WeekGridRow';
 
-const ROWS_PER_BATCH = 3;
+const ROWS_PER_BATCH = 2;
 
 /** A null `assigneeId` shows the whole team. */
 const WeekGrid = ({ days, today, assigneeId, onOpen, onBook }) => {
   const allUsers = useRecords('users');
+  // The toolbar answers a tap first, and quick taps on Next week skip the weeks between.
+  const deferredDays = useDeferredValue(days);
   const gridDays = useMemo(
     () =>
-      days.map(({ date, appointments }) => ({
+      deferredDays.map(({ date, appointments }) => ({
         date,
         title: formatDate(date, 'ddd, MMM D'),
         isToday: date === today,
         appointmentsByUserId: groupBy(appointments, 'assigneeId'),
       })),
-    [days, today],
+    [deferredDays, today],
   );
   const hasRow = ({ id, active }) =>
     assigneeId
