@@ -10,10 +10,10 @@ export const DEFAULT_POOL_SIZE = 16;
 
 const SESSION_SETTINGS = [
   // Compiling a query or starting parallel workers takes longer than running a list query.
-  'jit=off',
-  'max_parallel_workers_per_gather=0',
+  'SET jit = off',
+  'SET max_parallel_workers_per_gather = 0',
   // The default, 4, suits spinning disks. With it, a company that has outgrown its statistics is sorted for every page.
-  'random_page_cost=1.1',
+  'SET random_page_cost = 1.1',
 ];
 
 export const apiTypeParsers = new pg.TypeOverrides();
@@ -36,7 +36,8 @@ export const createPool = (connectionString, options = {}) => {
     keepAliveInitialDelayMillis: 10000,
     // Statements that a transaction issues together share a round trip. They still run in order.
     pipeline: true,
-    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
+    // Not startup options, which connection poolers refuse.
+    onConnect: client => client.query(SESSION_SETTINGS.join(';')),
     ...options,
   });
 };

@@ -27,9 +27,9 @@ export const createLead = (context, input) =>
     }
     const [lead] = await Promise.all([
       insertLead(context, {
-        ...fields,
         id,
         readAt: context.now,
+        ...fields,
       }),
       recordActivity(context, {
         entityType: 'lead',

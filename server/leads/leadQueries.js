@@ -34,21 +34,24 @@ const leadFilterSchema = object({
 });
 
 export const deriveLeadColumns = (lead, now) => ({
-  ...scoreLead(lead, now),
   hasAgePenalty: hasAgePenalty(lead, now),
   searchText: buildSearchText(lead),
   updatedAt: now,
+  ...scoreLead(lead, now),
 });
 
 export const insertLead = async ({ db, company, now }, fields) => {
   const lead = {
-    companyId: company.id,
     status: 'new',
     createdAt: now,
     ...fields,
   };
   return pick(
-    await insertRow(db, 'leads', { ...lead, ...deriveLeadColumns(lead, now) }),
+    await insertRow(db, 'leads', {
+      companyId: company.id,
+      ...lead,
+      ...deriveLeadColumns(lead, now),
+    }),
     leadCollection.fields,
   );
 };
