@@ -11,7 +11,7 @@ import { build } from 'vite';
 const OUTPUT_DIRECTORY = resolve('build/bundles');
 const PLATFORMS = ['android', 'ios'];
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${{ darwin: 'osx', linux: 'linux64', win32: 'win64' }[process.platform]}-bin/hermesc`;
-const UNSHIPPED_PATTERN = /^(dev|test|bench)\//;
+const UNSHIPPED_PATTERN = /^(dev|test|bench|drill)\//;
 
 const runCommand = (command, args) =>
   promisify(execFile)(command, args, { maxBuffer: Infinity });
