@@ -77,11 +77,12 @@ const whereQuoteMatches = ({ company }, query) => {
   const number = parseQuoteNumber(query);
   const matchesLead = whereSearchMatches(query, sql`lead.search_text`);
   const numberedLeadId = sql`SELECT lead_id FROM quotes WHERE company_id = ${company.id} AND number = ${number}`;
-  // The last condition alone is enough. The one before it lets the planner start from the search index.
+  // The second condition alone is enough. The first lets the planner start from the search index.
+  const matchesLeadOrNumber = sql`
+    ((${matchesLead}) OR lead.id = (${numberedLeadId})) AND ((${matchesLead}) OR t.number = ${number})`;
   return sql`EXISTS (
     SELECT FROM leads lead WHERE lead.company_id = t.company_id AND lead.id = t.lead_id
-      AND ((${matchesLead}) OR lead.id = (${numberedLeadId}))
-      AND ((${matchesLead}) OR t.number = ${number}))`;
+      AND ${number ? matchesLeadOrNumber : matchesLead})`;
 };
 
 export const listQuotes = async (context, query) => {
