@@ -3,5 +3,8 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import './app.css';
 
-export const renderApp = device =>
+export const renderApp = device => {
+  // A browser would ask for each font only after the first layout, and hide its text until then.
+  Promise.allSettled([...document.fonts].map(font => font.load()));
   createRoot(document.getElementById('root')).render(<App device={device} />);
+};

@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import { canSeeLead } from '../../domain/access';
 import { scoreLead } from '../../domain/leadScore';
 import { createLeadPredicate } from '../../domain/leads';
+import { getSearchText } from '../../domain/search';
 import { useAccount, useCurrentUser } from './useAccount';
 import { useNow } from './useNow';
 import { useRecordList } from './useRecordList';
 
-/** `filters` must be stable. Returns the result of useRecordList, plus `now` and `listAllMatches()`. */
+/** `filters` must be stable. Returns the result of useRecordList, plus `now`, `listAllMatches()` and `prepareSearch()`. */
 export const useLeadList = filters => {
   const { recordStore } = useAccount();
   const now = useNow();
@@ -25,10 +26,12 @@ export const useLeadList = filters => {
     ],
     [now],
   );
+  const listLeads = () => Object.values(recordStore.getState().leads ?? {});
   return {
     ...useRecordList('leads', { params: filters, predicate, sortKeys }),
     now,
-    listAllMatches: () =>
-      Object.values(recordStore.getState().leads).filter(predicate),
+    listAllMatches: () => listLeads().filter(predicate),
+    /** Fills the search text cache, so that the first keystroke does not. */
+    prepareSearch: () => listLeads().forEach(getSearchText),
   };
 };

@@ -73,3 +73,17 @@ test('the installed browser app starts with no connection', async ({
   await page.reload();
   await expect(getLeadRow(page, 'Theo')).toBeVisible();
 });
+
+test('Tab follows the order of a list after a new lead goes to its top', async ({
+  page,
+  owner,
+}) => {
+  await createLead(owner, { name: 'Ines Carvalho' });
+  await signIn(page, owner, '/leads');
+  await expect(getLeadRow(page, 'Ines')).toBeVisible();
+  await createLead(owner, { name: 'Walter Ames', urgency: 'emergency' });
+
+  await getLeadRow(page, 'Walter').press('Tab');
+
+  await expect(getLeadRow(page, 'Ines')).toBeFocused();
+});

@@ -21,7 +21,7 @@ const SOURCE_OPTIONS = [
   ...toOptions(LEAD_SOURCE_LABELS),
 ];
 
-const LeadFilters = ({ filters, onChange }) => {
+const LeadFilters = ({ filters, onChange, onFocusSearch }) => {
   const assigneeOptions = [
     { value: null, label: 'Anyone' },
     ...useAssigneeOptions(UNASSIGNED),
@@ -33,6 +33,7 @@ const LeadFilters = ({ filters, onChange }) => {
           label="Search leads"
           placeholder="Name, phone or address"
           value={filters.q}
+          onFocus={onFocusSearch}
           onChangeText={q => onChange({ ...filters, q })}
         />
       }

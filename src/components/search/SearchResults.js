@@ -1,5 +1,4 @@
 // Search results, grouped by kind of record.
-import { memo } from 'react';
 import {
   hasSearchResults,
   MAX_RESULTS_PER_COLLECTION,
@@ -11,12 +10,10 @@ import { useGlobalSearch } from '../../hooks/useGlobalSearch';
 import { useOpenPath } from '../../hooks/useOpenPath';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
-import ListGroup from '../common/ListGroup';
-import ListRow from '../common/ListRow';
 import LoadingState from '../common/LoadingState';
 import Notice from '../common/Notice';
 import Text from '../common/Text';
-import SyncBadge from '../sync/SyncBadge';
+import SearchResultGroup from './SearchResultGroup';
 
 const GROUPS = [
   {
@@ -74,21 +71,14 @@ const SearchResults = ({ query }) => {
         <Text variant="secondary">No exact match. These are close:</Text>
       )}
       {GROUPS.filter(group => results[group.collectionName].length > 0).map(
-        ({ collectionName, caption, icon, listFacts }) => (
-          <ListGroup key={collectionName} caption={caption}>
-            {results[collectionName].map(record => (
-              <ListRow
-                key={record.id}
-                icon={icon}
-                title={record.name ?? record.customerName}
-                detail={[...listFacts(record), record.address]
-                  .filter(Boolean)
-                  .join(' · ')}
-                trailing={record.syncState && <SyncBadge record={record} />}
-                onPress={() => openPath(`/${collectionName}/${record.id}`)}
-              />
-            ))}
-          </ListGroup>
+        (group, index) => (
+          <SearchResultGroup
+            key={group.collectionName}
+            group={group}
+            records={results[group.collectionName]}
+            isBelowFold={index > 0}
+            onOpenPath={openPath}
+          />
         ),
       )}
       {Object.values(results).some(
@@ -115,4 +105,4 @@ const SearchResults = ({ query }) => {
   );
 };
 
-export default memo(SearchResults);
+export default SearchResults;

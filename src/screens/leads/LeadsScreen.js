@@ -76,7 +76,11 @@ const LeadsScreen = ({ navigation }) => {
         </>
       }
     >
-      <LeadFilters filters={filters} onChange={setFilters} />
+      <LeadFilters
+        filters={filters}
+        onChange={setFilters}
+        onFocusSearch={list.prepareSearch}
+      />
       <LeadList
         list={list}
         selection={selection}

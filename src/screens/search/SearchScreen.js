@@ -1,12 +1,11 @@
 // One search over leads, customers, quotes and jobs.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import SearchInput from '../../components/forms/SearchInput';
 import StackScreen from '../../components/layout/StackScreen';
 import SearchResults from '../../components/search/SearchResults';
 
 const SearchScreen = () => {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
   return (
     <StackScreen title="Search">
       <SearchInput
@@ -16,7 +15,7 @@ const SearchScreen = () => {
         value={text}
         onChangeText={setText}
       />
-      <SearchResults query={query} />
+      <SearchResults query={text.trim()} />
     </StackScreen>
   );
 };
