@@ -6,7 +6,11 @@ import maxBy from 'lodash-es/maxBy.js';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
-import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '../../domain/imports.js';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+} from '../../domain/imports.js';
 import { InputError } from '../../domain/validation.js';
 import { hasContactHeader } from './columnMatching.js';
 
@@ -86,7 +90,7 @@ const chooseDelimiter = sample =>
 const readDelimitedRows = content => {
   const { encoding } = chardet.detect(content, {
     includeEncodings: TEXT_ENCODINGS,
-    maxBytes: content.length,
+    maxBytes: MAX_IMPORT_BYTES,
   });
   const text =
     encoding && iconv.decode(content, encoding).replace(/\r\n?/g, '\n');
