@@ -2,19 +2,7 @@
 import isObject from 'lodash-es/isObject.js';
 import memoize from 'lodash-es/memoize.js';
 import { mixed, ValidationError } from 'yup';
-import { InputError, validateInput } from './validation.js';
-
-/** Returns `{ value, fields }`: the normalized value, or null and the message for each invalid path. */
-export const tryValidateInput = (schema, input) => {
-  try {
-    return { value: validateInput(schema, input), fields: {} };
-  } catch (error) {
-    if (error instanceof InputError) {
-      return { value: null, fields: error.fields };
-    }
-    throw error;
-  }
-};
+import { tryValidateInput } from './validation.js';
 
 const getResultCache = memoize(() => new WeakMap());
 

@@ -15,7 +15,8 @@ import {
   textField,
 } from './fields.js';
 import { FOOTPRINT_LIMITS } from './leads.js';
-import { listField, tryValidateInput } from './listField.js';
+import { listField } from './listField.js';
+import { tryValidateInput } from './validation.js';
 import { formatMoney, formatNumber, sumDecimals } from './numbers.js';
 import { lineItemsField } from './quoteLineItems.js';
 import { getMeasuredArea, roofSchema } from './quoteRoof.js';

@@ -54,6 +54,18 @@ export const validateInput = (schema, input, context) => {
   }
 };
 
+/** Returns `{ value, fields }`: the normalized value, or null and the message for each invalid path. */
+export const tryValidateInput = (schema, input) => {
+  try {
+    return { value: validateInput(schema, input), fields: {} };
+  } catch (error) {
+    if (error instanceof InputError) {
+      return { value: null, fields: error.fields };
+    }
+    throw error;
+  }
+};
+
 /** Returns the entries of `next` whose values differ from those in `previous`. */
 export const pickChangedFields = (previous, next) =>
   Object.fromEntries(

@@ -3,8 +3,7 @@
 import { getIn, setIn, setNestedObjectValues, useFormik } from 'formik';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { tryValidateInput } from '../../domain/listField';
-import { validateInput } from '../../domain/validation';
+import { tryValidateInput, validateInput } from '../../domain/validation';
 import { showError } from '../services/feedback';
 import { useAction } from './useAction';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { tryValidateInput } from '../../domain/listField.js';
+import { tryValidateInput } from '../../domain/validation.js';
 import { parseSelection } from '../../domain/quoteAcceptance.js';
 import {
   previewQuote,

@@ -1,7 +1,7 @@
 // The roof's measurements: one footprint, several sections, or none for a repair.
 import { useFormikContext } from 'formik';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { tryValidateInput } from '../../../domain/listField';
+import { tryValidateInput } from '../../../domain/validation';
 import { roofSchema, sectionSchema } from '../../../domain/quoteRoof';
 import { spacing } from '../../constants/theme';
 import { chooseOption } from '../../services/feedback';

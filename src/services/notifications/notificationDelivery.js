@@ -6,7 +6,7 @@ import { startReminderPlanner } from './reminderPlanner';
 // After a day offline, the latest few reach the system tray and the list holds the rest.
 const MAX_PUSH_COUNT_PER_SYNC = 5;
 
-export const listUnseenNotifications = ({ notifications = {} }) =>
+const listUnseenNotifications = ({ notifications = {} }) =>
   Object.values(notifications).filter(notification => !notification.seenAt);
 
 /**
