@@ -1,4 +1,5 @@
 // Renders the whole app with React Native's own components, once as iOS and once as Android.
+import './device/nativeModules';
 import {
   act,
   fireEvent,
