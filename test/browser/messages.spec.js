@@ -210,11 +210,13 @@ test('a long thread opens at its newest message and pages back to its first', as
     await sendMessage(owner, lead.id, { body: `Update ${number}.` });
   }
   await signIn(page, owner, `/threads/${lead.id}`);
-  await expect(page.getByText('Update 60.')).toBeInViewport();
-  await page.getByText('Update 60.').hover();
+  await expect(getVisibleText(page, 'Update 60.')).toBeInViewport();
+  await getVisibleText(page, 'Update 60.').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -5000);
-    await expect(page.getByText('Update 1.')).toBeInViewport({ timeout: 200 });
+    await expect(getVisibleText(page, 'Update 1.')).toBeInViewport({
+      timeout: 200,
+    });
   }).toPass();
 });
 
