@@ -162,6 +162,9 @@ export const findContactProblem = contact => {
   if (!contact.name) {
     return 'No name';
   }
+  if (/^(grand |sub)?totals?:?$/i.test(contact.name)) {
+    return 'A total, not a person';
+  }
   if (!contact.phone && !contact.email && !contact.address) {
     return 'No usable phone, e-mail or address';
   }

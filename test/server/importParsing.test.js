@@ -374,3 +374,10 @@ test('a workbook with two contact sheets is refused with their names', async () 
     /“2025” and “2026” both hold contacts/,
   );
 });
+
+test('a totals row is not imported, even when its sum looks like a phone number', async () => {
+  const plan = await planFile(
+    'Name,Phone\nAnn Lee,5125550101\nTotal,5125550101',
+  );
+  assert.deepEqual(plan.problems, ['A total, not a person']);
+});
