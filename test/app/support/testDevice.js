@@ -17,29 +17,34 @@ const createMemoryTokenStore = () => {
   };
 };
 
+export const createTestDevice = overrides => ({
+  serverUrl: 'https://eavesline.test',
+  deviceName: 'Test phone',
+  storage: createMemoryStorage(),
+  tokenStore: createMemoryTokenStore(),
+  openSocket: createFakeSocket,
+  network: { subscribe: () => () => {} },
+  fileCache: { clear: jest.fn(async () => {}) },
+  photoFiles: { removeAll: jest.fn(async () => {}) },
+  location: { getCurrentPosition: async () => null },
+  permissions: {
+    getNotificationStatus: async () => 'granted',
+    requestNotifications: async () => 'granted',
+  },
+  biometrics: null,
+  PinMap: null,
+  ...overrides,
+});
+
 /** Resolves to `{ server, socket, device, owner, signUp }`. Nobody is signed in on the device yet. */
 export const createTestEnvironment = async deviceOverrides => {
   const server = createMemoryServer();
   const socket = createFakeSocket();
   const signUp = () => signUpWithAxios({ adapter: server.httpAdapter });
-  const device = {
-    serverUrl: 'https://eavesline.test',
-    deviceName: 'Test phone',
+  const device = createTestDevice({
     httpAdapter: server.httpAdapter,
-    storage: createMemoryStorage(),
-    tokenStore: createMemoryTokenStore(),
     openSocket: () => socket,
-    network: { subscribe: () => () => {} },
-    fileCache: { clear: jest.fn(async () => {}) },
-    photoFiles: { removeAll: jest.fn(async () => {}) },
-    location: { getCurrentPosition: async () => null },
-    permissions: {
-      getNotificationStatus: async () => 'granted',
-      requestNotifications: async () => 'granted',
-    },
-    biometrics: null,
-    PinMap: null,
     ...deviceOverrides,
-  };
+  });
   return { server, socket, device, signUp, owner: await signUp() };
 };
