@@ -1,14 +1,17 @@
 // Queues background tasks in the caller's transaction.
 import sql from 'sql-template-tag';
 
-/** A queued task with the same `jobKey` is replaced. The task runs scoped to the context's company. */
+/**
+ * The task runs scoped to the context's company. A queued task with the same `jobKey` is replaced.
+ * Tasks with the same `queueName` run one at a time, across all servers.
+ */
 export const queueTask = (
   { db, company },
   name,
   payload,
-  { runAt = null, jobKey = null, maxAttempts = 25 } = {},
+  { runAt = null, jobKey = null, queueName = null, maxAttempts = 25 } = {},
 ) =>
   db.execute(sql`
     SELECT graphile_worker.add_job(
       ${name}, ${JSON.stringify({ companyId: company?.id, ...payload })}::json,
-      run_at => ${runAt}, job_key => ${jobKey}, max_attempts => ${maxAttempts})`);
+      run_at => ${runAt}, job_key => ${jobKey}, queue_name => ${queueName}, max_attempts => ${maxAttempts})`);

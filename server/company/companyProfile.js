@@ -1,11 +1,11 @@
 // Editing the company profile and its logo.
-import sharp from 'sharp';
 import { companyProfileSchema } from '../../domain/company.js';
 import { pricingDefaultFields } from '../../domain/priceBook.js';
 import { InputError, validatePatch } from '../../domain/validation.js';
 import { getRecord, lockRecord } from '../access/records.js';
 import { updateRow } from '../database/rows.js';
 import { deleteFiles, saveFile } from '../files/fileStore.js';
+import { loadSharp } from '../photos/loadSharp.js';
 import companyCollection from './companyCollection.js';
 
 const companySchema = companyProfileSchema.shape(pricingDefaultFields);
@@ -24,10 +24,11 @@ export const updateCompanyProfile = async (context, input) => {
 };
 
 /** `photo` comes from processPhoto. Resolves to a PNG without the picture's blank margins. */
-export const renderLogo = photo => {
+export const renderLogo = async photo => {
   if (Math.min(photo.width, photo.height) < MIN_LOGO_EDGE) {
     throw new InputError({ file: 'That picture is too small for a logo.' });
   }
+  const sharp = await loadSharp();
   return sharp(photo.full)
     .trim({ background: 'white' })
     .resize(MAX_LOGO_EDGE, MAX_LOGO_EDGE, {

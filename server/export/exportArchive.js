@@ -1,7 +1,6 @@
 // Streams everything a company has as a ZIP, one entry at a time, at the speed of the download.
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { ZipArchive } from 'archiver';
 import kebabCase from 'lodash-es/kebabCase.js';
 import sumBy from 'lodash-es/sumBy.js';
 import { readFile } from '../files/fileStore.js';
@@ -54,7 +53,9 @@ const appendEntries = async (context, archive, signal) => {
 };
 
 /** A failure destroys the stream, so a partial archive never looks like a finished download. */
-export const createExportStream = context => {
+export const createExportStream = async context => {
+  // archiver takes over 0.1 s to load, and exports are rare.
+  const { ZipArchive } = await import('archiver');
   const archive = new ZipArchive();
   const abortController = new AbortController();
   archive.on('close', () => abortController.abort());

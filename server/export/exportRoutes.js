@@ -12,7 +12,7 @@ const sendExport = async (context, request, reply) => {
       'content-disposition',
       `attachment; filename="${buildExportFilename(company, now)}"`,
     )
-    .send(createExportStream(context));
+    .send(await createExportStream(context));
 };
 
 export default async api => {

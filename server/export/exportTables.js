@@ -20,7 +20,7 @@ const INTERNAL_TABLES = [
   'document_counters',
   'files',
   'idempotency_keys',
-  'import_rows',
+  'import_batches',
   'intake_contacts',
   'mailed_codes',
   'notifications',
@@ -28,6 +28,7 @@ const INTERNAL_TABLES = [
   'record_changes',
   'recovery_codes',
   'sessions',
+  'skipped_import_rows',
   'unread_messages',
 ];
 const INTERNAL_COLUMN_PATTERN = /^company_id$|search_text$|_hash$|_secret$/;

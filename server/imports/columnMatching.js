@@ -1,6 +1,7 @@
 // Finds a contact sheet's header row, and matches its columns to import fields.
 import maxBy from 'lodash-es/maxBy.js';
 import { normalizePhone } from '../../domain/phones.js';
+import { InputError } from '../../domain/validation.js';
 
 const MAX_TITLE_ROWS = 25;
 const ADDRESS_PREFIX =
@@ -52,6 +53,20 @@ export const matchColumn = header => {
       PATTERNS_BY_FIELD[field].test(normalizedHeader),
     ) ?? 'extra'
   );
+};
+
+/** Returns `columns` with a `field` each: the one in `mapping`, or else the header's match. */
+export const applyMapping = (columns, mapping) => {
+  if (mapping && mapping.length !== columns.length) {
+    throw new InputError({
+      mapping: `Mapping must have a field for each of the ${columns.length} columns.`,
+    });
+  }
+  return columns.map(({ header, sample }, index) => ({
+    header,
+    field: mapping?.[index] ?? matchColumn(header),
+    sample,
+  }));
 };
 
 /** Returns the address that a column is part of, such as 'billing' or 'service', or null when it is not an address column. */

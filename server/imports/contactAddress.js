@@ -3,6 +3,8 @@ import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import uniq from 'lodash-es/uniq.js';
 
+const isStreet = cell => cell.field === 'street';
+
 const formatAddress = cells => {
   const joinValues = field =>
     uniq(
@@ -18,32 +20,26 @@ const formatAddress = cells => {
     joinValues('city'),
     `${joinValues('state')} ${zip}`,
   ]
-    .flatMap(text => text.split('\n'))
-    .map(line => line.trim().replace(/\s+/g, ' '))
+    .join('\n')
+    .split('\n')
+    .map(line => line.trim())
     .filter(Boolean)
-    .join(', ');
+    .join(', ')
+    .replace(/\s+/g, ' ');
 };
 
-// The roof's address comes before one that only receives bills.
-export const readAddress = cells => {
-  const groups = Object.values(
-    groupBy(
-      cells.filter(cell => cell.addressGroup !== null),
-      'addressGroup',
-    ),
-  );
-  const hasStreet = group => group.some(cell => cell.field === 'street');
-  const addresses =
-    groups.filter(hasStreet).length > 1 ? groups : [groups.flat()];
-  const orderedAddresses = sortBy(addresses, [
-    group => !hasStreet(group),
-    group => /bill|mailing|business/.test(group[0]?.addressGroup),
+/** Returns the address, and appends the row's other addresses to `notes`. */
+export const readAddress = (cells, notes) => {
+  const streets = cells.filter(isStreet);
+  if (streets.every(cell => cell.addressGroup === streets[0].addressGroup)) {
+    return formatAddress(cells);
+  }
+  // The roof's address comes before one that only receives bills.
+  const groups = sortBy(Object.values(groupBy(cells, 'addressGroup')), [
+    group => !group.some(isStreet),
+    group => /bill|mailing|business/.test(group[0].addressGroup),
   ]);
-  const [value, ...otherAddresses] = new Set(
-    orderedAddresses.map(formatAddress),
-  );
-  return {
-    value,
-    notes: otherAddresses.map(address => `Other address: ${address}`),
-  };
+  const [address, ...otherAddresses] = new Set(groups.map(formatAddress));
+  notes.push(...otherAddresses.map(other => `Other address: ${other}`));
+  return address;
 };

@@ -4,7 +4,8 @@ import { normalizeSearchText } from '../../domain/search.js';
 
 const ANY = '*';
 
-const describeContact = ({ name, phone, email, address }) => ({
+/** Returns the form of a contact that the index takes. */
+export const identifyContact = ({ name, phone, email, address }) => ({
   name: normalizeSearchText(name),
   address: normalizeSearchText(address),
   channels: [phone, email].filter(Boolean),
@@ -35,8 +36,7 @@ export const createContactIndex = () => {
   };
 
   return {
-    addContact: (contact, value) => {
-      const { name, address, channels } = describeContact(contact);
+    addContact: ({ name, address, channels }, value) => {
       const entry = { address, channels, value };
       if (unindexedByName.has(name)) {
         unindexedByName.get(name).push(entry);
@@ -46,8 +46,7 @@ export const createContactIndex = () => {
     },
 
     /** Returns the value that the matching contact was added with. A blank address or channel matches any. */
-    findMatch: contact => {
-      const { name, address, channels } = describeContact(contact);
+    findMatch: ({ name, address, channels }) => {
       indexContacts(name);
       const keys = [
         ...combineKeys(name, channels, address ? [address, ''] : [ANY]),

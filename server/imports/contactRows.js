@@ -1,20 +1,29 @@
 // Converts a sheet row to a contact. A value that fits no field is kept in the notes.
-import mapValues from 'lodash-es/mapValues.js';
+import findKey from 'lodash-es/findKey.js';
+import groupBy from 'lodash-es/groupBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { normalizeEmail } from '../../domain/emails.js';
 import { normalizePhone } from '../../domain/phones.js';
 import { getAddressGroup, NAME_FIELDS } from './columnMatching.js';
 import { readAddress } from './contactAddress.js';
 
-const PHONE_SEPARATOR = /:::|[;,|\n]| \/ |(?<=\d{4})\/| or |\b[a-z]+\s*:/i;
-const EMAIL_SEPARATOR = /:::|mailto:|[;,|<>\s]/i;
+const PHONE_RULES = {
+  separator: /:::|[;,|\n]| \/ |(?<=\d{4})\/| or |\b[a-z]+\s*:/i,
+  normalize: normalizePhone,
+  // E.164 has no room for an extension.
+  isFullyKept: entry => !/[a-z#]/i.test(entry),
+};
+const EMAIL_RULES = {
+  separator: /:::|mailto:|[;,|<>\s]/i,
+  normalize: normalizeEmail,
+  isFullyKept: () => true,
+};
 const PLACEHOLDER_PATTERN = /^(#?n\/a|none|[-–—]+)$/i;
 const SOURCE_PATTERNS = {
   website: /web|online/i,
   referral: /refer|word of mouth/i,
   phone: /phone|call/i,
 };
-const COORDINATE_LIMITS = { lat: 90, lng: 180 };
 const MAX_LENGTHS = { name: 200, address: 300, issue: 5000, notes: 10000 };
 
 const formatNote = ({ header, value }) => `${header}: ${value}`;
@@ -22,7 +31,9 @@ const findValue = (cells, field) =>
   cells.find(cell => cell.field === field)?.value;
 const collapseSpaces = text => text.replace(/\s+/g, ' ');
 
-const readName = cells => {
+// Each reader below returns its field's value, and appends to `notes` what that value leaves out.
+
+const readName = (cells, notes) => {
   const firstAndLast = [
     findValue(cells, 'firstName'),
     findValue(cells, 'lastName'),
@@ -35,125 +46,109 @@ const readName = cells => {
       findValue(cells, 'companyName') ||
       '',
   );
-  const nameCells = cells.filter(({ field }) => NAME_FIELDS.includes(field));
-  return {
-    value: name,
-    notes: nameCells
+  notes.push(
+    ...cells
       .filter(cell => !name.includes(collapseSpaces(cell.value)))
       .map(formatNote),
-  };
+  );
+  return name;
 };
 
 /** The first valid entry becomes the value, and every other one a note. */
-const readFirstValid = (cells, { separator, normalize, isFullyKept }) => {
-  const entries = cells.flatMap(({ header, value }) =>
-    value
-      .split(separator)
-      .map(part => part.trim())
-      .filter(Boolean)
-      .map(part => ({ header, value: part, normalized: normalize(part) })),
-  );
-  const value = entries.find(entry => entry.normalized)?.normalized ?? null;
-  return {
-    value,
-    notes: entries
-      .filter(
-        entry => !value || entry.normalized !== value || !isFullyKept(entry),
-      )
-      .map(formatNote),
-  };
+const readFirstValid = (
+  cells,
+  notes,
+  { separator, normalize, isFullyKept },
+) => {
+  let firstValid = null;
+  for (const { header, value } of cells) {
+    const entries = value.split(separator).map(part => part.trim());
+    for (const entry of entries.filter(Boolean)) {
+      const normalized = normalize(entry);
+      firstValid ??= normalized;
+      if (!normalized || normalized !== firstValid || !isFullyKept(entry)) {
+        notes.push(formatNote({ header, value: entry }));
+      }
+    }
+  }
+  return firstValid;
 };
 
-const readPhone = cells =>
-  readFirstValid(
-    sortBy(
-      cells.filter(cell => cell.field === 'phone'),
-      cell => !/mobile|cell|main|primary/i.test(cell.header),
+/** The first cell becomes the value, unless `parse` returns null for it. */
+const readParsed = (cells, notes, parse) => {
+  const value = cells.length > 0 ? parse(cells[0].value) : null;
+  for (const cell of cells.slice(value === null ? 0 : 1)) {
+    notes.push(formatNote(cell));
+  }
+  return value;
+};
+
+const createCoordinateParser = limit => text =>
+  /^-?\d+(\.\d+)?$/.test(text) && Math.abs(text) <= limit ? Number(text) : null;
+const parseLatitude = createCoordinateParser(90);
+const parseLongitude = createCoordinateParser(180);
+
+const readSource = (cells, notes) => {
+  if (cells.length === 0) {
+    return 'manual';
+  }
+  notes.push(...cells.map(formatNote));
+  return (
+    findKey(SOURCE_PATTERNS, pattern => pattern.test(cells[0].value)) ??
+    'manual'
+  );
+};
+
+/** Returns `{ header, field, addressGroup, value }` for each of `columns` that has a value in `row`. */
+const listFilledCells = (row, columns = []) => {
+  const cells = [];
+  for (const { index, header, field, addressGroup } of columns) {
+    const value = row[index];
+    if (value && (field === 'extra' || !PLACEHOLDER_PATTERN.test(value))) {
+      cells.push({ header, field, addressGroup, value });
+    }
+  }
+  return cells;
+};
+
+/** Groups columns by field. All name columns form the group `name`, and all address columns `address`. */
+const groupColumns = sheetColumns => {
+  const columns = sheetColumns.map((column, index) => ({
+    index,
+    addressGroup: getAddressGroup(column),
+    ...column,
+  }));
+  const columnsByField = groupBy(columns, 'field');
+  return {
+    ...columnsByField,
+    name: columns.filter(({ field }) => NAME_FIELDS.includes(field)),
+    address: columns.filter(({ addressGroup }) => addressGroup !== null),
+    phone: sortBy(
+      columnsByField.phone,
+      ({ header }) => !/mobile|cell|main|primary/i.test(header),
     ),
-    // E.164 has no room for an extension.
-    {
-      separator: PHONE_SEPARATOR,
-      normalize: normalizePhone,
-      isFullyKept: entry => !/[a-z#]/i.test(entry.value),
-    },
-  );
-
-const readEmail = cells =>
-  readFirstValid(
-    cells.filter(cell => cell.field === 'email'),
-    {
-      separator: EMAIL_SEPARATOR,
-      normalize: normalizeEmail,
-      isFullyKept: () => true,
-    },
-  );
-
-/** Reads `field` with `parse`. Cells that do not become the value become notes. */
-const readParsed = (cells, field, parse) => {
-  const fieldCells = cells.filter(cell => cell.field === field);
-  const value = fieldCells.length > 0 ? parse(fieldCells[0].value) : null;
-  return {
-    value,
-    notes: fieldCells.slice(value === null ? 0 : 1).map(formatNote),
-  };
-};
-
-const readCoordinate = (cells, field) =>
-  readParsed(cells, field, text =>
-    /^-?\d+(\.\d+)?$/.test(text) && Math.abs(text) <= COORDINATE_LIMITS[field]
-      ? Number(text)
-      : null,
-  );
-
-const readSource = cells => {
-  const text = findValue(cells, 'source') ?? '';
-  const value =
-    Object.keys(SOURCE_PATTERNS).find(source =>
-      SOURCE_PATTERNS[source].test(text),
-    ) ?? 'manual';
-  return {
-    value,
-    notes: cells.filter(cell => cell.field === 'source').map(formatNote),
   };
 };
 
 /** Returns `readContact(row)`. `columns` are `{ header, field }`. */
 export const createContactReader = (columns, { kind, parseDate }) => {
-  const groupedColumns = columns.map(column => ({
-    ...column,
-    addressGroup: getAddressGroup(column),
-  }));
+  const groups = groupColumns(columns);
+  const parseIssue = text => (kind === 'leads' ? text : null);
   return row => {
-    const cells = groupedColumns
-      .map(({ header, field, addressGroup }, index) => ({
-        header,
-        field,
-        addressGroup,
-        value: row[index],
-      }))
-      .filter(
-        ({ field, value }) =>
-          value && (field === 'extra' || !PLACEHOLDER_PATTERN.test(value)),
-      );
-    const readings = {
-      name: readName(cells),
-      phone: readPhone(cells),
-      email: readEmail(cells),
-      address: readAddress(cells),
-      lat: readCoordinate(cells, 'lat'),
-      lng: readCoordinate(cells, 'lng'),
-      createdAt: readParsed(cells, 'createdAt', parseDate),
-      source: readSource(cells),
-      issue: readParsed(cells, 'issue', text =>
-        kind === 'leads' ? text : null,
-      ),
+    const listCells = group => listFilledCells(row, group);
+    const notes = listCells(groups.notes).map(cell => cell.value);
+    return {
+      name: readName(listCells(groups.name), notes),
+      phone: readFirstValid(listCells(groups.phone), notes, PHONE_RULES),
+      email: readFirstValid(listCells(groups.email), notes, EMAIL_RULES),
+      address: readAddress(listCells(groups.address), notes),
+      lat: readParsed(listCells(groups.lat), notes, parseLatitude),
+      lng: readParsed(listCells(groups.lng), notes, parseLongitude),
+      createdAt: readParsed(listCells(groups.createdAt), notes, parseDate),
+      source: readSource(listCells(groups.source), notes),
+      issue: readParsed(listCells(groups.issue), notes, parseIssue),
+      notes: [...notes, ...listCells(groups.extra).map(formatNote)].join('\n'),
     };
-    const notes = [
-      ...cells.filter(cell => cell.field === 'notes').map(cell => cell.value),
-      ...Object.values(readings).flatMap(reading => reading.notes),
-      ...cells.filter(cell => cell.field === 'extra').map(formatNote),
-    ];
-    return { ...mapValues(readings, 'value'), notes: notes.join('\n') };
   };
 };
 

@@ -1,14 +1,7 @@
 import sql from 'sql-template-tag';
 import { whereOwner } from '../access/visibility.js';
 
-const PREVIEW_ROW_COUNT = 10;
-
-const selectFirstRows = (expression, condition) => sql`
-  SELECT coalesce(jsonb_agg(value), '[]') FROM (
-    SELECT ${expression} AS value FROM import_rows
-    WHERE company_id = t.company_id AND import_id = t.id AND ${condition}
-    ORDER BY row_number LIMIT ${PREVIEW_ROW_COUNT}
-  ) first_rows`;
+export const PREVIEW_ROW_COUNT = 10;
 
 export default {
   name: 'imports',
@@ -24,6 +17,7 @@ export default {
     'status',
     'columns',
     'ambiguousDate',
+    'previewContacts',
     'rowCount',
     'skippedCount',
     'importedCount',
@@ -31,14 +25,12 @@ export default {
     'createdAt',
   ],
   computeFields: () => ({
-    previewContacts: selectFirstRows(
-      sql`contact`,
-      sql`t.status = 'draft' AND problem IS NULL`,
-    ),
-    skippedRows: selectFirstRows(
-      sql`jsonb_build_object('rowNumber', row_number, 'name', contact->'name', 'reason', problem)`,
-      sql`t.skipped_count > 0 AND problem IS NOT NULL`,
-    ),
+    skippedRows: sql`
+      SELECT coalesce(jsonb_agg(first_rows), '[]') FROM (
+        SELECT row_number AS "rowNumber", name, problem AS reason FROM skipped_import_rows
+        WHERE company_id = t.company_id AND import_id = t.id
+        ORDER BY row_number LIMIT ${PREVIEW_ROW_COUNT}
+      ) first_rows`,
   }),
   whereVisible: whereOwner,
   defineWorkingSet: () => ({ orderBy: sql`t.created_at DESC`, limit: 10 }),

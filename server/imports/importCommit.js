@@ -1,101 +1,92 @@
 // Turns staged rows into records, one transaction per batch, so that progress shows and a restart resumes.
-import pick from 'lodash-es/pick.js';
-import sql from 'sql-template-tag';
-import { buildSearchText } from '../../domain/search.js';
-import { clampToPast } from '../../domain/time.js';
+// A company's imports run one after another, so two imports of one file cannot both find a contact missing.
+import partition from 'lodash-es/partition.js';
+import times from 'lodash-es/times.js';
+import sql, { raw } from 'sql-template-tag';
 import { InputError } from '../../domain/validation.js';
 import { getRecord, lockRecord } from '../access/records.js';
 import { queueTask } from '../background/queue.js';
 import { runInTransaction } from '../database/database.js';
-import {
-  acquireLock,
-  insertRows,
-  lockRow,
-  updateRow,
-} from '../database/rows.js';
-import { deleteFiles } from '../files/fileStore.js';
-import { deriveLeadColumns } from '../leads/leadQueries.js';
+import { acquireLock, insertRows, updateRow } from '../database/rows.js';
+import { markExistingContacts } from './existingContacts.js';
 import importCollection from './importCollection.js';
-import { IMPORT_BATCH_SIZE } from './importDrafts.js';
 import {
-  markExistingContacts,
-  saveRowResults,
-  selectPendingRows,
+  completeBatch,
+  hasRunningImport,
+  insertSkippedRows,
+  listPendingBatchNumbers,
+  lockPendingBatch,
 } from './importQueries.js';
+import { buildImportedRecord } from './importRecords.js';
+import { unpackRows } from './rowBatches.js';
 
-const buildCustomerRow = ({ company, now }, { recordId, contact }) => {
-  const hasPin = contact.lat !== null && contact.lng !== null;
-  return {
-    ...pick(contact, ['name', 'phone', 'email', 'address', 'notes']),
-    companyId: company.id,
-    id: recordId,
-    lat: hasPin ? contact.lat : null,
-    lng: hasPin ? contact.lng : null,
-    searchText: buildSearchText(contact),
-    createdAt: clampToPast(contact.createdAt, now),
-  };
-};
+// Most of a batch's time is index maintenance, which one connection does on one core.
+const CONCURRENT_BATCH_COUNT = 3;
 
-const buildLeadRow = (context, row, { leadStatus, assigneeId }) => {
-  const lead = {
-    ...buildCustomerRow(context, row),
-    source: row.contact.source,
-    issue: row.contact.issue ?? '',
-    status: leadStatus,
-    lostReason: leadStatus === 'lost' ? 'Imported as lost' : null,
-    assigneeId,
-    readAt: context.now,
-  };
-  return { ...lead, ...deriveLeadColumns(lead, context.now) };
-};
-
-const ROW_BUILDERS = { customers: buildCustomerRow, leads: buildLeadRow };
-
-/** Resolves to true when rows remain. */
-const importNextBatch = async (context, importId) => {
-  // Two imports of one file must not both find a contact missing.
-  await acquireLock(context.db, `import:${context.company.id}`);
-  const contactImport = await lockRow(context, 'imports', importId);
-  const { kind, importedCount, skippedCount } = contactImport;
-  const pendingRows = await selectPendingRows(
+const importBatch = async (context, contactImport, batchNumber) => {
+  const { id, kind } = contactImport;
+  const batch = await lockPendingBatch(context, id, batchNumber);
+  if (!batch) {
+    return;
+  }
+  const newRowNumbers = new Set(batch.newRowNumbers);
+  // Contacts can have been added since the preview.
+  const rows = await markExistingContacts(
     context,
-    contactImport,
-    IMPORT_BATCH_SIZE,
+    kind,
+    unpackRows(batch.packedRows).filter(row =>
+      newRowNumbers.has(row.rowNumber),
+    ),
   );
-  if (pendingRows.length > 0) {
-    const rows = await markExistingContacts(context, kind, pendingRows);
-    const newRows = rows.filter(row => !row.problem);
-    await insertRows(
-      context.db,
-      kind,
-      newRows.map(row => ROW_BUILDERS[kind](context, row, contactImport)),
-    );
-    await saveRowResults(context, importId, rows);
-    await updateRow(context, 'imports', importId, {
-      lastImportedRow: rows.at(-1).rowNumber,
-      importedCount: importedCount + newRows.length,
-      skippedCount: skippedCount + rows.length - newRows.length,
-    });
-  }
-  const hasMoreRows = pendingRows.length === IMPORT_BATCH_SIZE;
-  if (!hasMoreRows && contactImport.status === 'running') {
-    await updateRow(context, 'imports', importId, { status: 'done' });
-  }
-  return hasMoreRows;
+  const [skippedRows, newRows] = partition(rows, 'problem');
+  const records = newRows.map(row =>
+    buildImportedRecord(context, row.contact, contactImport),
+  );
+  await insertRows(context.db, kind, records);
+  await insertSkippedRows(context, id, skippedRows);
+  await completeBatch(context, id, {
+    batchNumber,
+    recordIds: records.map(record => record.id),
+    skippedCount: skippedRows.length,
+  });
 };
 
 export const importRemainingBatches = async (taskContext, { importId }) => {
-  let hasMoreRows = true;
-  while (hasMoreRows) {
-    hasMoreRows = await runInTransaction(taskContext, context =>
-      importNextBatch(context, importId),
-    );
+  const contactImport = await getRecord(
+    taskContext,
+    importCollection,
+    importId,
+  );
+  if (contactImport.status !== 'running') {
+    return;
   }
+  const batchNumbers = await listPendingBatchNumbers(taskContext, importId);
+  const importBatches = async () => {
+    while (batchNumbers.length > 0) {
+      const batchNumber = batchNumbers.shift();
+      await runInTransaction(taskContext, context =>
+        importBatch(context, contactImport, batchNumber),
+      );
+    }
+  };
+  // The next import starts when this task ends, so it must not end while a batch is in progress.
+  const results = await Promise.allSettled(
+    times(CONCURRENT_BATCH_COUNT, importBatches),
+  );
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+  await runInTransaction(taskContext, context =>
+    updateRow(context, 'imports', importId, { status: 'done' }),
+  );
   // Until autovacuum notices the new rows, lists would be planned for the company's former size.
-  await taskContext.db.execute(sql`ANALYZE (SKIP_LOCKED) leads, customers`);
+  await taskContext.db.execute(
+    sql`ANALYZE (SKIP_LOCKED) ${raw(contactImport.kind)}`,
+  );
 };
 
-/** Imports the first batch at once, and the rest in the background. */
+/** Imports a single batch at once, and a larger sheet in the background. */
 export const commitImport = async (context, importId) => {
   const draft = await lockRecord(context, importCollection, importId);
   if (draft.status !== 'draft') {
@@ -106,14 +97,22 @@ export const commitImport = async (context, importId) => {
       dateOrder: `Dates like ${draft.ambiguousDate} can be read two ways. Choose month first or day first.`,
     });
   }
-  const { fileId } = await lockRow(context, 'imports', draft.id);
-  await updateRow(context, 'imports', draft.id, {
-    status: 'running',
-    fileId: null,
-  });
-  await deleteFiles(context, [fileId]);
-  if (await importNextBatch(context, draft.id)) {
-    await queueTask(context, 'importRemainingBatches', { importId: draft.id });
+  await acquireLock(context.db, `import:${context.company.id}`);
+  const batchNumbers = await listPendingBatchNumbers(context, draft.id);
+  const isQueued = batchNumbers.length > 1 || (await hasRunningImport(context));
+  if (isQueued) {
+    await queueTask(
+      context,
+      'importRemainingBatches',
+      { importId: draft.id },
+      { queueName: 'imports' },
+    );
+  } else {
+    await importBatch(context, draft, batchNumbers[0]);
   }
+  await updateRow(context, 'imports', draft.id, {
+    status: isQueued ? 'running' : 'done',
+    previewContacts: [],
+  });
   return getRecord(context, importCollection, draft.id);
 };

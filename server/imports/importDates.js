@@ -1,5 +1,7 @@
 // Reads the dates of a contact sheet.
+import memoize from 'lodash-es/memoize.js';
 import moment from 'moment-timezone';
+import { MINUTE_MS } from '../../domain/time.js';
 
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})[/.-](\d{1,2})[/.-]\d{2}/;
 // The date, then optionally a time and a zone. A zone abbreviation such as CST is ignored.
@@ -51,25 +53,43 @@ const simplifyDate = text =>
 
 const describeShape = text => text.replace(/[a-z]+/gi, 'a').replace(/\d/g, '0');
 
-/** Returns `parseDate(text)`, which yields an ISO instant or null. A date without a zone is in `timeZone`. */
-export const createDateParser = (dateOrder, timeZone) => text => {
-  const [, dateText, timeText = '0:00', offset, utcName] =
-    DATE_TIME_PATTERN.exec(text.slice(0, 64).replace(/\s+/g, ' '));
-  const simplifiedText = simplifyDate(dateText);
+/** Returns the timestamp of the date's midnight in UTC, or null. */
+const parseDay = (text, dateOrder) => {
+  const simplifiedText = simplifyDate(text);
   const format = getFormat(describeShape(simplifiedText), dateOrder);
-  if (!format) {
-    return null;
-  }
-  const date = moment.utc(simplifiedText, format, true);
-  const time = moment.utc(timeText, 'h:m:s a');
-  if (!date.isValid() || !time.isValid() || date.year() < MIN_YEAR) {
-    return null;
-  }
-  const zoneSuffix = utcName ? 'Z' : (offset ?? '');
-  return moment
-    .tz(
-      `${date.format('YYYY-MM-DD')}T${time.format('HH:mm:ss')}${zoneSuffix}`,
-      timeZone,
-    )
-    .toISOString();
+  const date = format && moment.utc(simplifiedText, format, true);
+  return date?.isValid() && date.year() >= MIN_YEAR ? date.valueOf() : null;
+};
+
+/** Returns the milliseconds since midnight, or null. */
+const parseTimeOfDay = text => {
+  const time = moment.utc(`1970 ${text}`, 'YYYY h:m:s a');
+  return time.isValid() ? time.valueOf() : null;
+};
+
+const parseOffsetMinutes = text => moment.utc().utcOffset(text).utcOffset();
+
+/** Returns `parseDate(text)`, which yields an ISO instant or null. A date without a zone is in `timeZone`. */
+export const createDateParser = (dateOrder, timeZone) => {
+  // The parts repeat far more often than whole timestamps do, and parsing one takes as long as the rest of a row.
+  const getDay = memoize(text => parseDay(text, dateOrder));
+  const getTimeOfDay = memoize(parseTimeOfDay);
+  const getOffsetMinutes = memoize(parseOffsetMinutes);
+  const zone = moment.tz.zone(timeZone);
+  return text => {
+    const [, dateText, timeText = '0:00', offset, utcName] =
+      DATE_TIME_PATTERN.exec(text.slice(0, 64).replace(/\s+/g, ' '));
+    const day = getDay(dateText);
+    const timeOfDay = getTimeOfDay(timeText);
+    if (day === null || timeOfDay === null) {
+      return null;
+    }
+    const wallClockTime = day + timeOfDay;
+    const offsetText = utcName ? 'Z' : offset;
+    // A zone's offsets are positive west of UTC.
+    const offsetMinutes = offsetText
+      ? getOffsetMinutes(offsetText)
+      : -zone.parse(wallClockTime);
+    return new Date(wallClockTime - offsetMinutes * MINUTE_MS).toISOString();
+  };
 };

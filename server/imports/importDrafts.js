@@ -1,6 +1,6 @@
 // Uploading a file and correcting its settings. Both stage every row, so the preview's counts are exact.
-import { gunzipSync } from 'node:zlib';
-import Piscina from 'piscina';
+import partition from 'lodash-es/partition.js';
+import sumBy from 'lodash-es/sumBy.js';
 import sql from 'sql-template-tag';
 import { importSettingsSchema } from '../../domain/imports.js';
 import {
@@ -9,57 +9,69 @@ import {
   validatePatch,
 } from '../../domain/validation.js';
 import { getRecord, lockRecord } from '../access/records.js';
-import { insertRow, insertRows, lockRow, updateRow } from '../database/rows.js';
-import { deleteFiles, readFile, saveFile } from '../files/fileStore.js';
+import { insertRow, lockRow, updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { getActiveUser } from '../team/userQueries.js';
-import importCollection from './importCollection.js';
-import { markExistingContacts, whereImport } from './importQueries.js';
+import { applyMapping } from './columnMatching.js';
+import { markExistingContacts } from './existingContacts.js';
+import importCollection, { PREVIEW_ROW_COUNT } from './importCollection.js';
+import {
+  insertBatch,
+  insertSkippedRows,
+  removeStagedRows,
+} from './importQueries.js';
+import { planImportOnWorker, readSpreadsheetOnWorker } from './workerPools.js';
+import { unpackRows } from './rowBatches.js';
 
-export const IMPORT_BATCH_SIZE = 1000;
 const PLAN_SETTINGS = ['kind', 'mapping', 'dateOrder'];
 
-const planWorkers = new Piscina({
-  filename: new URL('./planWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 500,
-  resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 8 },
-});
-
-const stageRows = async (context, draft, content) => {
-  const { invalidFields, packedBatches, ...plan } = await planWorkers.run({
-    content,
-    filename: draft.filename,
-    settings: { ...draft, timeZone: context.company.timeZone },
-    batchSize: IMPORT_BATCH_SIZE,
-  });
-  if (invalidFields) {
-    throw new InputError(invalidFields);
-  }
-  await context.db.execute(
-    sql`DELETE FROM import_rows WHERE ${whereImport(context, draft.id)}`,
+/** Resolves to `{ rowCount, skippedCount, previewContacts }`. */
+const stageBatch = async (context, { id, kind }, batchNumber, packedRows) => {
+  const rows = await markExistingContacts(
+    context,
+    kind,
+    unpackRows(packedRows),
   );
-  const counts = { rowCount: 0, skippedCount: 0 };
-  for (const packedBatch of packedBatches) {
-    const rows = await markExistingContacts(
-      context,
-      draft.kind,
-      JSON.parse(gunzipSync(packedBatch)),
-    );
-    await insertRows(
-      context.db,
-      'import_rows',
-      rows.map(row => ({
-        ...row,
-        companyId: context.company.id,
-        importId: draft.id,
-      })),
-    );
-    counts.rowCount += rows.length;
-    counts.skippedCount += rows.filter(row => row.problem).length;
-  }
-  await updateRow(context, 'imports', draft.id, { ...plan, ...counts });
+  const [skippedRows, newRows] = partition(rows, 'problem');
+  const newRowNumbers = newRows.map(row => row.rowNumber);
+  await Promise.all([
+    insertBatch(context, id, { batchNumber, packedRows, newRowNumbers }),
+    insertSkippedRows(context, id, skippedRows),
+  ]);
+  return {
+    rowCount: rows.length,
+    skippedCount: skippedRows.length,
+    previewContacts: newRows
+      .slice(0, PREVIEW_ROW_COUNT)
+      .map(row => row.contact),
+  };
+};
+
+const stageSheet = async (context, draft, sheet) => {
+  const { id, kind, mapping, dateOrder } = draft;
+  const columns = applyMapping(sheet.columns, mapping);
+  const batches = [];
+  const { ambiguousDate } = await planImportOnWorker(
+    context,
+    {
+      sheet: { ...sheet, columns },
+      settings: { kind, dateOrder, timeZone: context.company.timeZone },
+    },
+    async packedRows => {
+      batches.push(
+        await stageBatch(context, draft, batches.length, packedRows),
+      );
+    },
+  );
+  await updateRow(context, 'imports', id, {
+    columns,
+    ambiguousDate,
+    rowCount: sumBy(batches, 'rowCount'),
+    skippedCount: sumBy(batches, 'skippedCount'),
+    previewContacts: batches
+      .flatMap(batch => batch.previewContacts)
+      .slice(0, PREVIEW_ROW_COUNT),
+  });
 };
 
 const lockDraft = async (context, importId) => {
@@ -77,25 +89,30 @@ const lockDraft = async (context, importId) => {
 const assertAssignee = (context, { assigneeId }) =>
   assigneeId && getActiveUser(context, assigneeId, 'assigneeId');
 
-export const createImport = async (context, fields, file) => {
+/** Resolves to `{ settings, filename, sheet }`. Call it before opening a transaction. */
+export const readImportUpload = async (context, fields, file) => {
   const settings = validateInput(importSettingsSchema, fields);
   if (!file?.content.length) {
     throw new InputError({
       file: 'Choose a CSV or XLSX file that has rows in it.',
     });
   }
+  return {
+    settings,
+    filename: file.filename.slice(-200).toWellFormed(),
+    sheet: await readSpreadsheetOnWorker(context, file),
+  };
+};
+
+export const createImport = async (context, { settings, filename, sheet }) => {
   await assertAssignee(context, settings);
   const draft = await insertRow(context.db, 'imports', {
     ...settings,
     companyId: context.company.id,
-    filename: file.filename.slice(-200),
-    fileId: await saveFile(context, {
-      contentType: 'application/octet-stream',
-      content: file.content,
-    }),
+    filename,
     createdAt: context.now,
   });
-  await stageRows(context, draft, file.content);
+  await stageSheet(context, draft, sheet);
   return getRecord(context, importCollection, draft.id);
 };
 
@@ -105,10 +122,13 @@ export const updateImport = async (context, importId, input) => {
   await assertAssignee(context, changes);
   await updateRow(context, 'imports', draft.id, changes);
   if (PLAN_SETTINGS.some(setting => setting in changes)) {
-    await stageRows(
+    await stageSheet(
       context,
       { ...draft, ...changes },
-      (await readFile(context, draft.fileId)).content,
+      {
+        columns: draft.columns,
+        packedBatches: await removeStagedRows(context, draft.id),
+      },
     );
   }
   return getRecord(context, importCollection, draft.id);
@@ -119,5 +139,4 @@ export const deleteImportDraft = async (context, importId) => {
   await context.db.execute(
     sql`DELETE FROM imports WHERE company_id = ${context.company.id} AND id = ${draft.id}`,
   );
-  await deleteFiles(context, [draft.fileId]);
 };

@@ -1,50 +1,89 @@
-// SQL for an import's staged rows.
-import sql, { raw } from 'sql-template-tag';
-import { createContactIndex } from './contactIndex.js';
+// SQL for an import's batches and skipped rows.
+import sql from 'sql-template-tag';
+import { insertRows } from '../database/rows.js';
+
+// Small enough that formatting one page does not delay other requests.
+const DOWNLOAD_PAGE_SIZE = 500;
 
 export const whereImport = ({ company }, importId) =>
   sql`company_id = ${company.id} AND import_id = ${importId}`;
 
-/** Returns `rows` with a problem set on each one whose contact is already among the company's `kind`. */
-export const markExistingContacts = async ({ db, company }, kind, rows) => {
-  const listValues = field =>
-    rows.map(row => row.contact[field]).filter(Boolean);
-  const selectMatches = (column, values) => sql`
-    SELECT name, phone, email, address FROM ${raw(kind)} WHERE company_id = ${company.id} AND ${column} = ANY(${values})`;
-  const existingContacts = await db.queryRows(sql`
-    ${selectMatches(sql`phone`, listValues('phone'))}
-    UNION ${selectMatches(sql`email`, listValues('email'))}
-    UNION ${selectMatches(
-      sql`lower(name)`,
-      listValues('name').map(name => name.toLowerCase()),
-    )}
-      AND lower(address) = ANY(${listValues('address').map(address => address.toLowerCase())})`);
-  const contactIndex = createContactIndex();
-  existingContacts.forEach(contact =>
-    contactIndex.addContact(contact, `Already in your ${kind}`),
+export const insertBatch = (
+  { db, company },
+  importId,
+  { batchNumber, packedRows, newRowNumbers },
+) =>
+  db.execute(sql`
+    INSERT INTO import_batches (company_id, import_id, batch_number, packed_rows, new_row_numbers)
+    VALUES (${company.id}, ${importId}, ${batchNumber}, ${packedRows}, ${newRowNumbers})`);
+
+export const insertSkippedRows = ({ db, company }, importId, rows) =>
+  insertRows(
+    db,
+    'skipped_import_rows',
+    rows.map(({ rowNumber, contact, problem, cells }) => ({
+      companyId: company.id,
+      importId,
+      rowNumber,
+      name: contact.name,
+      problem,
+      cells,
+    })),
   );
-  return rows.map(row => ({
-    ...row,
-    problem: row.problem ?? contactIndex.findMatch(row.contact) ?? null,
-  }));
+
+/** Deletes a draft's batches and skipped rows. Resolves to the packed batches, in order. */
+export const removeStagedRows = async (context, importId) => {
+  const batches = await context.db.queryRows(sql`
+    WITH skipped_rows AS (DELETE FROM skipped_import_rows WHERE ${whereImport(context, importId)}),
+      batches AS (DELETE FROM import_batches WHERE ${whereImport(context, importId)} RETURNING batch_number, packed_rows)
+    SELECT packed_rows FROM batches ORDER BY batch_number`);
+  return batches.map(batch => batch.packedRows);
 };
 
-export const selectPendingRows = (context, { id, lastImportedRow }, limit) =>
-  context.db.queryRows(sql`
-    SELECT row_number, record_id, contact FROM import_rows
-    WHERE ${whereImport(context, id)} AND row_number > ${lastImportedRow} AND problem IS NULL
-    ORDER BY row_number LIMIT ${limit}`);
+export const hasRunningImport = async ({ db, company }) =>
+  Boolean(
+    await db.queryRow(
+      sql`SELECT id FROM imports WHERE company_id = ${company.id} AND status = 'running' LIMIT 1`,
+    ),
+  );
 
-export const saveRowResults = (context, importId, rows) =>
+export const listPendingBatchNumbers = async (context, importId) => {
+  const batches = await context.db.queryRows(sql`
+    SELECT batch_number FROM import_batches
+    WHERE ${whereImport(context, importId)} AND record_ids IS NULL ORDER BY batch_number`);
+  return batches.map(batch => batch.batchNumber);
+};
+
+/** Resolves to null when the batch has been imported. */
+export const lockPendingBatch = (context, importId, batchNumber) =>
+  context.db.queryRow(sql`
+    SELECT packed_rows, new_row_numbers FROM import_batches
+    WHERE ${whereImport(context, importId)} AND batch_number = ${batchNumber} AND record_ids IS NULL FOR UPDATE`);
+
+export const completeBatch = (
+  context,
+  importId,
+  { batchNumber, recordIds, skippedCount },
+) =>
   context.db.execute(sql`
-    UPDATE import_rows SET problem = result.problem,
-      cells = CASE WHEN result.problem IS NOT NULL THEN cells END,
-      contact = CASE WHEN result.problem IS NOT NULL THEN contact END
-    FROM unnest(${rows.map(row => row.rowNumber)}::integer[], ${rows.map(row => row.problem)}::text[]) AS result (row_number, problem)
-    WHERE ${whereImport(context, importId)} AND import_rows.row_number = result.row_number
-      AND import_rows.row_number BETWEEN ${rows[0].rowNumber} AND ${rows.at(-1).rowNumber}`);
+    WITH batch AS (
+      UPDATE import_batches SET packed_rows = NULL, new_row_numbers = NULL, record_ids = ${recordIds}
+      WHERE ${whereImport(context, importId)} AND batch_number = ${batchNumber})
+    UPDATE imports SET imported_count = imported_count + ${recordIds.length}, skipped_count = skipped_count + ${skippedCount}
+    WHERE company_id = ${context.company.id} AND id = ${importId}`);
 
-export const selectSkippedRows = (context, importId) =>
-  context.db.queryRows(sql`
-    SELECT row_number, problem, cells FROM import_rows
-    WHERE ${whereImport(context, importId)} AND problem IS NOT NULL ORDER BY row_number`);
+/** Yields pages of `[rowNumber, problem, ...cells]`. */
+export async function* generateSkippedRows(context, importId) {
+  let rows = [];
+  do {
+    rows = await context.db.queryRows(sql`
+      SELECT row_number, problem, cells FROM skipped_import_rows
+      WHERE ${whereImport(context, importId)} AND row_number > ${rows.at(-1)?.rowNumber ?? 0}
+      ORDER BY row_number LIMIT ${DOWNLOAD_PAGE_SIZE}`);
+    yield rows.map(({ rowNumber, problem, cells }) => [
+      rowNumber,
+      problem,
+      ...cells,
+    ]);
+  } while (rows.length === DOWNLOAD_PAGE_SIZE);
+}

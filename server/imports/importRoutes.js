@@ -3,6 +3,7 @@ import { listRecordPage } from '../access/paging.js';
 import { getRecord } from '../access/records.js';
 import { sendCsv } from '../http/csvResponses.js';
 import {
+  createRequestContext,
   handleCreate,
   handleRead,
   handleWrite,
@@ -14,9 +15,10 @@ import { commitImport } from './importCommit.js';
 import {
   createImport,
   deleteImportDraft,
+  readImportUpload,
   updateImport,
 } from './importDrafts.js';
-import { selectSkippedRows } from './importQueries.js';
+import { generateSkippedRows } from './importQueries.js';
 import { undoImport } from './importUndo.js';
 
 const uploadImport = async (request, reply) => {
@@ -27,15 +29,16 @@ const uploadImport = async (request, reply) => {
   if (fileError) {
     throw fileError;
   }
-  return handleCreate(context => createImport(context, fields, files[0]))(
-    request,
-    reply,
+  const upload = await readImportUpload(
+    createRequestContext(request),
+    fields,
+    files[0],
   );
+  return handleCreate(context => createImport(context, upload))(request, reply);
 };
 
 const sendSkippedRows = async (context, { params }, reply) => {
   const { id, columns } = await getRecord(context, importCollection, params.id);
-  const rows = await selectSkippedRows(context, id);
   return sendCsv(reply, {
     filename: 'rows-left-out.csv',
     header: [
@@ -43,13 +46,7 @@ const sendSkippedRows = async (context, { params }, reply) => {
       'Why it was left out',
       ...columns.map(column => column.header),
     ],
-    rowBatches: [
-      rows.map(({ rowNumber, problem, cells }) => [
-        rowNumber,
-        problem,
-        ...cells,
-      ]),
-    ],
+    rowBatches: generateSkippedRows(context, id),
   });
 };
 

@@ -20,7 +20,7 @@ const deleteUntouchedRecords = async (context, { id, kind }) => {
     { tableName: 'activities', columnName: 'entity_id' },
   ];
   const whereImported = sql`t.company_id = ${company.id}
-    AND t.id = ANY(ARRAY(SELECT record_id FROM import_rows WHERE ${whereImport(context, id)} AND problem IS NULL))`;
+    AND t.id = ANY(ARRAY(SELECT unnest(record_ids) FROM import_batches WHERE ${whereImport(context, id)}))`;
   // Locked first, so that the delete sees any edit that was in progress.
   await db.execute(
     sql`SELECT count(*) FROM (SELECT FROM ${raw(kind)} t WHERE ${whereImported} FOR UPDATE) locked_rows`,

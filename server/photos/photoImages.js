@@ -1,7 +1,7 @@
 // Decodes, resizes and draws on images. sharp works on libuv's thread pool and writes no metadata.
-import sharp from 'sharp';
 import { buildAnnotationSvg } from '../../domain/photoAnnotations.js';
 import { HttpError } from '../http/errors.js';
+import { loadSharp } from './loadSharp.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 // A baseline JPEG is shrunk as it is read. Other images may be decoded whole, in memory.
@@ -11,13 +11,11 @@ const FULL_SIZE = { maxEdge: 2048, quality: 82 };
 const PRINT_SIZE = { maxEdge: 900, quality: 74 };
 const THUMBNAIL_SIZE = { maxEdge: 480, quality: 70 };
 
-// No image is decoded twice, so libvips' operation cache would only hold memory.
-sharp.cache(false);
-
 const createUnreadableError = message =>
   new HttpError(400, 'invalid_photo', message);
 
 const assertSupportedImage = async content => {
+  const sharp = await loadSharp();
   const metadata =
     content.length > 0
       ? await sharp(content, { limitInputPixels: false })
@@ -47,13 +45,15 @@ const assertSupportedImage = async content => {
   }
 };
 
-const encodeJpeg = (content, { maxEdge, quality }) =>
+const encodeJpeg = async (content, { maxEdge, quality }) => {
+  const sharp = await loadSharp();
   // Some phones write JPEGs that raise harmless decoder warnings, which sharp rejects by default.
-  sharp(content, { failOn: 'error', autoOrient: true })
+  return sharp(content, { failOn: 'error', autoOrient: true })
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });
+};
 
 /**
  * Resolves to `{ width, height, full, print, thumbnail }`: upright JPEGs with no metadata.
@@ -85,6 +85,7 @@ export const drawAnnotations = async (jpeg, annotations) => {
   if (annotations.length === 0) {
     return jpeg;
   }
+  const sharp = await loadSharp();
   const { width, height } = await sharp(jpeg).metadata();
   return sharp(jpeg)
     .composite([

@@ -4,23 +4,32 @@ import { test } from 'node:test';
 import { ZipArchive } from 'archiver';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import moment from 'moment';
+import moment from 'moment-timezone';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
-import { matchColumn } from '../../server/imports/columnMatching.js';
+import {
+  applyMapping,
+  matchColumn,
+} from '../../server/imports/columnMatching.js';
+import { CSV_CHUNK_BYTES } from '../../server/imports/csvRows.js';
 import { createDateParser } from '../../server/imports/importDates.js';
 import { planImport } from '../../server/imports/importPlan.js';
+import { unpackRows } from '../../server/imports/rowBatches.js';
 import { readSpreadsheet } from '../../server/imports/spreadsheet.js';
 import { readContactFixture } from '../support/imports.js';
 
 const planFile = async (content, filename = 'contacts.csv') => {
-  const plan = planImport(
-    await readSpreadsheet(Buffer.from(content), filename),
+  const sheet = await readSpreadsheet(Buffer.from(content), filename);
+  const columns = applyMapping(sheet.columns, null);
+  const rows = [];
+  const { ambiguousDate } = planImport(
+    { ...sheet, columns },
     { kind: 'customers', timeZone: 'America/Chicago' },
+    packedRows => rows.push(...unpackRows(packedRows)),
   );
-  const rows = [...plan.rows];
   return {
-    ...plan,
+    columns,
+    ambiguousDate,
     contacts: rows.filter(row => !row.problem).map(row => row.contact),
     problems: rows.map(row => row.problem).filter(Boolean),
   };
@@ -301,11 +310,8 @@ test('a single accent is read correctly wherever it is in the file', async () =>
       fc.constantFrom(0, 3, 10000),
       async (encoding, row, rowCount) => {
         const text = `Name,Address\n${row.repeat(rowCount)}Ana Peña,1 Oak St`;
-        const rows = await readSpreadsheet(
-          Buffer.from(iconv.encode(text, encoding)),
-          'contacts.csv',
-        );
-        assert.equal(rows.at(-1)[0], 'Ana Peña');
+        const plan = await planFile(iconv.encode(text, encoding));
+        assert.equal(plan.contacts.at(-1).name, 'Ana Peña');
       },
     ),
     { seed: 1, numRuns: 20 },
@@ -380,4 +386,48 @@ test('a totals row is not imported, even when its sum looks like a phone number'
     'Name,Phone\nAnn Lee,5125550101\nTotal,5125550101',
   );
   assert.deepEqual(plan.problems, ['A total, not a person']);
+});
+
+test('a row reads the same wherever a chunk ends in it', async () => {
+  const header = 'Name,Address\r\n';
+  const row = '\r\nÉva,"9 ""B""\r\nElm"\r\n';
+  for (let offset = 0; offset <= Buffer.byteLength(row); offset += 1) {
+    const padding = ' '.repeat(CSV_CHUNK_BYTES - header.length - offset);
+    const { packedBatches } = await readSpreadsheet(
+      Buffer.from(`${header}${padding}${row}Bo,8 Oak`),
+      'contacts.csv',
+    );
+    assert.deepEqual(packedBatches.flatMap(unpackRows), [
+      { rowNumber: 3, cells: ['Éva', '9 "B"\nElm'] },
+      { rowNumber: 4, cells: ['Bo', '8 Oak'] },
+    ]);
+  }
+});
+
+test('the empty rows that a spreadsheet saves do not count towards the limit', async () => {
+  const plan = await planFile(
+    `Name,Address\nAnn,9 Elm St\n${',\n'.repeat(150000)}`,
+  );
+  assert.deepEqual(listValues(plan, 'name'), ['Ann']);
+});
+
+test('a local time gets its zone’s offset, also around a clock change', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom('America/Chicago', 'America/St_Johns', 'Pacific/Guam'),
+      fc.constantFrom('2024-03-10', '2024-11-03', '2019-07-04'),
+      fc.nat(24 * 60 - 1),
+      (timeZone, day, minutes) => {
+        const text = moment
+          .utc(day)
+          .add(minutes, 'minutes')
+          .format('YYYY-MM-DD HH:mm');
+        assert.equal(
+          createDateParser('monthFirst', timeZone)(text),
+          moment.tz(text, timeZone).toISOString(),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 400 },
+  );
 });

@@ -1,0 +1,66 @@
+// Sheets are read and planned in threads, so that a large file does not delay other requests.
+// A thread ends with its task, which frees the parser's memory before planning starts.
+import { on } from 'node:events';
+import { MessageChannel } from 'node:worker_threads';
+import memoize from 'lodash-es/memoize.js';
+import { Piscina } from 'piscina';
+import { InputError } from '../../domain/validation.js';
+
+const getPool = memoize((workerPath, logger) => {
+  const pool = new Piscina({
+    filename: new URL(workerPath, import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 0,
+    // A thread that blocks in Atomics.wait does not deliver its port's 'close' event.
+    atomics: 'disabled',
+    resourceLimits: {
+      maxOldGenerationSizeMb: 256,
+      maxYoungGenerationSizeMb: 12,
+    },
+  });
+  // A thread that fails between tasks emits 'error', which ends the process when unhandled.
+  return pool.on('error', error =>
+    logger.error({ err: error }, 'import worker failed'),
+  );
+});
+
+/** Runs readSpreadsheet. `content` is unusable afterwards. */
+export const readSpreadsheetOnWorker = async (
+  { logger },
+  { content, filename },
+) => {
+  // A small Buffer shares its memory with others, so it must be copied.
+  const isTransferable = content.byteLength === content.buffer.byteLength;
+  const { invalidFields, ...sheet } = await getPool(
+    './readWorker.js',
+    logger,
+  ).run(
+    { content, filename },
+    { transferList: isTransferable ? [content.buffer] : [] },
+  );
+  if (invalidFields) {
+    throw new InputError(invalidFields);
+  }
+  return sheet;
+};
+
+/** Runs planImport. `onBatch` is awaited for each batch in order, while the thread plans the next ones. */
+export const planImportOnWorker = async (
+  { logger },
+  { sheet, settings },
+  onBatch,
+) => {
+  const { port1: receiver, port2: port } = new MessageChannel();
+  const planning = getPool('./planWorker.js', logger).run(
+    { sheet, settings, port },
+    { transferList: [port] },
+  );
+  planning.catch(() => receiver.close());
+  for await (const [packedRows] of on(receiver, 'message', {
+    close: ['close'],
+  })) {
+    await onBatch(packedRows);
+  }
+  return planning;
+};
