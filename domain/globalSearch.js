@@ -1,4 +1,4 @@
-// Search over every kind of record. Terms become SQL LIKE patterns, which the device also evaluates.
+// Search over every kind of record. Terms become patterns that both PostgreSQL and the device evaluate.
 import escapeRegExp from 'lodash-es/escapeRegExp.js';
 import range from 'lodash-es/range.js';
 import { parseSearchTerms } from './search.js';
@@ -9,33 +9,31 @@ const MAX_TERM_COUNT = 8;
 // A changed digit is another number, and a short word with a changed letter is another word.
 const TYPO_CANDIDATE_PATTERN = /^[a-z]{4,20}$/;
 
-/** Word prefixes that are one insertion, deletion, substitution or transposition from `term`. `_` matches any character. */
-const listTypoPatterns = term =>
-  range(term.length).flatMap(index => {
-    const prefix = ` ${term.slice(0, index)}`;
-    const rest = term.slice(index + 1);
-    return [
-      `${prefix}_${term[index]}${rest}`,
-      `${prefix}${rest}`,
-      `${prefix}_${rest}`,
-      `${prefix}${rest.slice(0, 1)}${term[index]}${rest.slice(1)}`,
-    ];
+/** A regular expression for `term`, and for word prefixes one insertion, deletion, substitution or transposition from it. */
+const buildTypoPattern = term => {
+  // One alternative covers all four edits at an index, because matching time grows with the expression's size.
+  const alternatives = range(term.length - 1).map(index => {
+    const [letter, nextLetter] = term.slice(index);
+    return `${term.slice(0, index)}(?:(?:.${letter}?)?${nextLetter}|${nextLetter}${letter})${term.slice(index + 2)}`;
   });
+  return `${term}| (?:${[...alternatives, term.slice(0, -1)].join('|')})`;
+};
 
-/** Returns the alternatives for each term of `query`. A match contains one alternative of every term. */
+/** Returns `{ term, typoPattern }` for each term of `query`. A text must match every `typoPattern`, or contain `term` where that is null. */
 export const buildSearchPatterns = (query, { allowsTypos }) =>
   parseSearchTerms(query)
     .slice(0, MAX_TERM_COUNT)
-    .map(term =>
-      allowsTypos && TYPO_CANDIDATE_PATTERN.test(term)
-        ? [term, ...listTypoPatterns(term)]
-        : [term],
-    );
+    .map(term => ({
+      term,
+      typoPattern:
+        allowsTypos && TYPO_CANDIDATE_PATTERN.test(term)
+          ? buildTypoPattern(term)
+          : null,
+    }));
 
-export const createPatternMatcher = patternsByTerm => {
-  const expressions = patternsByTerm.map(
-    patterns =>
-      new RegExp(patterns.map(escapeRegExp).join('|').replace(/_/g, '.')),
+export const createPatternMatcher = patterns => {
+  const expressions = patterns.map(
+    ({ term, typoPattern }) => new RegExp(typoPattern ?? escapeRegExp(term)),
   );
   return searchText =>
     expressions.length > 0 &&

@@ -16,10 +16,10 @@ const pageSchema = object({
   limit: integerField('Limit', { min: 1, max: 200, defaultValue: 50 }),
 });
 
-export const whereSearchMatches = (query, searchText = sql`t.search_text`) =>
-  combineConditions(
-    parseSearchTerms(query).map(term => sql`${searchText} LIKE ${`%${term}%`}`),
-  );
+export const whereTermMatches = term => sql`t.search_text LIKE ${`%${term}%`}`;
+
+export const whereSearchMatches = query =>
+  combineConditions(parseSearchTerms(query).map(whereTermMatches));
 
 const whereAfterCursor = (cursor, columns, isAscending) => {
   const values = decodeCursor(cursor);

@@ -40,12 +40,17 @@ export const buildRecordQuery = (
   context,
   collection,
   { where = ALL_ROWS, orderBy, limit } = {},
-) =>
-  sql`
-    SELECT ${buildSelectList(context, collection)} FROM ${raw(collection.table)} t
+) => {
+  const orderClause = orderBy ? sql`ORDER BY ${orderBy}` : empty;
+  const rows = sql`${raw(collection.table)} t
     WHERE ${whereVisible(context, collection)} AND (${where})
-    ${orderBy ? sql`ORDER BY ${orderBy}` : empty}
-    ${limit ? sql`LIMIT ${limit}` : empty}`;
+    ${orderClause} ${limit ? sql`LIMIT ${limit}` : empty}`;
+  // OFFSET 0 stops PostgreSQL from inlining the related query into each field that uses it.
+  const source = collection.selectRelated
+    ? sql`(SELECT * FROM ${rows}) t, LATERAL (${collection.selectRelated(getViewer(context))} OFFSET 0) related ${orderClause}`
+    : rows;
+  return sql`SELECT ${buildSelectList(context, collection)} FROM ${source}`;
+};
 
 /** `selection` is `{ where?, orderBy?, limit? }`. */
 export const selectRecords = (context, collection, selection) =>

@@ -25,7 +25,7 @@ const existsOwnJob = (viewer, condition) => sql`EXISTS (
 
 export const whereOwner = viewer => restrictMembers(viewer, sql`false`);
 
-/** `t` is a lead. */
+/** `t` is a lead, or a quote, which holds a copy of its lead's `assignee_id`. */
 export const whereLeadVisible = viewer =>
   restrictMembers(viewer, matchAssignee(viewer, sql`t`));
 
@@ -33,7 +33,7 @@ export const whereLeadVisible = viewer =>
 export const whereJobVisible = viewer =>
   restrictMembers(viewer, matchSellerOrCrew(viewer, sql`t`));
 
-/** `t` belongs to a lead, as a quote does. */
+/** `t` belongs to a lead, as a follow-up does. */
 export const whereParentLeadVisible = (viewer, leadId = sql`t.lead_id`) =>
   restrictMembers(
     viewer,
@@ -60,3 +60,10 @@ export const whereCustomerVisible = (viewer, customerId = sql`t.id`) =>
         WHERE access_lead.company_id = t.company_id AND access_lead.customer_id = ${customerId}) IS NOT FALSE
       OR ${existsOwnJob(viewer, sql`access_job.customer_id = ${customerId}`)})`,
   );
+
+/**
+ * `t` is a customer or a thread. Joined to its rule, this skips other members' rows before the rule's
+ * subqueries run. `= ANY` is NULL when `viewer_ids` is or contains NULL, which stands for every member.
+ */
+export const whereAmongViewers = viewer =>
+  restrictMembers(viewer, sql`(${viewer.id} = ANY(t.viewer_ids)) IS NOT FALSE`);

@@ -21,18 +21,22 @@ export const whereEndsAfter = instant =>
 export const whereIntersects = ({ startAt, endAt }) =>
   sql`${whereEndsAfter(startAt)} AND t.start_at < ${endAt}`;
 
-const computeFields = viewer => {
-  const canMessage = sql`CASE WHEN t.lead_id IS NULL
+const selectRelated = viewer => sql`
+  SELECT CASE WHEN t.lead_id IS NULL
     THEN ${whereCustomerVisible(viewer, sql`t.customer_id`)}
-    ELSE ${whereParentLeadOrJobVisible(viewer)} END`;
+    ELSE ${whereParentLeadOrJobVisible(viewer)} END AS is_visible`;
+
+const computeFields = viewer => {
+  const canMessage = sql`related.is_visible`;
   const canSeeDetails = sql`t.assignee_id = ${viewer.id} OR ${canMessage}`;
   return {
     phone: sql`CASE WHEN ${canSeeDetails} THEN t.phone END`,
     email: sql`CASE WHEN ${canSeeDetails} THEN t.email END`,
     notes: sql`CASE WHEN ${canSeeDetails} THEN t.notes ELSE '' END`,
     canMessage,
-    canOpenLead: sql`t.lead_id IS NOT NULL AND ${whereParentLeadVisible(viewer)}`,
-    canOpenJob: sql`t.job_id IS NOT NULL AND ${whereParentJobVisible(viewer)}`,
+    // Either implies canMessage, which saves the look-up on a colleague's appointment.
+    canOpenLead: sql`${canMessage} AND t.lead_id IS NOT NULL AND ${whereParentLeadVisible(viewer)}`,
+    canOpenJob: sql`${canMessage} AND t.job_id IS NOT NULL AND ${whereParentJobVisible(viewer)}`,
   };
 };
 
@@ -71,6 +75,7 @@ export default {
     'lat',
     'lng',
   ],
+  selectRelated,
   computeFields,
   whereVisible: () => ALL_ROWS,
   accessFollows: {

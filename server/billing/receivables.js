@@ -3,7 +3,6 @@ import sql from 'sql-template-tag';
 import { summarizeAgeing } from '../../domain/receivables.js';
 import { toLocalDate } from '../../domain/time.js';
 import { whereVisible } from '../access/records.js';
-import { whereParentJobVisible } from '../access/visibility.js';
 import jobCollection, { WHERE_JOB_UNSETTLED } from '../jobs/jobCollection.js';
 
 const sumPositive = amount =>
@@ -11,16 +10,17 @@ const sumPositive = amount =>
 
 export const readReceivables = context =>
   context.db.runSnapshot(async db => {
-    const { company, user, now } = context;
+    const { company, now } = context;
     const totals = await db.queryRow(sql`
       SELECT ${sumPositive(sql`t.due_now`)} AS invoiced,
         ${sumPositive(sql`t.balance - greatest(t.due_now, 0)`)} AS uninvoiced,
         ${sumPositive(sql`-t.balance`)} AS refund
       FROM jobs t WHERE ${whereVisible(context, jobCollection)} AND ${WHERE_JOB_UNSETTLED}`);
     const openAmounts = await db.queryRows(sql`
-      SELECT t.due_date, sum(t.open_amount) AS open_amount FROM invoices t
-      WHERE t.company_id = ${company.id} AND t.open_amount > 0 AND ${whereParentJobVisible(user)}
-      GROUP BY t.due_date`);
+      SELECT due_date, sum(open_amount) AS open_amount FROM invoices
+      WHERE company_id = ${company.id} AND open_amount > 0
+        AND job_id IN (SELECT t.id FROM jobs t WHERE ${whereVisible(context, jobCollection)} AND t.due_now > 0)
+      GROUP BY due_date`);
     return {
       ...totals,
       ageing: summarizeAgeing(openAmounts, toLocalDate(now, company.timeZone)),

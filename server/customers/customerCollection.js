@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
-import { whereCustomerVisible } from '../access/visibility.js';
+import {
+  whereAmongViewers,
+  whereCustomerVisible,
+} from '../access/visibility.js';
 import { selectWorkingSetLeadIds } from '../leads/leadWorkingSet.js';
 
 const NEWEST_CUSTOMER_COUNT = 1000;
@@ -23,7 +26,8 @@ export default {
     'sortName',
     'createdAt',
   ],
-  whereVisible: whereCustomerVisible,
+  whereVisible: viewer =>
+    sql`${whereAmongViewers(viewer)} AND ${whereCustomerVisible(viewer)}`,
   accessFollows: {
     customers: customerIds => sql`t.id = ANY(${customerIds})`,
     leads: (leadIds, companyId) =>

@@ -14,18 +14,15 @@ export const JOB_WORKING_SET = {
   limit: 1000,
 };
 
-const selectCustomerColumn = column =>
-  sql`SELECT ${raw(column)} FROM customers WHERE company_id = t.company_id AND id = t.customer_id`;
-
 /** Aggregates the job's rows of `table` into a JSON array. `members` are json_build_object's arguments. */
 export const selectJobEntries = (table, members, orderBy = sql`sequence`) =>
   sql`SELECT coalesce(json_agg(json_build_object(${members}) ORDER BY ${orderBy}), '[]')
     FROM ${raw(table)} WHERE company_id = t.company_id AND job_id = t.id`;
 
 const COMPUTED_FIELDS = {
-  customerName: selectCustomerColumn('name'),
-  customerPhone: selectCustomerColumn('phone'),
-  customerEmail: selectCustomerColumn('email'),
+  customerName: sql`related.name`,
+  customerPhone: sql`related.phone`,
+  customerEmail: sql`related.email`,
   signedChanges: sql`${selectJobEntries(
     'change_orders',
     sql`'id', id, 'number', number, 'title', title, 'subtotal', subtotal::text, 'total', total::text`,
@@ -74,6 +71,8 @@ export default {
     'createdAt',
     'updatedAt',
   ],
+  selectRelated: () =>
+    sql`SELECT name, phone, email FROM customers WHERE company_id = t.company_id AND id = t.customer_id`,
   computeFields: () => COMPUTED_FIELDS,
   whereVisible: whereJobVisible,
   accessFollows: FOLLOWS_LEAD,

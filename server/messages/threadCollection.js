@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
-import { buildRecentThreadsQuery, whereThreadVisible } from './threadAccess.js';
+import {
+  buildRecentThreadsQuery,
+  whereStoredThreadVisible,
+} from './threadAccess.js';
 
 export const THREAD_CONTACT_FIELDS = [
   'companyId',
@@ -39,7 +42,7 @@ export default {
       WHERE ${IN_THIS_THREAD} AND sender = 'user' AND NOT internal
       ORDER BY sequence DESC LIMIT 1) IS NOT DISTINCT FROM 'failed'`,
   }),
-  whereVisible: whereThreadVisible,
+  whereVisible: whereStoredThreadVisible,
   accessFollows: { leads: whereIdIn, customers: whereIdIn },
   defineWorkingSet: context => ({
     where: whereIdIn(

@@ -69,6 +69,7 @@ export const lockThread = async (context, { leadId = null, customerId }) => {
       phone: contact.phone,
       email: contact.email,
       address: contact.address,
+      searchText: contact.searchText,
     }));
   // Clients choose ids, so a lead can have the id of an unrelated customer.
   if (thread.leadId !== leadId) {
@@ -90,9 +91,7 @@ export const listThreads = (context, query) => {
     sortKeys: THREAD_SORT_KEYS,
     conditions: [
       sql`t.last_message_at IS NOT NULL`,
-      q &&
-        sql`t.id IN (SELECT id FROM thread_contacts
-          WHERE company_id = ${context.company.id} AND ${whereSearchMatches(q, sql`search_text`)})`,
+      q && whereSearchMatches(q),
       unread &&
         sql`t.id IN (SELECT thread_id FROM unread_messages
           WHERE company_id = ${context.company.id} AND user_id = ${context.user.id})`,

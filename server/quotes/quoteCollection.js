@@ -1,11 +1,8 @@
 import sql from 'sql-template-tag';
 import { QUOTE_FIELD_NAMES } from '../../domain/quoteSchema.js';
 import { toIsoInstant } from '../access/recordJson.js';
-import { whereParentLeadVisible } from '../access/visibility.js';
+import { whereLeadVisible } from '../access/visibility.js';
 import { FOLLOWS_LEAD } from '../sync/changeScope.js';
-
-const selectFromLead = column =>
-  sql`SELECT ${column} FROM leads WHERE company_id = t.company_id AND id = t.lead_id`;
 
 export default {
   name: 'quotes',
@@ -31,10 +28,10 @@ export default {
     'version',
     'createdById',
     'createdAt',
+    'customerName',
+    'address',
   ],
   computeFields: () => ({
-    customerName: selectFromLead(sql`name`),
-    address: selectFromLead(sql`address`),
     signatures: sql`
       SELECT coalesce(json_agg(json_build_object(
         'id', id, 'signerName', signer_name, 'total', total::text, 'method', method,
@@ -43,7 +40,7 @@ export default {
       ) ORDER BY signed_at), '[]')
       FROM quote_signatures WHERE company_id = t.company_id AND quote_id = t.id`,
   }),
-  whereVisible: whereParentLeadVisible,
+  whereVisible: whereLeadVisible,
   accessFollows: FOLLOWS_LEAD,
   defineWorkingSet: () => ({
     where: sql`t.status IN ('draft', 'sent')`,

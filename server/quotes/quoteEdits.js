@@ -13,7 +13,7 @@ import {
 import { TIERS } from '../../domain/quoteTiers.js';
 import { calculateStoredTotals } from '../../domain/quoteTotals.js';
 import { validateInput } from '../../domain/validation.js';
-import { createRecordOnce, getRecord } from '../access/records.js';
+import { createRecordOnce, lockRecord } from '../access/records.js';
 import { allocateDocumentNumber } from '../database/documentNumbers.js';
 import { insertRows } from '../database/rows.js';
 import { assertVersion } from '../http/errors.js';
@@ -58,7 +58,7 @@ export const insertQuote = async (
 export const createQuote = (context, input) =>
   createRecordOnce(context, quoteCollection, input, async id => {
     const { leadId, tier } = validateInput(creationSchema, input);
-    await getRecord(context, leadCollection, leadId);
+    await lockRecord(context, leadCollection, leadId);
     const defaults = buildQuoteDefaults(
       { company: context.company, priceBook: await getPriceBook(context) },
       getCompanyDate(context),

@@ -73,17 +73,8 @@ const whereStatusOnDate = (status, date) => {
     : sql`t.status = ${status}`;
 };
 
-const whereQuoteMatches = ({ company }, query) => {
-  const number = parseQuoteNumber(query);
-  const matchesLead = whereSearchMatches(query, sql`lead.search_text`);
-  const numberedLeadId = sql`SELECT lead_id FROM quotes WHERE company_id = ${company.id} AND number = ${number}`;
-  // The second condition alone is enough. The first lets the planner start from the search index.
-  const matchesLeadOrNumber = sql`
-    ((${matchesLead}) OR lead.id = (${numberedLeadId})) AND ((${matchesLead}) OR t.number = ${number})`;
-  return sql`EXISTS (
-    SELECT FROM leads lead WHERE lead.company_id = t.company_id AND lead.id = t.lead_id
-      AND ${number ? matchesLeadOrNumber : matchesLead})`;
-};
+const whereQuoteMatches = query =>
+  sql`(${whereSearchMatches(query)}) OR t.number = ${parseQuoteNumber(query)}`;
 
 export const listQuotes = async (context, query) => {
   const { q, status, leadId } = validateInput(quoteFilterSchema, query);
@@ -94,7 +85,7 @@ export const listQuotes = async (context, query) => {
     conditions: [
       status && whereStatusOnDate(status, date),
       leadId && sql`t.lead_id = ${leadId}`,
-      q && whereQuoteMatches(context, q),
+      q && whereQuoteMatches(q),
     ],
   });
   return { ...page, items: page.items.map(quote => applyExpiry(quote, date)) };

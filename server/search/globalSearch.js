@@ -10,6 +10,7 @@ import {
 } from '../../domain/globalSearch.js';
 import { parseQuoteNumber } from '../../domain/quotes.js';
 import { validateInput } from '../../domain/validation.js';
+import { whereTermMatches } from '../access/paging.js';
 import { combineConditions, selectRecords } from '../access/records.js';
 import customerCollection from '../customers/customerCollection.js';
 import jobCollection from '../jobs/jobCollection.js';
@@ -20,30 +21,20 @@ const searchSchema = object({
   q: textField('Search', { required: true, maxLength: 200 }),
 });
 
-// Typo patterns hold only letters, spaces and `_`. As one regular expression they use the trigram
-// index; as dozens of LIKEs, their matches are overestimated and the whole company is scanned.
-const whereAnyPatternMatches = (patterns, searchText) =>
-  patterns.length === 1
-    ? sql`${searchText} LIKE ${`%${patterns[0]}%`}`
-    : sql`${searchText} ~ ${patterns.join('|').replaceAll('_', '.')}`;
+// One regular expression uses the trigram index. As dozens of LIKEs, a typo's matches are
+// overestimated and the whole company is scanned.
+const wherePatternMatches = ({ term, typoPattern }) =>
+  typoPattern ? sql`t.search_text ~ ${typoPattern}` : whereTermMatches(term);
 
-const wherePatternsMatch = (patternsByTerm, searchText) =>
-  patternsByTerm.length === 0
+const wherePatternsMatch = patterns =>
+  patterns.length === 0
     ? sql`false`
-    : combineConditions(
-        patternsByTerm.map(patterns =>
-          whereAnyPatternMatches(patterns, searchText),
-        ),
-      );
+    : combineConditions(patterns.map(wherePatternMatches));
 
 const findMatches = async (context, query, options) => {
-  const patternsByTerm = buildSearchPatterns(query, options);
   const whereTextMatches = wherePatternsMatch(
-    patternsByTerm,
-    sql`t.search_text`,
+    buildSearchPatterns(query, options),
   );
-  const whereLeadMatches = sql`t.lead_id IN (
-    SELECT id FROM leads WHERE company_id = ${context.company.id} AND ${wherePatternsMatch(patternsByTerm, sql`search_text`)})`;
   const selectNewest = (collection, where) =>
     selectRecords(context, collection, {
       where,
@@ -51,18 +42,18 @@ const findMatches = async (context, query, options) => {
       limit: MAX_RESULTS_PER_COLLECTION,
     });
 
-  const [leads, customers, numberedQuotes, leadQuotes, jobs] =
+  const [leads, customers, numberedQuotes, matchingQuotes, jobs] =
     await Promise.all([
       selectNewest(leadCollection, whereTextMatches),
       selectNewest(customerCollection, whereTextMatches),
       selectNewest(quoteCollection, sql`t.number = ${parseQuoteNumber(query)}`),
-      selectNewest(quoteCollection, whereLeadMatches),
+      selectNewest(quoteCollection, whereTextMatches),
       selectNewest(jobCollection, whereTextMatches),
     ]);
   return {
     leads,
     customers,
-    quotes: unionBy(numberedQuotes, leadQuotes, 'id'),
+    quotes: unionBy(numberedQuotes, matchingQuotes, 'id'),
     jobs,
   };
 };

@@ -9,10 +9,13 @@ import { recordJobActivity } from '../jobs/jobEvents.js';
 import { announceAssignment } from '../leads/leadAssignment.js';
 
 // A won lead stays open work until its job is finished, because its customer still writes to the assignee.
-const whereOpenLeads = user => sql`
-  t.company_id = ${user.companyId} AND t.assignee_id = ${user.id}
-  AND (t.status = ANY(${OPEN_LEAD_STATUSES}) OR t.id IN (
-    SELECT lead_id FROM jobs WHERE company_id = ${user.companyId} AND status = ANY(${OPEN_JOB_STATUSES})))`;
+const selectOpenLeadIds = user => {
+  const selectAssignedIds = sql`SELECT id FROM leads WHERE company_id = ${user.companyId} AND assignee_id = ${user.id}`;
+  return sql`
+    ${selectAssignedIds} AND status = ANY(${OPEN_LEAD_STATUSES})
+    UNION ALL ${selectAssignedIds} AND status <> ALL(${OPEN_LEAD_STATUSES}) AND id IN (
+      SELECT lead_id FROM jobs WHERE company_id = ${user.companyId} AND status = ANY(${OPEN_JOB_STATUSES}))`;
+};
 
 const whereOpenJobs = user => sql`
   t.company_id = ${user.companyId} AND t.status = ANY(${OPEN_JOB_STATUSES}) AND ${user.id} = ANY(t.crew_ids)`;
@@ -21,7 +24,7 @@ export const countOpenWork = ({ db, now }, user) => {
   const whereAssigned = sql`t.company_id = ${user.companyId} AND t.assignee_id = ${user.id}`;
   return db.queryRow(sql`
     SELECT
-      (SELECT count(*)::int FROM leads t WHERE ${whereOpenLeads(user)}) AS lead_count,
+      (SELECT count(*)::int FROM (${selectOpenLeadIds(user)}) open_leads) AS lead_count,
       (SELECT count(*)::int FROM jobs t WHERE ${whereOpenJobs(user)}) AS job_count,
       (SELECT count(*)::int FROM follow_ups t WHERE ${whereAssigned} AND t.completed_at IS NULL) AS follow_up_count,
       (SELECT count(*)::int FROM appointments t
@@ -34,7 +37,9 @@ const handOverLeads = async (context, user, successor) => {
   const leads = await context.db.queryRows(sql`
     UPDATE leads SET assignee_id = ${successor.id}, updated_at = ${context.now}
     WHERE company_id = ${user.companyId} AND id = ANY(ARRAY(
-      SELECT id FROM leads t WHERE ${whereOpenLeads(user)} ORDER BY id FOR NO KEY UPDATE))
+      SELECT id FROM leads
+      WHERE company_id = ${user.companyId} AND assignee_id = ${user.id} AND id IN (${selectOpenLeadIds(user)})
+      ORDER BY id FOR NO KEY UPDATE))
     RETURNING id, name, address`);
   if (leads.length > 0) {
     await announceAssignment(context, leads, successor);

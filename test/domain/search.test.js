@@ -66,3 +66,30 @@ test('a name with one typo still matches', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a typo matches exactly the words that begin within one edit of it', () => {
+  const alphabet = [...'abc'];
+  const listEdits = term =>
+    [...term].flatMap((letter, index) => {
+      const prefix = term.slice(0, index);
+      const rest = term.slice(index + 1);
+      return [
+        prefix + rest,
+        prefix + rest.slice(0, 1) + letter + rest.slice(1),
+        ...alphabet.map(other => prefix + other + rest),
+        ...alphabet.map(other => prefix + other + letter + rest),
+      ];
+    });
+  const words = fc.stringMatching(/^[abc]{4,7}$/);
+  fc.assert(
+    fc.property(words, words, (term, name) => {
+      const patterns = buildSearchPatterns(term, { allowsTypos: true });
+      assert.equal(
+        createPatternMatcher(patterns)(buildSearchText({ name })),
+        name.includes(term) ||
+          listEdits(term).some(edit => name.startsWith(edit)),
+      );
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
