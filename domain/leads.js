@@ -10,6 +10,7 @@ import {
   phoneField,
   textField,
 } from './fields.js';
+import { scoreLead } from './leadScore.js';
 import { matchesSearchTerms, parseSearchTerms } from './search.js';
 
 export const OPEN_LEAD_STATUSES = ['new', 'contacted', 'scheduled', 'quoted'];
@@ -97,6 +98,29 @@ export const leadSchema = object({
   assigneeId: idField('Assignee'),
   customerId: idField('Customer'),
 });
+
+const NEW_LEAD_DEFAULTS = {
+  ...leadSchema.getDefault(),
+  lat: null,
+  lng: null,
+  otherAnswers: [],
+  status: 'new',
+  lostReason: null,
+  statusBeforeLost: null,
+  readAt: null,
+  repeatedAt: null,
+};
+
+/** Returns the whole record of a lead that is created at `now` with `fields`. */
+export const buildNewLead = (fields, now) => {
+  const lead = {
+    createdAt: now,
+    updatedAt: now,
+    ...NEW_LEAD_DEFAULTS,
+    ...fields,
+  };
+  return Object.assign(lead, scoreLead(lead, now));
+};
 
 export const leadStatusSchema = object({
   status: enumField('Status', LEAD_STATUSES, { required: true }),

@@ -5,7 +5,7 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 import { object } from 'yup';
 import { idField, isUuid } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
-import { acquireLock, toColumnName } from '../database/rows.js';
+import { acquireLock, hasRow, toColumnName } from '../database/rows.js';
 import { createNotFoundError } from '../http/errors.js';
 import { ALL_ROWS } from './visibility.js';
 
@@ -96,9 +96,12 @@ export const createRecordOnce = async (
   if (!id) {
     return createRecord(randomUUID());
   }
-  const [, existingRecord] = await Promise.all([
+  const [, isIdUsed] = await Promise.all([
     acquireLock(context.db, `create:${id}`),
-    findRecord(context, collection, id),
+    hasRow(context, collection.table, id),
   ]);
+  const existingRecord = isIdUsed
+    ? await findRecord(context, collection, id)
+    : null;
   return existingRecord ?? createRecord(id);
 };

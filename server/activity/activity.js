@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { listRecordPage } from '../access/paging.js';
 import { ALL_ROWS } from '../access/visibility.js';
-import { insertRows } from '../database/rows.js';
+import { queueRows } from '../database/rows.js';
 
 const activityCollection = {
   table: 'activities',
@@ -23,13 +23,13 @@ const activityCollection = {
 
 /** `summary` and `details` (`[{ label, value }]`) are shown to users as written. */
 export const recordActivities = ({ db, company, user, now }, entries) =>
-  insertRows(
+  queueRows(
     db,
     'activities',
     entries.map(
       ({ entityType, entityId, kind, summary, details = [], at = now }) => ({
         companyId: company.id,
-        actorId: user?.id,
+        actorId: user?.id ?? null,
         entityType,
         entityId,
         kind,

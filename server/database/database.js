@@ -2,6 +2,7 @@
 import camelCase from 'lodash-es/camelCase.js';
 import memoize from 'lodash-es/memoize.js';
 import { apiTypeParsers } from './pool.js';
+import { createTransactionClient } from './transactionClient.js';
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -34,8 +35,12 @@ const createExecutor = client => {
       (await client.query({ name, text, values })).rowCount,
     /** Resolves to a SELECT's columns, as `{ name, dataTypeID }`, without reading a row. */
     describeColumns: async ({ text, values }) =>
-      (await client.query(`SELECT * FROM (${text}) selected LIMIT 0`, values))
-        .fields,
+      (
+        await client.query({
+          text: `SELECT * FROM (${text}) selected LIMIT 0`,
+          values,
+        })
+      ).fields,
   };
 };
 
@@ -43,28 +48,25 @@ const createExecutor = client => {
 export const createDatabase = (pool, { onCommit } = {}) => {
   const runWithClient = async (beginStatement, callback) => {
     const client = await pool.connect();
+    const transactionClient = createTransactionClient(client, beginStatement);
     let connectionError;
     try {
       const commitCallbacks = [];
       const transaction = {
-        ...createExecutor(client),
+        queueInsert: transactionClient.queueInsert,
         runTransaction: nestedCallback => nestedCallback(transaction),
         runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
+        ...createExecutor(transactionClient),
       };
-      const [, result] = await Promise.all([
-        client.query(beginStatement),
-        Promise.resolve(transaction).then(callback),
-      ]);
-      const [idResult] = await client.query(
-        'SELECT pg_current_xact_id_if_assigned() AS id; COMMIT',
-      );
-      if (idResult.rows[0].id) {
-        onCommit?.(idResult.rows[0].id);
+      const result = await callback(transaction);
+      const transactionId = await transactionClient.commit();
+      if (transactionId) {
+        onCommit?.(transactionId);
       }
       commitCallbacks.forEach(commitCallback => commitCallback());
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(rollbackError => {
+      await transactionClient.rollBack().catch(rollbackError => {
         connectionError = rollbackError;
       });
       throw error;

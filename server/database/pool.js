@@ -2,6 +2,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { MINUTE_MS } from '../../domain/time.js';
+import { BatchingSocket } from './batchingSocket.js';
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -36,6 +37,7 @@ export const createPool = (connectionString, options = {}) => {
     keepAliveInitialDelayMillis: 10000,
     // Statements that a transaction issues together share a round trip. They still run in order.
     pipeline: true,
+    stream: () => new BatchingSocket(),
     // Not startup options, which connection poolers refuse.
     onConnect: client => client.query(SESSION_SETTINGS.join(';')),
     ...options,

@@ -1,6 +1,5 @@
 // INSERT and UPDATE from camelCase objects. Values travel as one JSON parameter and are cast by
 // column type, so arrays and jsonb need no special handling. Keys must never come from a client.
-import mapKeys from 'lodash-es/mapKeys.js';
 import memoize from 'lodash-es/memoize.js';
 import snakeCase from 'lodash-es/snakeCase.js';
 import pg from 'pg';
@@ -8,12 +7,19 @@ import sql, { raw } from 'sql-template-tag';
 import { listTableColumns, prepareStatement } from './preparedStatements.js';
 
 const toSnakeCase = memoize(snakeCase);
+toSnakeCase.cache = new Map();
 
 export const toColumnName = memoize(fieldName =>
   pg.escapeIdentifier(toSnakeCase(fieldName)),
 );
 
-const toColumnValues = row => mapKeys(row, (value, key) => toSnakeCase(key));
+const toColumnValues = row => {
+  const columnValues = {};
+  for (const key of Object.keys(row)) {
+    columnValues[toSnakeCase(key)] = row[key];
+  }
+  return columnValues;
+};
 
 const listColumns = row =>
   raw(
@@ -23,7 +29,7 @@ const listColumns = row =>
       .join(', '),
   );
 
-const buildInsert = (table, rows) => {
+export const buildInsert = (table, rows) => {
   const columns = listColumns(rows[0]);
   return sql`
     INSERT INTO ${raw(table)} (${columns})
@@ -45,6 +51,18 @@ export const insertRows = async (db, table, rows) => {
   }
 };
 
+/**
+ * Like insertRows, but spares a round trip: the rows are sent, and can fail, with the transaction's next
+ * statement or its commit. Queued rows share one statement, in which tables are written in no set order.
+ */
+export const queueRows = async (db, table, rows) => {
+  if (rows.length > 0) {
+    await db.runTransaction(transaction =>
+      transaction.queueInsert(table, rows),
+    );
+  }
+};
+
 /** Updates one row of the context's company. */
 export const updateRow = async ({ db, company }, table, id, changes) => {
   if (Object.values(changes).every(value => value === undefined)) {
@@ -56,6 +74,14 @@ export const updateRow = async ({ db, company }, table, id, changes) => {
     SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::${raw(table)}, ${JSON.stringify(toColumnValues(changes))}))
     WHERE company_id = ${company.id} AND id = ${id}`);
 };
+
+/** Resolves to whether the context's company has that row, without applying the user's visibility. */
+export const hasRow = async ({ db, company }, table, id) =>
+  (await db.execute(
+    prepareStatement(
+      sql`SELECT FROM ${raw(table)} WHERE company_id = ${company.id} AND id = ${id}`,
+    ),
+  )) > 0;
 
 /** Reads and locks one row of the context's company, without applying the user's visibility. */
 export const lockRow = ({ db, company }, table, id) =>

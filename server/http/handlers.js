@@ -26,20 +26,14 @@ export const handleWrite =
   async (request, reply) => {
     const key = request.headers['idempotency-key'];
     request.body ??= {};
-    const response = await runInTransaction(
-      createRequestContext(request),
-      context => {
-        const runWrite = async () =>
-          (await handler(context, request, reply)) ?? {};
-        return key && context.user && isReplayable
-          ? runIdempotently(
-              context,
-              { key, requestLine: `${request.method} ${request.url}` },
-              runWrite,
-            )
-          : runWrite();
-      },
-    );
+    const context = createRequestContext(request);
+    const runWrite = async transactionContext =>
+      (await handler(transactionContext, request, reply)) ?? {};
+    const requestLine = `${request.method} ${request.url}`;
+    const response =
+      key && context.user && isReplayable
+        ? await runIdempotently(context, { key, requestLine }, runWrite)
+        : await runInTransaction(context, runWrite);
     reply.code(statusCode);
     return response;
   };

@@ -1,5 +1,7 @@
 // Security headers for every response. Framing is opt-in per route; CORS is for intake alone.
+import { OutgoingMessage } from 'node:http';
 import helmet from 'helmet';
+import noop from 'lodash-es/noop.js';
 import { PUBLIC } from './handlers.js';
 
 const INTAKE_PATH = '/api/v1/intake';
@@ -16,8 +18,9 @@ const BASE_DIRECTIVES = {
   frameAncestors: [NONE],
 };
 
-const createMiddleware = (directives, options) =>
-  helmet({
+// The headers do not depend on the request, so helmet runs once for each set.
+const buildHeaders = (directives, options) => {
+  const applyHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { ...BASE_DIRECTIVES, ...directives },
@@ -25,25 +28,34 @@ const createMiddleware = (directives, options) =>
     xFrameOptions: { action: 'deny' },
     ...options,
   });
+  const response = new OutgoingMessage();
+  applyHeaders({}, response, noop);
+  return { ...response.getHeaders() };
+};
 
-const applyDefaultHeaders = createMiddleware();
-const applyFrameableHeaders = createMiddleware(
+const DEFAULT_HEADERS = buildHeaders();
+const INTAKE_HEADERS = {
+  ...DEFAULT_HEADERS,
+  'access-control-allow-origin': '*',
+};
+const FRAMEABLE_HEADERS = buildHeaders(
   { frameAncestors: ['*'] },
   { xFrameOptions: false },
 );
 // react-native-web and React Navigation add <style> elements at run time.
-const applyWebAppHeaders = createMiddleware({
+const WEB_APP_HEADERS = buildHeaders({
   styleSrc: [SELF, "'unsafe-inline'"],
   connectSrc: [SELF, 'blob:'],
 });
 
-const selectMiddleware = ({ is404, routeOptions }) => {
+const selectHeaders = ({ is404, routeOptions }) => {
   if (is404 || routeOptions.url === WEB_APP_PATH) {
-    return applyWebAppHeaders;
+    return WEB_APP_HEADERS;
   }
-  return routeOptions.config.isFrameable
-    ? applyFrameableHeaders
-    : applyDefaultHeaders;
+  if (routeOptions.url === INTAKE_PATH) {
+    return INTAKE_HEADERS;
+  }
+  return routeOptions.config.isFrameable ? FRAMEABLE_HEADERS : DEFAULT_HEADERS;
 };
 
 const answerIntakePreflight = (request, reply) =>
@@ -59,10 +71,8 @@ const answerIntakePreflight = (request, reply) =>
 
 export const addSecurityHeaders = app => {
   app.addHook('onRequest', (request, reply, done) => {
-    if (request.routeOptions.url === INTAKE_PATH) {
-      reply.header('access-control-allow-origin', '*');
-    }
-    selectMiddleware(request)(request.raw, reply.raw, done);
+    reply.headers(selectHeaders(request));
+    done();
   });
   app.options(INTAKE_PATH, PUBLIC, answerIntakePreflight);
 };

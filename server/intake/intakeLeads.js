@@ -1,4 +1,5 @@
 // Turns a parsed website request into a lead, or adds it to the lead that it repeats.
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import {
   buildRepeatChanges,
@@ -65,6 +66,7 @@ const notifyStaff = async (context, lead, title) =>
 
 const createWebsiteLead = async (context, request) => {
   const lead = await insertLead(context, {
+    id: randomUUID(),
     ...request.fields,
     source: 'website',
     otherAnswers: summarizeAnswers(request.otherAnswers),

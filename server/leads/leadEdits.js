@@ -25,19 +25,17 @@ export const createLead = (context, input) =>
     if (fields.customerId) {
       await getRecord(context, customerCollection, fields.customerId);
     }
-    const [lead] = await Promise.all([
-      insertLead(context, {
-        id,
-        readAt: context.now,
-        ...fields,
-      }),
-      recordActivity(context, {
-        entityType: 'lead',
-        entityId: id,
-        kind: 'created',
-        summary: 'Lead added',
-      }),
-    ]);
+    const lead = await insertLead(context, {
+      id,
+      readAt: context.now,
+      ...fields,
+    });
+    await recordActivity(context, {
+      entityType: 'lead',
+      entityId: id,
+      kind: 'created',
+      summary: 'Lead added',
+    });
     if (assignee && assignee.id !== context.user.id) {
       await announceAssignment(context, [lead], assignee);
     }

@@ -10,6 +10,7 @@ import {
 } from '../../domain/fields.js';
 import { hasAgePenalty, scoreLead } from '../../domain/leadScore.js';
 import {
+  buildNewLead,
   LEAD_SORT_KEYS,
   LEAD_SOURCE_LABELS,
   LEAD_STATUSES,
@@ -21,7 +22,7 @@ import { buildSearchText } from '../../domain/search.js';
 import { validateInput } from '../../domain/validation.js';
 import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { whereVisible } from '../access/records.js';
-import { insertRow, updateRow } from '../database/rows.js';
+import { queueRows, updateRow } from '../database/rows.js';
 import leadCollection from './leadCollection.js';
 
 const leadFilterSchema = object({
@@ -40,20 +41,13 @@ export const deriveLeadColumns = (lead, now) => ({
   ...scoreLead(lead, now),
 });
 
+/** Resolves to the new lead. */
 export const insertLead = async ({ db, company, now }, fields) => {
-  const lead = {
-    status: 'new',
-    createdAt: now,
-    ...fields,
-  };
-  return pick(
-    await insertRow(db, 'leads', {
-      companyId: company.id,
-      ...lead,
-      ...deriveLeadColumns(lead, now),
-    }),
-    leadCollection.fields,
-  );
+  const lead = buildNewLead({ companyId: company.id, ...fields }, now);
+  await queueRows(db, 'leads', [
+    { searchText: buildSearchText(lead), ...lead },
+  ]);
+  return lead;
 };
 
 /** `lead` must be locked. Resolves to the updated lead. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createOwner } from '../support/accounts.js';
+import { createAppointment } from '../support/appointments.js';
 import { createLead } from '../support/leads.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -36,6 +37,34 @@ test('a replayed edit does not undo a later edit', async () => {
   await owner.api.patch(path, { name: 'Second' });
   await owner.api.patch(path, { name: 'First' }, headers);
   assert.equal((await owner.api.get(path)).name, 'Second');
+});
+
+test('a replayed versioned edit returns its first response, not a conflict', async () => {
+  const owner = await createOwner(server);
+  const { id, version } = await createAppointment(owner);
+  const headers = createKeyHeader();
+  const sendEdit = () =>
+    owner.api.patch(
+      `/appointments/${id}`,
+      { version, notes: 'Side gate' },
+      headers,
+    );
+  const firstResponse = await sendEdit();
+  assert.deepEqual(await sendEdit(), firstResponse);
+});
+
+test('an Idempotency-Key from a different request is refused, with no effect', async () => {
+  const owner = await createOwner(server);
+  const headers = createKeyHeader();
+  await owner.api.post('/customers', { name: 'Ines' }, headers);
+  const { status } = await owner.api.request(
+    'POST',
+    '/leads',
+    { name: 'Ines' },
+    headers,
+  );
+  assert.equal(status, 400);
+  assert.deepEqual((await owner.api.get('/leads')).items, []);
 });
 
 test('a refused request does not use up its Idempotency-Key', async () => {

@@ -3,6 +3,7 @@ import filter from 'lodash-es/filter.js';
 import { scoreLead } from '../../../domain/leadScore';
 import {
   advanceLeadStatus,
+  buildNewLead,
   buildStatusChanges,
   LEAD_STATUS_LABELS,
 } from '../../../domain/leads';
@@ -58,17 +59,8 @@ export const leadWrites = {
     getLinkPath: getLeadPath,
     listDependencyIds: ({ customerId }) => [customerId],
     buildRequest: lead => ({ method: 'POST', url: '/leads', data: lead }),
-    applyLocally: (draft, fields, { at }) => {
-      const lead = {
-        ...fields,
-        status: 'new',
-        otherAnswers: [],
-        readAt: at,
-        createdAt: at,
-        updatedAt: at,
-      };
-      draft.insert('leads', { ...lead, ...scoreLead(lead, at) });
-    },
+    applyLocally: (draft, fields, { at }) =>
+      draft.insert('leads', buildNewLead({ ...fields, readAt: at }, at)),
   },
 
   'lead.update': {

@@ -4,6 +4,7 @@ import { buildSortName, customerSchema } from '../../../domain/customers.js';
 import { scoreLead } from '../../../domain/leadScore.js';
 import {
   advanceLeadStatus,
+  buildNewLead,
   buildStatusChanges,
   createLeadPredicate,
   LEAD_SORT_KEYS,
@@ -16,14 +17,10 @@ export const saveLead = ({ store, now }, lead) =>
   store.save('leads', { ...lead, ...scoreLead(lead, now), updatedAt: now });
 
 export const insertLead = (context, fields) =>
-  saveLead(context, {
-    ...leadSchema.getDefault(),
-    status: 'new',
-    otherAnswers: [],
-    readAt: context.now,
-    createdAt: context.now,
-    ...fields,
-  });
+  saveLead(
+    context,
+    buildNewLead({ readAt: context.now, ...fields }, context.now),
+  );
 
 export const advanceLead = (context, leadId, targetStatus) => {
   const lead = context.store.find('leads', leadId);

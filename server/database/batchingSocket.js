@@ -1,0 +1,19 @@
+// pg writes each pipelined statement separately, and that system call costs more than the rest of the
+// query's work in Node. This socket sends what is written during one tick together.
+import { Socket } from 'node:net';
+
+export class BatchingSocket extends Socket {
+  #isBatching = false;
+
+  write(...args) {
+    if (!this.#isBatching) {
+      this.#isBatching = true;
+      this.cork();
+      process.nextTick(() => {
+        this.#isBatching = false;
+        this.uncork();
+      });
+    }
+    return super.write(...args);
+  }
+}

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
+import { queueRows } from '../../server/database/rows.js';
+import { startTestServer } from '../support/testServer.js';
+
+const CHECK_VIOLATION = '23514';
+
+const server = await startTestServer();
+after(server.close);
+await server.db.execute(sql`
+  CREATE TABLE debits (account_id uuid, sequence serial, amount integer CHECK (amount > 0));
+  CREATE TABLE credits (LIKE debits INCLUDING ALL)`);
+
+const listDebits = async (db, accountId) => {
+  const rows = await db.queryRows(
+    sql`SELECT amount FROM debits WHERE account_id = ${accountId} ORDER BY sequence`,
+  );
+  return rows.map(row => row.amount);
+};
+
+test('the next statement sees queued rows, in the order they were queued', async () => {
+  const accountId = randomUUID();
+  await server.db.runTransaction(async db => {
+    await queueRows(db, 'debits', [{ accountId, amount: 2 }]);
+    await queueRows(db, 'credits', [{ accountId, amount: 9 }]);
+    await queueRows(db, 'debits', [{ accountId, amount: 1 }]);
+    assert.deepEqual(await listDebits(db, accountId), [2, 1]);
+  });
+  assert.deepEqual(await listDebits(server.db, accountId), [2, 1]);
+});
+
+test('rows that are queued outside a transaction are committed at once', async () => {
+  const accountId = randomUUID();
+  await queueRows(server.db, 'debits', [{ accountId, amount: 1 }]);
+  assert.deepEqual(await listDebits(server.db, accountId), [1]);
+});
+
+test('a transaction that throws commits no queued row', async () => {
+  const accountId = randomUUID();
+  const transaction = server.db.runTransaction(async db => {
+    await queueRows(db, 'debits', [{ accountId, amount: 1 }]);
+    throw new Error('refused');
+  });
+  await assert.rejects(transaction, { message: 'refused' });
+  assert.deepEqual(await listDebits(server.db, accountId), []);
+});
+
+test('a queued row that fails undoes the other queued rows', async () => {
+  const accountId = randomUUID();
+  const transaction = server.db.runTransaction(async db => {
+    await queueRows(db, 'debits', [{ accountId, amount: 1 }]);
+    await queueRows(db, 'credits', [{ accountId, amount: -1 }]);
+  });
+  await assert.rejects(transaction, { code: CHECK_VIOLATION });
+  assert.deepEqual(await listDebits(server.db, accountId), []);
+});
+
+test('a queued row that fails at commit undoes earlier statements', async () => {
+  const accountId = randomUUID();
+  const transaction = server.db.runTransaction(async db => {
+    await db.execute(
+      sql`INSERT INTO debits (account_id, amount) VALUES (${accountId}, 1)`,
+    );
+    await queueRows(db, 'credits', [{ accountId, amount: -1 }]);
+  });
+  await assert.rejects(transaction, { code: CHECK_VIOLATION });
+  assert.deepEqual(await listDebits(server.db, accountId), []);
+});
+
+test('a queued row that fails at commit cancels runAfterCommit', async context => {
+  const commitCallback = context.mock.fn();
+  const transaction = server.db.runTransaction(async db => {
+    db.runAfterCommit(commitCallback);
+    await queueRows(db, 'credits', [{ amount: -1 }]);
+  });
+  await assert.rejects(transaction, { code: CHECK_VIOLATION });
+  assert.equal(commitCallback.mock.callCount(), 0);
+});
