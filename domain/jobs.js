@@ -11,6 +11,7 @@ import {
   textField,
 } from './fields.js';
 import { calculateSignedTotal } from './jobLedger.js';
+import { TEXT_LIMITS } from './leads.js';
 import { formatMoney } from './numbers.js';
 import { buildSearchText, parseSearchTerms } from './search.js';
 import { InputError } from './validation.js';
@@ -43,6 +44,13 @@ export const jobSchema = object({
     .max(MAX_CREW_SIZE, `A crew can have up to ${MAX_CREW_SIZE} people.`)
     .default([]),
   notes: textField('Notes', { maxLength: 5000, defaultValue: '' }),
+});
+
+export const jobAddressSchema = object({
+  address: textField('Address', {
+    required: true,
+    maxLength: TEXT_LIMITS.address,
+  }),
 });
 
 export const crewBaselineSchema = object({

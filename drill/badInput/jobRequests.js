@@ -24,6 +24,7 @@ export const buildJobRequests = ({ ids, install, completedJob }) => {
     'PATCH /jobs/:id': {
       fields: { status: 'in_progress', crewIds, notes: null },
     },
+    'POST /jobs/:id/address': { fields: { address: '29 Limestone Ct' } },
     'POST /jobs/:id/status': { fields: { status: 'in_progress', at: null } },
     'POST /jobs/:id/cancel': { fields: { ...REASON, charge: '10' } },
     'GET /jobs/:id/certificate': { params: [completedJob.id] },

@@ -1,9 +1,9 @@
 // Turns an accepted quote into a job. The job takes the quote's id, so writes queued behind an
 // offline acceptance find it even when another acceptance arrived first.
 import sql from 'sql-template-tag';
-import { buildSiteSearchText } from '../../domain/jobs.js';
 import { formatMoney } from '../../domain/numbers.js';
 import { insertRow } from '../database/rows.js';
+import { buildAddressColumns } from './jobAddress.js';
 import { recordJobActivity } from './jobEvents.js';
 import { reloadJob } from './jobQueries.js';
 
@@ -19,10 +19,6 @@ export const createJobFromQuote = async (
   if (existingJob) {
     return reloadJob(context, existingJob.id);
   }
-  const customer = await db.queryRow(
-    sql`SELECT search_text FROM customers WHERE company_id = ${company.id} AND id = ${customerId}`,
-  );
-  const siteSearchText = buildSiteSearchText({ address, scope });
   const job = await insertRow(db, 'jobs', {
     id: quoteId,
     companyId: company.id,
@@ -30,11 +26,9 @@ export const createJobFromQuote = async (
     leadId,
     customerId,
     soldById,
-    address,
+    ...(await buildAddressColumns(context, { customerId, address, scope })),
     scope,
     contractTotal,
-    siteSearchText,
-    searchText: customer.searchText + siteSearchText,
     createdAt: now,
     updatedAt: now,
   });

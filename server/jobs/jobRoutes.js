@@ -1,5 +1,6 @@
 import { listActivity } from '../activity/activity.js';
 import { handleRead, handleWrite, OWNER_ONLY } from '../http/handlers.js';
+import { correctJobAddress } from './jobAddress.js';
 import { cancelJob, reopenJob } from './jobCancellation.js';
 import { updateJob } from './jobEdits.js';
 import { changeJobStatus } from './jobProgress.js';
@@ -20,6 +21,7 @@ export default async api => {
     handleRead((context, { params }) => getJob(context, params.id)),
   );
   api.patch('/jobs/:id', handleJobWrite(updateJob));
+  api.post('/jobs/:id/address', handleJobWrite(correctJobAddress));
   api.post('/jobs/:id/status', handleJobWrite(changeJobStatus));
   api.post('/jobs/:id/cancel', OWNER_ONLY, handleJobWrite(cancelJob));
   api.post('/jobs/:id/reopen', OWNER_ONLY, handleJobWrite(reopenJob));

@@ -1,6 +1,6 @@
 // Runs a button's async action: tracks progress, ignores a double tap, and shows a failure.
 import { useRef, useState } from 'react';
-import { showError } from '../services/feedback';
+import { dismissError, showError } from '../services/feedback';
 
 /** Returns `[runAction, isRunning]`. */
 export const useAction = action => {
@@ -13,6 +13,8 @@ export const useAction = action => {
     }
     isRunningRef.current = true;
     setIsRunning(true);
+    // An earlier failure would otherwise stay on screen over this action's result.
+    dismissError();
     try {
       await action(...args);
     } catch (error) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { COMMON_LOST_REASONS } from '../../domain/leads';
 import { showActionMenu } from '../services/feedback';
 import { useAction } from './useAction';
+import { useOfferFollowUpClearing } from './useOfferFollowUpClearing';
 import { useWinLead } from './useWinLead';
 import { useSubmitWrite } from './useWrites';
 
@@ -10,14 +11,19 @@ export const useLeadStatus = lead => {
   const navigation = useNavigation();
   const submitWrite = useSubmitWrite();
   const winLead = useWinLead();
+  const offerFollowUpClearing = useOfferFollowUpClearing();
 
-  const submitStatus = (status, lostReason) =>
-    submitWrite('lead.setStatus', {
+  const submitStatus = async (status, lostReason) => {
+    await submitWrite('lead.setStatus', {
       id: lead.id,
       status,
       lostReason,
       at: new Date().toISOString(),
     });
+    if (status === 'lost') {
+      await offerFollowUpClearing(lead);
+    }
+  };
 
   const askLostReason = () =>
     showActionMenu('Why was this lead lost?', [

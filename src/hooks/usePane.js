@@ -12,8 +12,11 @@ export const PaneContext = createContext('single');
 
 export const usePane = () => useContext(PaneContext);
 
+export const isOfficeWidth = width =>
+  SUPPORTS_PANES && width >= OFFICE_MIN_WIDTH;
+
 export const useIsOfficeLayout = () => {
   const { width } = useWindowDimensions();
   const account = useAccount();
-  return SUPPORTS_PANES && account !== null && width >= OFFICE_MIN_WIDTH;
+  return account !== null && isOfficeWidth(width);
 };

@@ -13,7 +13,7 @@ export const useSignOut = () => {
       (await confirmAction({
         title: `${formatCount(unsentCount, 'change')} not sent yet`,
         message:
-          'Signing out erases unsent work from this device. Stay signed in until you have signal to keep it.',
+          'Signing out erases unsent work from this device. Stay signed in until it’s sent to keep it.',
         confirmLabel: 'Erase and sign out',
         cancelLabel: 'Stay signed in',
         isDestructive: true,

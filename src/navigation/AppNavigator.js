@@ -51,7 +51,7 @@ const listScreensForUser = user =>
 const AppNavigator = ({ account, shouldResumeLink, children }) => {
   const { serverUrl } = useDevice();
   const linking = useMemo(
-    () => createLinking(serverUrl, shouldResumeLink),
+    () => createLinking(serverUrl, shouldResumeLink, navigationRef),
     [serverUrl, shouldResumeLink],
   );
   const user = useStore(

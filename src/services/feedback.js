@@ -54,6 +54,12 @@ export const showError = error =>
 
 export const dismissToast = () => feedbackStore.setState({ toast: null });
 
+export const dismissError = () => {
+  if (feedbackStore.getState().toast?.isError) {
+    dismissToast();
+  }
+};
+
 /** Keeps toasts above a footer of `footerSize` until the returned function is called. */
 export const registerFooter = footerSize => {
   feedbackStore.setState({ footerSize });

@@ -65,3 +65,22 @@ test('an overdue follow-up is opened from Today, snoozed and done', async ({
   await expect(getVisibleText(page, 'No follow-ups waiting')).toBeVisible();
   await expect.poll(() => listDueTimes(owner)).toEqual([]);
 });
+
+test('marking a lead lost offers to clear its follow-up', async ({
+  page,
+  owner,
+}) => {
+  const lead = await createLead(owner);
+  await owner.api.post('/follow-ups', {
+    leadId: lead.id,
+    dueAt: getMorning(2),
+  });
+  await signIn(page, owner, `/leads/${lead.id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Mark lost').click();
+  await getButton(page, 'Price too high').click();
+
+  await getButton(page, 'Clear 1 follow-up').click();
+
+  await expect.poll(() => listDueTimes(owner)).toEqual([]);
+});

@@ -37,3 +37,16 @@ test('a toast appears above a tall footer', async ({ page, owner }) => {
   const totalsBox = await getTotals(page).boundingBox();
   expect(toastBox.y + toastBox.height).toBeLessThan(totalsBox.y);
 });
+
+test('a form whose typing was deleted closes without a question', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/leads/form');
+  await getField(page, 'Phone').fill('512');
+  await getField(page, 'Phone').clear();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Add appointment')).toBeVisible();
+});

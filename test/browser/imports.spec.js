@@ -45,3 +45,21 @@ test('correcting a column updates the preview', async ({ page, owner }) => {
   await page.getByRole('radio', { name: 'Full name' }).click();
   await expect(getButton(page, 'Import 1 customer')).toBeEnabled();
 });
+
+test('a choice made while an earlier one is saving is kept', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/imports');
+  await chooseFile(page, 'Name,Phone,Date\nAnn Lee,5125550101,03/04/2024');
+  const firstSave = new Promise(resolve =>
+    page.route('**/api/v1/imports/*', resolve, { times: 1 }),
+  );
+
+  await page.getByRole('radio', { name: 'Day first' }).click();
+  await page.getByRole('radio', { name: 'Leads' }).click();
+  await (await firstSave).continue();
+
+  await expect(getButton(page, 'Import 1 lead')).toBeEnabled();
+  await expect(getVisibleText(page, 'Added Apr 3, 2024')).toBeVisible();
+});

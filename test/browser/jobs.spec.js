@@ -1,10 +1,12 @@
 import { createMember } from '../support/accounts.js';
+import { bookInstall } from '../support/appointments.js';
 import {
   createChangeOrder,
   getJob,
   issueInvoice,
   recordPayment,
 } from '../support/jobs.js';
+import { createLead } from '../support/leads.js';
 import { createPhotoFile } from '../support/photos.js';
 import { createJob } from '../support/quotes.js';
 import {
@@ -192,4 +194,71 @@ test('an owner adds a cost and removes it again', async ({ page, owner }) => {
   await expect
     .poll(() => owner.api.get(`/job-costs/${job.id}`))
     .toMatchObject({ items: [] });
+});
+
+test('a site address corrected offline reaches the install day, then the server', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await bookInstall(owner, job.id);
+  await signIn(page, owner, `/jobs/${job.id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Edit site address').click();
+  await getField(page, 'Address').fill('29 Limestone Ct');
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Save address').click();
+  await openCard(page, 'Day 1');
+  await expect(getButton(page, 'On my way')).toBeVisible();
+  await expect(getVisibleText(page, '29 Limestone Ct')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await getJob(owner, job)).address)
+    .toBe('29 Limestone Ct');
+});
+
+test('a payment and a signature taken offline by a removed crew member arrive once they are back on the crew', async ({
+  page,
+  owner,
+  server,
+}) => {
+  const member = await createMember(server, owner);
+  const lead = await createLead(owner, { assigneeId: owner.user.id });
+  const job = await createJob(owner, { leadId: lead.id });
+  const setCrew = crewIds => owner.api.patch(`/jobs/${job.id}`, { crewIds });
+  await setCrew([member.user.id]);
+  await signIn(page, member, `/jobs/${job.id}`);
+  await page.context().setOffline(true);
+  await openCard(page, 'Invoices and payments');
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('500');
+  await getField(page, 'Reference').fill('2217');
+  await getButton(page, 'Save payment').click();
+  await expectAmount(page, 'Balance', '$9,340.00');
+  await goBack(page);
+  await fillDeckingChangeOrder(page);
+  await getButton(page, 'Save change order').click();
+  await getButton(page, 'Sign in person').click();
+  await submitSignature(page, 'Sign change order');
+
+  await setCrew([]);
+  await page.context().setOffline(false);
+  await getButton(page, '3 changes not sent').click();
+  await expect(
+    getVisibleText(
+      page,
+      'Payment of $500.00 by check 2217 on Theo Brandt’s job',
+    ),
+  ).toBeVisible();
+  await expect(
+    getVisibleText(page, /Ask an owner to put you back/),
+  ).toHaveCount(3);
+
+  await setCrew([member.user.id]);
+  await getButton(page, 'Retry all 3').click();
+  await expect
+    .poll(() => getJob(owner, job))
+    .toMatchObject({ contractTotal: '10180.00', paidTotal: '500.00' });
 });

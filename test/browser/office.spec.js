@@ -87,3 +87,49 @@ test('Tab follows the order of a list after a new lead goes to its top', async (
 
   await expect(getLeadRow(page, 'Ines')).toBeFocused();
 });
+
+test('Tab goes into a record that the keyboard opened, and Back returns to its row', async ({
+  page,
+  owner,
+}) => {
+  await createLead(owner, { name: 'Ines Carvalho' });
+  await createLead(owner, { name: 'Walter Ames' });
+  await signIn(page, owner, '/leads');
+
+  await getLeadRow(page, 'Walter').press('Enter');
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Back')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await expect(getLeadRow(page, 'Walter')).toBeFocused();
+});
+
+test('Space selects a lead, and Assign is reached without passing the other rows', async ({
+  page,
+  owner,
+}) => {
+  await createLead(owner, { name: 'Ines Carvalho' });
+  await createLead(owner, { name: 'Walter Ames' });
+  await signIn(page, owner, '/leads');
+  await getButton(page, 'Select leads').press('Enter');
+
+  await page.getByRole('checkbox', { name: /Walter/ }).press('Space');
+  await expect(getButton(page, 'Assign 1 lead')).toBeEnabled();
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(getButton(page, 'Assign 1 lead')).toBeFocused();
+});
+
+test('a reload keeps a record beside its list', async ({ page, owner }) => {
+  await createLead(owner);
+  await signIn(page, owner, '/leads');
+  await getLeadRow(page, 'Theo').click();
+  await expect(page).toHaveURL(/leads\/./);
+
+  await page.reload();
+
+  await expect(
+    page.getByTestId('open-record-marker').locator('..'),
+  ).toContainText('Theo');
+});

@@ -134,3 +134,20 @@ test('a wide week beyond the working set loads into a row per person', async ({
     'Theo Brandt',
   );
 });
+
+test('moving a visit offers a message, which mails the customer the new time', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { id, email } = await createAppointment(owner);
+  await signIn(page, owner, `/appointments/form?appointmentId=${id}`);
+  await getField(page, 'Start').fill('14:00');
+  await getButton(page, 'Save appointment').click();
+
+  await getButton(page, 'Send message').click();
+
+  expect((await server.waitForMail(email)).text).toMatch(
+    /Your roof inspection has moved to .* at 2:00 PM/,
+  );
+});

@@ -305,3 +305,36 @@ test('a sent certificate still opens unchanged after its job is put on hold', as
   await changeStatus(owner, job, { status: 'on_hold' });
   assert.deepEqual(await (await fetch(url)).arrayBuffer(), sentContent);
 });
+
+const CORRECTED_ADDRESS = '29 Limestone Ct';
+
+const correctAddress = (account, job) =>
+  account.api.post(`/jobs/${job.id}/address`, { address: CORRECTED_ADDRESS });
+
+test('a corrected site address replaces the address and pin of the install days', async () => {
+  const job = await createCrewJob();
+  const { appointments } = await bookInstall(owner, job.id, {
+    confirmOverlap: true,
+  });
+  const appointmentPath = `/appointments/${appointments[0].id}`;
+  await owner.api.post(`${appointmentPath}/pin`, { lat: 30.27, lng: -97.74 });
+
+  await correctAddress(member, job);
+
+  const { address, lat, lng } = await owner.api.get(appointmentPath);
+  assert.deepEqual([address, lat, lng], [CORRECTED_ADDRESS, null, null]);
+});
+
+test('search finds a job by its corrected site address', async () => {
+  const job = await correctAddress(owner, await createCrewJob());
+  assert.ok((await listJobIds(owner, 'q=limestone')).includes(job.id));
+});
+
+test('the crew is notified of a corrected site address', async () => {
+  const job = await correctAddress(owner, await createCrewJob());
+  assert.ok(
+    (await listNotificationTitles(member, job)).includes(
+      'Site address changed',
+    ),
+  );
+});

@@ -14,7 +14,7 @@ const CLOSED_LEADS = [
     name: 'Carla Jennings',
     street: '903 Bluebonnet Ln',
     source: 'website',
-    lostReason: 'Price',
+    lostReason: 'Price too high',
   },
   {
     days: 51,
@@ -55,7 +55,7 @@ const CLOSED_LEADS = [
     name: 'Marcus Bell',
     street: '64 Live Oak Loop',
     source: 'website',
-    lostReason: 'Price',
+    lostReason: 'Price too high',
   },
 ];
 

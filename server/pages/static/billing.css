@@ -84,13 +84,14 @@
 }
 .amount-rows div {
   display: flex;
-  justify-content: space-between;
-  gap: 1rem;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 0 1rem;
   padding: 0.5rem 0;
   border-top: 1px solid var(--border);
 }
-.amount-rows dd {
-  white-space: nowrap;
+.amount-rows dt {
+  flex: 1 1 6rem;
 }
 .amount-total {
   color: var(--title);

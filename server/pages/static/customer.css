@@ -14,6 +14,8 @@ figure {
 }
 .greeting > div {
   flex: 1 1 9rem;
+  max-width: 100%;
+  overflow-wrap: break-word;
 }
 .greeting h1 {
   margin: 0;

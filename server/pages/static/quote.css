@@ -115,11 +115,15 @@
 }
 .quote-line {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 0.75rem;
+  gap: 0 0.75rem;
   min-height: 3rem;
   margin: 0.25rem 0;
   font-weight: 400;
+}
+.quote-line > :nth-last-child(2) {
+  flex: 1 1 5rem;
 }
 .quote-line > :last-child,
 .quote-summary dd {

@@ -9,6 +9,8 @@
   --action: #1e40af;
   --tint: #dbeafe;
   --danger: #b91c1c;
+  /* In pixels, so that large text does not also narrow the page. */
+  --gutter: 16px;
 }
 * {
   box-sizing: border-box;
@@ -28,7 +30,7 @@ main,
 .company-details {
   max-width: var(--content-width, 45rem);
   margin: 0 auto;
-  padding: 1rem;
+  padding: var(--gutter);
 }
 h1,
 h2 {
@@ -80,6 +82,7 @@ textarea {
 }
 .masthead-content {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.75rem;
 }
@@ -93,10 +96,13 @@ textarea {
 }
 .brand {
   flex: 1;
+  max-width: 100%;
   margin: 0;
   font-size: 1.375rem;
   font-weight: 700;
   line-height: 1.25;
+  /* The row wraps before a word of the name is broken. */
+  overflow-wrap: break-word;
 }
 .call-link {
   padding: 0.75rem 1rem;
@@ -120,7 +126,7 @@ textarea {
 }
 .card {
   margin-bottom: 0.75rem;
-  padding: 1rem;
+  padding: var(--gutter);
   border: 1px solid var(--border);
   border-radius: 0.75rem;
   background: var(--surface);

@@ -6,6 +6,9 @@ import { useCompany } from '../../hooks/useAccount';
 import { useCachedRecord } from '../../hooks/useRecords';
 import Text from '../common/Text';
 
+// A job's history is read years later, for a warranty claim.
+const TIME_FORMAT = 'MMM D, YYYY, h:mm A';
+
 const TimelineEntry = ({ activity: { summary, details, actorId, at } }) => {
   const { timeZone } = useCompany();
   const actor = useCachedRecord('users', actorId);
@@ -20,7 +23,9 @@ const TimelineEntry = ({ activity: { summary, details, actorId, at } }) => {
         </Text>
       ))}
       <Text variant="secondary">
-        {[formatInstant(at, timeZone), actor?.name].filter(Boolean).join(' · ')}
+        {[formatInstant(at, timeZone, TIME_FORMAT), actor?.name]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </View>
   );

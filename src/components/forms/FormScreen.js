@@ -1,6 +1,7 @@
 // A screen that holds a form from useForm: a fixed submit button, or a custom `footer`,
 // and a question before unsaved input is discarded.
 import { FormikProvider } from 'formik';
+import isEqualWith from 'lodash-es/isEqualWith.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
   ErrorElementsContext,
@@ -9,6 +10,13 @@ import {
 import Button from '../common/Button';
 import Text from '../common/Text';
 import StackScreen from '../layout/StackScreen';
+
+// A field that starts as null holds '' once its text is deleted.
+const compareBlanks = (first, second) =>
+  (first ?? '') === (second ?? '') ? true : undefined;
+
+const hasUnsavedInput = ({ initialValues, values }) =>
+  !isEqualWith(initialValues, values, compareBlanks);
 
 const FormScreen = ({
   form,
@@ -20,7 +28,7 @@ const FormScreen = ({
   const { scrollViewRef, errorElements } = useRevealFirstError(
     form.submitCount,
   );
-  useDiscardGuard(form.dirty && !form.isSubmitting);
+  useDiscardGuard(hasUnsavedInput(form) && !form.isSubmitting);
   return (
     <FormikProvider value={form}>
       <ErrorElementsContext value={errorElements}>

@@ -6,24 +6,24 @@ import Select from '../forms/Select';
 
 const FIELD_OPTIONS = toOptions(IMPORT_FIELD_LABELS);
 
-const ImportColumnsCard = ({ columns, disabled, onChange }) => {
-  const changeField = (columnIndex, field) =>
+const ImportColumnsCard = ({ draft: { columns, mapping }, onChange }) => {
+  const fields = mapping ?? columns.map(column => column.field);
+  const changeField = (columnIndex, chosenField) =>
     onChange(
-      columns.map((column, index) =>
-        index === columnIndex ? field : column.field,
+      fields.map((field, index) =>
+        index === columnIndex ? chosenField : field,
       ),
     );
   return (
     <Card title="Columns">
-      {columns.map(({ header, field, sample }, index) =>
+      {columns.map(({ header, sample }, index) =>
         sample ? (
           <Select
             key={index}
             label={header}
             hint={`Example: ${sample}`}
-            value={field}
+            value={fields[index]}
             options={FIELD_OPTIONS}
-            disabled={disabled}
             onChange={chosenField => changeField(index, chosenField)}
           />
         ) : null,

@@ -1,13 +1,12 @@
 // A draft import: settings, matched columns and a preview, with the button that starts it.
 import { useNavigation } from '@react-navigation/native';
 import { formatPhone } from '../../../domain/phones';
+import { formatInstant } from '../../../domain/time';
+import { useCompany } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useImportSettings } from '../../hooks/useImportSettings';
 import { useOnlineCall } from '../../hooks/useWrites';
-import {
-  commitImport,
-  deleteImportDraft,
-  updateImport,
-} from '../../services/importService';
+import { commitImport, deleteImportDraft } from '../../services/importService';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
@@ -21,15 +20,21 @@ import SkippedRowsCard from './SkippedRowsCard';
 
 const VISIBLE_PREVIEW_COUNT = 3;
 
-const describeContact = ({ phone, email, address }) =>
-  [phone && formatPhone(phone), email, address].filter(Boolean).join('\n');
+const describeContact = ({ phone, email, address, createdAt }, timeZone) =>
+  [
+    phone && formatPhone(phone),
+    email,
+    address,
+    createdAt && formatInstant(createdAt, timeZone, '[Added] MMM D, YYYY'),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
-const ImportReview = ({ draft }) => {
+const ImportReview = ({ savedDraft }) => {
   const navigation = useNavigation();
   const callOnline = useOnlineCall();
-  const [changeSettings, isChanging] = useAction(changes =>
-    callOnline(updateImport, draft.id, changes),
-  );
+  const { timeZone } = useCompany();
+  const { draft, isSaving, changeSettings } = useImportSettings(savedDraft);
   const [startImport, isStarting] = useAction(() =>
     callOnline(commitImport, draft.id),
   );
@@ -54,7 +59,7 @@ const ImportReview = ({ draft }) => {
         <Button
           label={`Import ${formatImportCount(readyCount, draft.kind)}`}
           disabled={readyCount === 0}
-          isBusy={isChanging || isStarting}
+          isBusy={isSaving || isStarting}
           onPress={startImport}
         />
       }
@@ -73,14 +78,13 @@ const ImportReview = ({ draft }) => {
               key={index}
               icon="account-outline"
               title={contact.name}
-              detail={describeContact(contact)}
+              detail={describeContact(contact, timeZone)}
             />
           ))}
       </Card>
       <SkippedRowsCard contactImport={draft} />
       <ImportColumnsCard
-        columns={draft.columns}
-        disabled={isChanging}
+        draft={draft}
         onChange={mapping => changeSettings({ mapping })}
       />
     </StackScreen>

@@ -6,7 +6,7 @@ import {
   IMPORTED_LEAD_STATUSES,
 } from '../../../domain/imports';
 import { LEAD_STATUS_LABELS } from '../../../domain/leads';
-import { useActiveUsers } from '../../hooks/useRecords';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { toOptions } from '../../utils/toOptions';
 import Card from '../common/Card';
 import Columns from '../common/Columns';
@@ -20,10 +20,7 @@ const STATUS_OPTIONS = toOptions(
 );
 
 const ImportSettingsCard = ({ draft, onChange }) => {
-  const assigneeOptions = [
-    { value: null, label: 'Unassigned' },
-    ...useActiveUsers().map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const assigneeOptions = useAssigneeOptions();
   return (
     <Card title="Bring them in as">
       <SegmentedControl

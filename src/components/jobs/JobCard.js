@@ -8,6 +8,7 @@ import BalanceBadge from '../billing/BalanceBadge';
 import Card from '../common/Card';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import TitleRow from '../common/TitleRow';
 import SyncBadge from '../sync/SyncBadge';
 import JobStatusBadge from './JobStatusBadge';
 
@@ -20,12 +21,9 @@ const JobCard = ({
   const openJob = () => navigation.navigate('JobDetail', { jobId: job.id });
   return (
     <Card onPress={openJob} style={styles.card}>
-      <Row>
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
-          {job.customerName}
-        </Text>
+      <TitleRow title={job.customerName}>
         <Text variant="strong">{formatMoney(amount)}</Text>
-      </Row>
+      </TitleRow>
       <Text variant="secondary" numberOfLines={1}>
         {job.address || 'No address'}
       </Text>
@@ -40,7 +38,6 @@ const JobCard = ({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.md },
-  name: { flex: 1 },
   badges: { marginTop: spacing.sm },
 });
 

@@ -1,4 +1,4 @@
-// Job Detail's menu: the records that the job came from, and Cancel job.
+// Job Detail's menu: its address, the records that it came from, and Cancel job.
 import { useNavigation } from '@react-navigation/native';
 import { useIsOwner } from '../../hooks/useAccount';
 import { useCachedRecord } from '../../hooks/useRecords';
@@ -15,6 +15,11 @@ const JobMenuButton = ({
 
   const showMenu = () =>
     showActionMenu('Job', [
+      {
+        label: 'Edit site address',
+        icon: 'map-marker-outline',
+        onPress: () => navigate('JobAddress', { jobId: id }),
+      },
       {
         label: 'Open customer',
         icon: 'home-account',

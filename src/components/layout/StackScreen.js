@@ -49,7 +49,7 @@ const StackScreen = ({
             role="heading"
             variant="heading"
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {title}
           </Text>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scoreLead } from '../../../domain/leadScore';
 import { isLeadOpen } from '../../../domain/leads';
+import { getFirstName } from '../../../domain/names';
 import { formatAge } from '../../../domain/time';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useCachedRecord } from '../../hooks/useRecords';
@@ -11,6 +12,7 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import TitleRow from '../common/TitleRow';
 import SyncBadge from '../sync/SyncBadge';
 import LeadStatusBadge from './LeadStatusBadge';
 import ScoreRing from './ScoreRing';
@@ -34,15 +36,12 @@ const LeadCard = ({ lead, now, isSelected, onOpen, onToggle }) => {
     >
       <ScoreRing score={scoreLead(lead, now).score} />
       <View style={styles.fill}>
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.fill}>
-            {lead.name}
-          </Text>
+        <TitleRow title={lead.name}>
           {!lead.readAt && (
             <View role="img" aria-label="Unread" style={styles.unreadDot} />
           )}
           <Text variant="secondary">{formatAge(lead.createdAt, now)}</Text>
-        </Row>
+        </TitleRow>
         <Text variant="secondary" numberOfLines={1}>
           {lead.address || 'No address yet'}
         </Text>
@@ -57,7 +56,7 @@ const LeadCard = ({ lead, now, isSelected, onOpen, onToggle }) => {
           {assignee && (
             <Badge
               label={
-                assignee.active ? assignee.name.split(' ')[0] : assignee.name
+                assignee.active ? getFirstName(assignee.name) : assignee.name
               }
               icon="account-outline"
             />

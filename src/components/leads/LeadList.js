@@ -1,6 +1,7 @@
 // Renders the result of useLeadList, with the assignment bar while `selection` is active.
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import RecordList from '../common/RecordList';
 import LeadCard from './LeadCard';
 import LeadSelectionBar from './LeadSelectionBar';
@@ -12,7 +13,15 @@ const LeadList = ({ list, selection, emptyState, bottomInset = 0 }) => {
     [navigation],
   );
   return (
-    <>
+    <View style={styles.container}>
+      {selection.selectedIds && (
+        <LeadSelectionBar
+          selectedCount={selection.selectedIds.length}
+          bottomInset={bottomInset}
+          onSelectAll={() => selection.selectLeads(list.listAllMatches())}
+          onAssign={selection.assignSelection}
+        />
+      )}
       <RecordList
         list={list}
         emptyState={emptyState}
@@ -26,16 +35,13 @@ const LeadList = ({ list, selection, emptyState, bottomInset = 0 }) => {
           />
         )}
       />
-      {selection.selectedIds && (
-        <LeadSelectionBar
-          selectedCount={selection.selectedIds.length}
-          bottomInset={bottomInset}
-          onSelectAll={() => selection.selectLeads(list.listAllMatches())}
-          onAssign={selection.assignSelection}
-        />
-      )}
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // The bar is drawn below the endless list, but a keyboard or a screen reader must reach it first.
+  container: { flex: 1, flexDirection: 'column-reverse' },
+});
 
 export default LeadList;

@@ -13,6 +13,7 @@ import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import TitleRow from '../common/TitleRow';
 import SyncBadge from '../sync/SyncBadge';
 
 const formatPreview = (preview, author, userId) => {
@@ -33,14 +34,11 @@ const ThreadCard = ({ thread, now, onOpen }) => {
     <Card onPress={() => onOpen(thread)} style={styles.card}>
       <Avatar name={thread.name} />
       <View style={styles.content}>
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.fill}>
-            {thread.name}
-          </Text>
+        <TitleRow title={thread.name}>
           <Text variant="secondary">
             {formatThreadTime(thread.lastMessageAt, now, timeZone)}
           </Text>
-        </Row>
+        </TitleRow>
         <Row>
           <Text
             variant="secondary"

@@ -1,7 +1,7 @@
 // A full-screen pager with pinch and double-tap zoom. `renderDetails(photo)` fills the panel below it.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import { colors, spacing } from '../../constants/theme';
@@ -94,7 +94,11 @@ const PhotoViewer = ({ photos, initialPhotoId, renderDetails }) => {
           />
         )}
       </View>
-      {renderDetails?.(photos[index])}
+      {renderDetails && (
+        <ScrollView style={styles.details}>
+          {renderDetails(photos[index])}
+        </ScrollView>
+      )}
     </View>
   );
 };
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.photoBackdrop },
   header: { padding: spacing.xs },
   fill: { flex: 1 },
+  details: { flexGrow: 0, maxHeight: '50%' },
 });
 
 export default PhotoViewer;

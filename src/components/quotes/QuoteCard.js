@@ -9,6 +9,7 @@ import { useCompany } from '../../hooks/useAccount';
 import Card from '../common/Card';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import TitleRow from '../common/TitleRow';
 import QuoteBadges from './QuoteBadges';
 
 const QuoteCard = ({ quote }) => {
@@ -19,22 +20,19 @@ const QuoteCard = ({ quote }) => {
       onPress={() => navigation.navigate('QuoteBuilder', { quoteId: quote.id })}
       style={styles.card}
     >
-      <Row>
-        <Text variant="strong" numberOfLines={1} style={styles.fill}>
-          {quote.customerName}
-        </Text>
+      <TitleRow title={quote.customerName}>
         <Text variant="strong">{formatMoney(quote.total)}</Text>
-      </Row>
+      </TitleRow>
       <Text variant="secondary" numberOfLines={1}>
         {[quote.number ?? 'New quote', quote.address]
           .filter(Boolean)
           .join(' · ')}
       </Text>
-      <Row>
-        <Row wraps gap="xs" style={styles.fill}>
-          <QuoteBadges quote={quote} />
-        </Row>
-        <Text variant="secondary">{formatQuoteDate(quote, timeZone)}</Text>
+      <Row wraps gap="xs">
+        <QuoteBadges quote={quote} />
+        <Text variant="secondary" style={styles.date}>
+          {formatQuoteDate(quote, timeZone)}
+        </Text>
       </Row>
     </Card>
   );
@@ -42,7 +40,7 @@ const QuoteCard = ({ quote }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
-  fill: { flex: 1 },
+  date: { marginLeft: 'auto' },
 });
 
 export default memo(QuoteCard);

@@ -16,14 +16,16 @@ const BarChart = ({ summary, bars, color = 'accent', onOpenBar }) => (
         style={styles.bar}
         onPress={() => onOpenBar(bar)}
       >
-        <Row gap="xs">
+        <Row wraps gap="xs" style={styles.heading}>
           <Text variant="label" style={styles.label}>
             {bar.label}
           </Text>
-          <Text variant="label" color="title" style={styles.value}>
-            {bar.value}
-          </Text>
-          <Icon name="chevron-right" size={18} />
+          <Row gap="xs" style={styles.value}>
+            <Text variant="label" color="title" style={styles.value}>
+              {bar.value}
+            </Text>
+            <Icon name="chevron-right" size={18} />
+          </Row>
         </Row>
         <View style={styles.track}>
           <View
@@ -43,8 +45,10 @@ const BarChart = ({ summary, bars, color = 'accent', onOpenBar }) => (
 
 const styles = StyleSheet.create({
   bar: { minHeight: TOUCH_TARGET, paddingTop: spacing.md, gap: spacing.xs },
-  label: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  heading: { justifyContent: 'flex-end' },
+  // The value moves to its own line when it would leave the label less than this.
+  label: { flexGrow: 1, flexBasis: '50%' },
+  value: { flexShrink: 1 },
   track: { borderRadius: spacing.xs, backgroundColor: colors.surfaceMuted },
   fill: { height: spacing.md, borderRadius: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '../../../domain/time';
 import { spacing } from '../../constants/theme';
-import { useCompany, useIsOnline } from '../../hooks/useAccount';
+import { useCompany, useIsOnline, useIsOwner } from '../../hooks/useAccount';
 import { useOpenPath } from '../../hooks/useOpenPath';
 import { useUnsentEntryActions } from '../../hooks/useUnsentEntryActions';
 import { writeTypes } from '../../services/writes';
@@ -17,6 +17,8 @@ import SyncBadge from './SyncBadge';
 
 const STALE_EDIT_MESSAGE =
   'Someone else changed this first. Keep your changes to apply them on top of theirs, or discard yours.';
+const LOST_ACCESS_ADVICE =
+  'Only this device has your change. Ask an owner to put you back on the lead or job, then tap Retry.';
 const FREE_TEXT_FIELDS = ['body', 'issue', 'notes', 'note', 'caption'];
 
 const getTypedText = payload => {
@@ -26,15 +28,20 @@ const getTypedText = payload => {
     .join('\n\n');
 };
 
-const describeFailure = ({ error, payload }) =>
-  error.code === 'stale_version' && payload.changes
-    ? STALE_EDIT_MESSAGE
+const describeFailure = ({ error, payload }, isOwner) => {
+  if (error.code === 'stale_version' && payload.changes) {
+    return STALE_EDIT_MESSAGE;
+  }
+  return error.code === 'not_found' && !isOwner
+    ? `${error.message} ${LOST_ACCESS_ADVICE}`
     : error.message;
+};
 
 /** `isSendable` is false for an entry that failed, or that depends on one that did. */
 const UnsentChangeCard = ({ entry, isSendable }) => {
   const openPath = useOpenPath();
   const { timeZone } = useCompany();
+  const isOwner = useIsOwner();
   const linkPath = writeTypes[entry.type].getLinkPath?.(entry.payload);
   const { retryLabel, retryEntry, discardEntry } = useUnsentEntryActions(entry);
   const hasFailed = entry.state === 'failed';
@@ -57,7 +64,7 @@ const UnsentChangeCard = ({ entry, isSendable }) => {
         <Notice
           tone="red"
           icon="alert-circle-outline"
-          message={describeFailure(entry)}
+          message={describeFailure(entry, isOwner)}
         />
       )}
       {!hasFailed && !isSendable && (
@@ -67,7 +74,11 @@ const UnsentChangeCard = ({ entry, isSendable }) => {
       )}
       <Row wraps style={styles.actions}>
         {hasFailed ? (
-          <Button label={retryLabel} onPress={retryEntry} />
+          <Button
+            label={retryLabel}
+            onPress={retryEntry}
+            style={styles.retry}
+          />
         ) : (
           <SyncBadge record={{ syncState: entry.state }} />
         )}
@@ -86,6 +97,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     gap: spacing.sm,
   },
+  retry: { flexGrow: 1 },
   actions: { justifyContent: 'space-between' },
 });
 

@@ -1,4 +1,4 @@
-// How many of the user's follow-ups are overdue and due today. Hidden while they have none open.
+// How many of the user's follow-ups are overdue and due today. Hidden while there are none.
 import { useNavigation } from '@react-navigation/native';
 import countBy from 'lodash-es/countBy.js';
 import { StyleSheet } from 'react-native';
@@ -24,7 +24,7 @@ const FollowUpCountsCard = ({ now }) => {
   ];
 
   return (
-    followUps.length > 0 && (
+    rows.some(row => row.count > 0) && (
       <TodayCard
         isFilled
         icon="phone-clock"

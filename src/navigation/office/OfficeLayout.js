@@ -7,6 +7,7 @@ import { OpenRecordContext } from '../../components/common/OpenRecordMarker';
 import { colors } from '../../constants/theme';
 import { PaneContext, useIsOfficeLayout } from '../../hooks/usePane';
 import { getListRouteIndex } from '../stackRouter';
+import PaneFocus from './PaneFocus';
 import SideNavigation from './SideNavigation';
 
 // These use the whole width, and keep the larger share of it beside a detail.
@@ -49,6 +50,7 @@ const OfficeLayout = ({ state, descriptors, navigation }) => {
             aria-hidden={getPane(index) === 'hidden'}
             style={stylesByPane[getPane(index)]}
           >
+            {index > 0 && <PaneFocus />}
             <PaneContext value={isOffice ? getPane(index) : 'single'}>
               <OpenRecordContext
                 value={

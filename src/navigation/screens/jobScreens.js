@@ -3,6 +3,7 @@ import ChangeOrderEditorScreen from '../../screens/changeOrders/ChangeOrderEdito
 import ChangeOrderSigningScreen from '../../screens/changeOrders/ChangeOrderSigningScreen';
 import ChangeOrdersScreen from '../../screens/changeOrders/ChangeOrdersScreen';
 import NewChangeOrderScreen from '../../screens/changeOrders/NewChangeOrderScreen';
+import JobAddressScreen from '../../screens/jobs/JobAddressScreen';
 import JobCancellationScreen from '../../screens/jobs/JobCancellationScreen';
 import JobCrewScreen from '../../screens/jobs/JobCrewScreen';
 import JobDetailScreen from '../../screens/jobs/JobDetailScreen';
@@ -12,6 +13,11 @@ import JobsScreen from '../../screens/jobs/JobsScreen';
 export const jobScreens = [
   { name: 'Jobs', path: 'jobs', component: JobsScreen },
   { name: 'JobDetail', path: 'jobs/:jobId', component: JobDetailScreen },
+  {
+    name: 'JobAddress',
+    path: 'jobs/:jobId/address',
+    component: JobAddressScreen,
+  },
   { name: 'JobCrew', path: 'jobs/:jobId/crew', component: JobCrewScreen },
   { name: 'JobScope', path: 'jobs/:jobId/scope', component: JobScopeScreen },
   {

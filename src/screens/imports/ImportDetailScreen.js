@@ -11,7 +11,7 @@ const ImportDetailScreen = ({ route }) => (
   >
     {contactImport =>
       contactImport.status === 'draft' ? (
-        <ImportReview draft={contactImport} />
+        <ImportReview savedDraft={contactImport} />
       ) : (
         <ImportResult contactImport={contactImport} />
       )

@@ -35,7 +35,7 @@ const ReportsScreen = () => {
           onChange={setPeriodName}
         />
       </Row>
-      <Columns minColumnWidth={400}>
+      <Columns minColumnWidth={360}>
         {Object.keys(REPORT_TITLES).map(reportName => (
           <ReportCard
             key={reportName}

@@ -4,7 +4,7 @@ import {
   priceChangeOrder,
 } from '../../../domain/changeOrders';
 import { upsertEntry } from '../../../domain/entryLists';
-import { reconcileJobLocally } from './jobWrites';
+import { describeJob, reconcileJobLocally } from './jobWrites';
 
 const getLinkPath = ({ id }) => `/change-orders/${id}`;
 
@@ -80,8 +80,8 @@ export const changeOrderWrites = {
   'changeOrder.sign': {
     isSelfContained: true,
     getLinkPath,
-    describe: ({ signature, content }) =>
-      `${signature.signerName}’s signature on ${content.title}`,
+    describe: ({ jobId, signature, content }, records) =>
+      `${signature.signerName}’s signature on ${content.title}, for ${describeJob(jobId, records)}`,
     listDependencyIds: ({ jobId, content }) => [jobId, ...content.photoIds],
     buildRequest: ({ id, jobId, signature, content }) => ({
       method: 'POST',

@@ -69,6 +69,23 @@ const cancelJobLocally = (draft, { id, ...cancellation }, { at }) => {
   }
 };
 
+const correctAddressLocally = (draft, { id, address }) => {
+  draft.update('jobs', id, { address });
+  const staleAppointments = draft
+    .list('appointments')
+    .filter(
+      appointment =>
+        appointment.jobId === id && appointment.address !== address,
+    );
+  for (const appointment of staleAppointments) {
+    draft.update('appointments', appointment.id, {
+      address,
+      lat: null,
+      lng: null,
+    });
+  }
+};
+
 export const describeJob = (jobId, records) => {
   const customerName = records.jobs?.[jobId]?.customerName;
   return customerName ? `${customerName}’s job` : 'a job';
@@ -95,6 +112,18 @@ export const jobWrites = {
             }
           : changes,
       ),
+  },
+
+  'job.correctAddress': {
+    getLinkPath,
+    describe: ({ id, address }, records) =>
+      `Address of ${describeJob(id, records)}: ${address}`,
+    buildRequest: ({ id, address }) => ({
+      method: 'POST',
+      url: `/jobs/${id}/address`,
+      data: { address },
+    }),
+    applyLocally: correctAddressLocally,
   },
 
   'job.changeStatus': {

@@ -16,7 +16,13 @@ export const buildPaymentPayload = (job, payment) => ({
 export const paymentWrites = {
   'payment.record': {
     describe: (payment, records) =>
-      `${describePayment(payment)} on ${describeJob(payment.jobId, records)}`,
+      [
+        `${describePayment(payment)} by ${payment.method}`,
+        payment.reference,
+        `on ${describeJob(payment.jobId, records)}`,
+      ]
+        .filter(Boolean)
+        .join(' '),
     getLinkPath: ({ jobId }) => `/jobs/${jobId}/billing`,
     listDependencyIds: ({ dependencyIds }) => dependencyIds,
     buildRequest: ({ jobId, dependencyIds, ...payment }) => ({
