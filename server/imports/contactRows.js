@@ -7,17 +7,8 @@ import { normalizePhone } from '../../domain/phones.js';
 import { getAddressGroup, NAME_FIELDS } from './columnMatching.js';
 import { readAddress } from './contactAddress.js';
 
-const PHONE_RULES = {
-  separator: /:::|[;,|\n]| \/ |(?<=\d{4})\/| or |\b[a-z]+\s*:/i,
-  normalize: normalizePhone,
-  // E.164 has no room for an extension.
-  isFullyKept: entry => !/[a-z#]/i.test(entry),
-};
-const EMAIL_RULES = {
-  separator: /:::|mailto:|[;,|<>\s]/i,
-  normalize: normalizeEmail,
-  isFullyKept: () => true,
-};
+const PHONE_SEPARATOR = /:::|[;,|\n]| \/ |(?<=\d{4})\/| or |\b[a-z]+\s*:/i;
+const EMAIL_SEPARATOR = /:::|mailto:|[;,|<>\s]/i;
 const PLACEHOLDER_PATTERN = /^(#?n\/a|none|[-–—]+)$/i;
 const SOURCE_PATTERNS = {
   website: /web|online/i,
@@ -25,6 +16,24 @@ const SOURCE_PATTERNS = {
   phone: /phone|call/i,
 };
 const MAX_LENGTHS = { name: 200, address: 300, issue: 5000, notes: 10000 };
+
+// A spreadsheet can save a phone as 5,125,550,101 or 5.125550101E+09. A shorter 5.12555E+09 has lost digits.
+const removeNumberFormat = text =>
+  /^(\d\d?(,\d{3}){3}|\d\.\d{9}e\+?0?9|1\.\d{10}e\+?10)$/i.test(text)
+    ? String(Number(text.replaceAll(',', '')))
+    : text;
+
+const PHONE_RULES = {
+  split: text => removeNumberFormat(text).split(PHONE_SEPARATOR),
+  normalize: normalizePhone,
+  // E.164 has no room for an extension.
+  isFullyKept: entry => !/[a-z#]/i.test(entry),
+};
+const EMAIL_RULES = {
+  split: text => text.split(EMAIL_SEPARATOR),
+  normalize: normalizeEmail,
+  isFullyKept: () => true,
+};
 
 const formatNote = ({ header, value }) => `${header}: ${value}`;
 const findValue = (cells, field) =>
@@ -55,14 +64,10 @@ const readName = (cells, notes) => {
 };
 
 /** The first valid entry becomes the value, and every other one a note. */
-const readFirstValid = (
-  cells,
-  notes,
-  { separator, normalize, isFullyKept },
-) => {
+const readFirstValid = (cells, notes, { split, normalize, isFullyKept }) => {
   let firstValid = null;
   for (const { header, value } of cells) {
-    const entries = value.split(separator).map(part => part.trim());
+    const entries = split(value).map(part => part.trim());
     for (const entry of entries.filter(Boolean)) {
       const normalized = normalize(entry);
       firstValid ??= normalized;
@@ -83,8 +88,12 @@ const readParsed = (cells, notes, parse) => {
   return value;
 };
 
-const createCoordinateParser = limit => text =>
-  /^-?\d+(\.\d+)?$/.test(text) && Math.abs(text) <= limit ? Number(text) : null;
+const createCoordinateParser = limit => text => {
+  const decimal = text.replace('−', '-').replace(',', '.');
+  return /^-?\d+(\.\d+)?$/.test(decimal) && Math.abs(decimal) <= limit
+    ? Number(decimal)
+    : null;
+};
 const parseLatitude = createCoordinateParser(90);
 const parseLongitude = createCoordinateParser(180);
 

@@ -12,6 +12,8 @@ import { createFileError, createUnreadableFileError } from './fileErrors.js';
 const TEXT_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const DELIMITERS = [',', '\t', ';', '|'];
 export const CSV_CHUNK_BYTES = 128 * 1024;
+// Papa parses an unfinished row again with every chunk.
+const MAX_ROW_LENGTH = 1000000;
 
 const normalizeNewlines = text => text.replace(/\r\n?/g, '\n');
 
@@ -28,9 +30,6 @@ async function* generateTextChunks(content, encoding) {
   const decoder = Readable.from(byteChunks).pipe(iconv.decodeStream(encoding));
   let previousText = '';
   for await (const text of decoder) {
-    if (text.includes('\0')) {
-      throw createUnreadableFileError();
-    }
     const isInsideCrlf = previousText.endsWith('\r') && text.startsWith('\n');
     yield normalizeNewlines(isInsideCrlf ? text.slice(1) : text);
     previousText = text;
@@ -48,8 +47,20 @@ export const readRows = async (content, onRow) => {
   }
   const input = Readable.from(generateTextChunks(content, encoding));
   let rowNumber = 0;
+  let pendingLength = 0;
+  input.on('data', text => {
+    pendingLength += text.length;
+    if (pendingLength > MAX_ROW_LENGTH) {
+      input.destroy(
+        createFileError(
+          `Row ${rowNumber + 1} is far too long. Check it for a stray quotation mark and try again.`,
+        ),
+      );
+    }
+  });
   const handleRow = ({ data, errors }) => {
     rowNumber += 1;
+    pendingLength = 0;
     // An unclosed quote would silently swallow the rows after it.
     if (errors.some(error => error.type === 'Quotes')) {
       throw createFileError(

@@ -1,12 +1,15 @@
 // Reads the dates of a contact sheet.
 import memoize from 'lodash-es/memoize.js';
 import moment from 'moment-timezone';
-import { MINUTE_MS } from '../../domain/time.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/time.js';
 
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})[/.-](\d{1,2})[/.-]\d{2}/;
 // The date, then optionally a time and a zone. A zone abbreviation such as CST is ignored.
 const DATE_TIME_PATTERN =
   /^(.+?)(?:(?: at |[ T])(\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:\.\d+)? ?(?:(?:GMT|UTC)?([+-]\d\d(?::?\d\d)?)|(Z|UTC|GMT)|[a-z]{1,3}t)?)?$/i;
+// A spreadsheet cell that has lost its date format shows a count of days.
+const SERIAL_DATE_PATTERN = /^[2-5]\d{4}(\.\d+)?$/;
+const SERIAL_DATE_EPOCH_MS = Date.parse('1899-12-30');
 // Exports write an unknown date as 0001-01-01 or 12/30/1899.
 const MIN_YEAR = 1950;
 const DAY_AND_MONTH_FORMATS = { monthFirst: 'MM DD', dayFirst: 'DD MM' };
@@ -53,12 +56,18 @@ const simplifyDate = text =>
 
 const describeShape = text => text.replace(/[a-z]+/gi, 'a').replace(/\d/g, '0');
 
-/** Returns the timestamp of the date's midnight in UTC, or null. */
-const parseDay = (text, dateOrder) => {
+const parseWrittenDate = (text, dateOrder) => {
   const simplifiedText = simplifyDate(text);
   const format = getFormat(describeShape(simplifiedText), dateOrder);
-  const date = format && moment.utc(simplifiedText, format, true);
-  return date?.isValid() && date.year() >= MIN_YEAR ? date.valueOf() : null;
+  return format ? moment.utc(simplifiedText, format, true) : moment.invalid();
+};
+
+/** Returns the date's timestamp as if it were in UTC, or null. */
+const parseDay = (text, dateOrder) => {
+  const date = SERIAL_DATE_PATTERN.test(text)
+    ? moment.utc(SERIAL_DATE_EPOCH_MS + Math.round(Number(text) * DAY_MS))
+    : parseWrittenDate(text, dateOrder);
+  return date.isValid() && date.year() >= MIN_YEAR ? date.valueOf() : null;
 };
 
 /** Returns the milliseconds since midnight, or null. */

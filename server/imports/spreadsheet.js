@@ -24,6 +24,7 @@ const toCellText = cell => {
   }
   // Exports protect leading zeros as ="07601" and signs as '+1 512…, and write 78745 as 78745.0.
   return String(cell ?? '')
+    .replaceAll('\0', '')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d+=@-])/, '')

@@ -15,7 +15,7 @@ const getPool = memoize((workerPath, logger) => {
     // A thread that blocks in Atomics.wait does not deliver its port's 'close' event.
     atomics: 'disabled',
     resourceLimits: {
-      maxOldGenerationSizeMb: 256,
+      maxOldGenerationSizeMb: 512,
       maxYoungGenerationSizeMb: 12,
     },
   });

@@ -287,6 +287,8 @@ test('every common spelling of a date gives that date', () => {
 for (const [text, expectedInstant] of [
   ['3/15/24 4:30pm', '2024-03-15T21:30:00.000Z'],
   ['2024-03-05 12:10:00 -0800', '2024-03-05T20:10:00.000Z'],
+  ['46095', '2026-03-14T05:00:00.000Z'],
+  ['46095.75', '2026-03-14T23:00:00.000Z'],
   ['0001-01-01', null],
   ['2/30/2024', null],
 ]) {
@@ -430,4 +432,42 @@ test('a local time gets its zone’s offset, also around a clock change', () => 
     ),
     { seed: 1, numRuns: 400 },
   );
+});
+
+for (const [text, expectedPhone] of [
+  ['5,125,550,101', '+15125550101'],
+  ['5.125550101E+09', '+15125550101'],
+  ['1.5125550101E10', '+15125550101'],
+  ['5.12555E+09', null],
+]) {
+  test(`the phone ${text} reads as ${expectedPhone}`, async () => {
+    const plan = await planFile(`Name,Phone,Address\nAnn,"${text}",9 Elm St`);
+    assert.deepEqual(listValues(plan, 'phone'), [expectedPhone]);
+  });
+}
+
+test('a NUL character, which PostgreSQL cannot store, is removed', async () => {
+  const plan = await planFile('Name,Phone\nAnn\0 Lee,5125550101');
+  assert.deepEqual(listValues(plan, 'name'), ['Ann Lee']);
+});
+
+test('coordinates with a decimal comma are read', async () => {
+  const { contacts } = await planFile(
+    'Name;Phone;Lat;Lng\nAnn;5125550101;31,549;-97,1467',
+  );
+  assert.deepEqual([contacts[0].lat, contacts[0].lng], [31.549, -97.1467]);
+});
+
+test('an unclosed quote in a large file is refused with its row', async () => {
+  await assert.rejects(
+    planFile(`Name,Address\n"${'Ann Lee,9 Elm St\n'.repeat(100000)}`),
+    /Row 2 is far too long/,
+  );
+});
+
+test('a file of several megabytes keeps every row', async () => {
+  const plan = await planFile(
+    `Name,Phone,Notes\n${`Ann,,${'n'.repeat(2000)}\n`.repeat(2000)}`,
+  );
+  assert.equal(plan.problems.length, 2000);
 });

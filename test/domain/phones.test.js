@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { normalizePhone } from '../../domain/phones.js';
+
+test('a plainly written US number reads as the phone library reads it', () => {
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^(\+?1[ .-]?)?\(?[2-9]\d\d\)?[ .-]?\d{3}[ .-]?\d{4}$/),
+      text => {
+        assert.equal(
+          normalizePhone(text),
+          parsePhoneNumberFromString(text, 'US').number,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+});
