@@ -68,10 +68,14 @@ export const getVisibleText = (page, text, options) =>
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Opens `path` and signs in, which leads to that path's screen. */
-export const signIn = async (page, { user }, path = '/') => {
+export const signIn = async (
+  page,
+  { user, password = TEST_PASSWORD },
+  path = '/',
+) => {
   await page.goto(path);
   await getField(page, 'E-mail').fill(user.email);
-  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await getField(page, 'Password').fill(password);
   const firstSync = page.waitForResponse(/\/changes\?cursor=/);
   await getButton(page, 'Sign in').click();
   await firstSync;
