@@ -8,6 +8,20 @@ export const MAX_RESULTS_PER_COLLECTION = 10;
 const MAX_TERM_COUNT = 8;
 // A changed digit is another number, and a short word with a changed letter is another word.
 const TYPO_CANDIDATE_PATTERN = /^[a-z]{4,20}$/;
+const STREET_TYPE_SPELLINGS = [
+  ['avenue', 'ave'],
+  ['boulevard', 'blvd'],
+  ['circle', 'cir'],
+  ['court', 'ct'],
+  ['drive', 'dr'],
+  ['highway', 'hwy'],
+  ['lane', 'ln'],
+  ['parkway', 'pkwy'],
+  ['place', 'pl'],
+  ['road', 'rd'],
+  ['street', 'st'],
+  ['trail', 'trl'],
+];
 
 /** A regular expression for `term`, and for word prefixes one insertion, deletion, substitution or transposition from it. */
 const buildTypoPattern = term => {
@@ -19,16 +33,23 @@ const buildTypoPattern = term => {
   return `${term}| (?:${[...alternatives, term.slice(0, -1)].join('|')})`;
 };
 
+const buildApproximatePattern = term => {
+  const spellings = STREET_TYPE_SPELLINGS.find(words =>
+    words.includes(term.trim()),
+  );
+  if (spellings) {
+    return `${term}| (?:${spellings.join('|')})(?: |$)`;
+  }
+  return TYPO_CANDIDATE_PATTERN.test(term) ? buildTypoPattern(term) : null;
+};
+
 /** Returns `{ term, typoPattern }` for each term of `query`. A text must match every `typoPattern`, or contain `term` where that is null. */
 export const buildSearchPatterns = (query, { allowsTypos }) =>
   parseSearchTerms(query)
     .slice(0, MAX_TERM_COUNT)
     .map(term => ({
       term,
-      typoPattern:
-        allowsTypos && TYPO_CANDIDATE_PATTERN.test(term)
-          ? buildTypoPattern(term)
-          : null,
+      typoPattern: allowsTypos ? buildApproximatePattern(term) : null,
     }));
 
 export const createPatternMatcher = patterns => {

@@ -5,22 +5,23 @@ import { InputError } from '../../domain/validation.js';
 
 const MAX_TITLE_ROWS = 25;
 const ADDRESS_PREFIX =
-  '(service|property|job|site|location|home|bill|billing|ship|shipping|mailing|business|customer|address\\d*)?';
+  '(service|property|job|site|location|home|bill|billing|ship|shipping|mailing|business|project|jobsite|loss|customer|client|contact|address\\d*)?';
 
 const createAddressPattern = parts =>
   new RegExp(`^${ADDRESS_PREFIX}(${parts})$`);
 
 // Patterns see a header in lower case, with only its letters and digits.
 const PATTERNS_BY_FIELD = {
-  firstName: /^(customer|contact|client)?(first(name)?|givenname|fname)$/,
+  firstName:
+    /^(customer|contact|client|homeowner)?(first(name)?|givenname|fname)$/,
   lastName:
-    /^(customer|contact|client)?(last(name)?|familyname|surname|lname)$/,
-  name: /^((customer|contact|client|lead|homeowner)?(full|display)?name|customer|contact|client|homeowner)$/,
+    /^(customer|contact|client|homeowner)?(last(name)?|familyname|surname|lname)$/,
+  name: /^((customer|(primary)?contact|client|lead|homeowner|insured)?(full|display)?names?|customer|(primary)?contact|client|homeowner)$/,
   companyName: /^(company|business|organi[sz]ation\d*)(name)?$/,
   phone:
-    /^((main|primary|mobile|cell|home|work|business|office|other|alt|customer|contact)?(phone|telephone|tel)|mobile|cell|(home|work)(?=number))(number|no)?s?\d*(value)?$/,
+    /^((main|primary|mobile|cell|home|work|business|office|other|alt|best|day|customer|(primary)?contact|client|lead|homeowner)?(phone|telephone|tel)|mobile|cell|(home|work|contact)(?=number))(number|no)?s?\d*(value|mobile|cell|home|work)?$/,
   email:
-    /^(main|primary|home|work|other|additional|customer|contact)?emails?\d*(address|addr|value)?$/,
+    /^(main|primary|home|work|other|additional|personal|customer|(primary)?contact|client|lead|homeowner)?emails?\d*(address|addr|value)?$/,
   unit: createAddressPattern(
     '(street|address|streetaddress)(line)?2|unit|apt|suite|extendedaddress',
   ),
@@ -31,11 +32,11 @@ const PATTERNS_BY_FIELD = {
   state: createAddressPattern(
     'st|state(text|region|province)?|region|province',
   ),
-  zip: createAddressPattern('zip(code|4)?|post(al)?code|zippostalcode'),
+  zip: createAddressPattern('zip(code|4)?|post(al)?code|(zip)?postal(code)?'),
   lat: /^(geo)?lat(itude)?$/,
   lng: /^(geo)?(lng|lon|long|longitude)$/,
   createdAt:
-    /^(date|createdate|created(date|time|at|on)?|date(created|added)|added(on)?|customersince|leaddate)$/,
+    /^(date|createdate|created(date|time|at|on)?|date(created|added|received)|timestamp|added(on)?|customersince|leaddate)$/,
   source: /^(lead)?source(name)?$/,
   issue: /^((roof)?(issue|problem)|(job)?description|message)$/,
   notes: /^(customer)?(notes?|comments?)$/,

@@ -5,6 +5,7 @@ import { getFirstName } from '../../domain/names';
 import { confirmAction } from '../services/feedback';
 import { useAccount, useCompany } from './useAccount';
 import { useOfferCustomerUpdate } from './useOfferCustomerUpdate';
+import { useSubmitWrite } from './useWrites';
 
 /** Returns `offerVisitUpdate(event, appointment)`; composeCustomerUpdate lists the events. */
 export const useOfferVisitUpdate = () => {
@@ -29,7 +30,8 @@ export const useOfferVisitUpdate = () => {
 
 /** Returns `offerAccess(assigneeId, { lead, job })`, which asks only when the assignee cannot see that record. */
 export const useOfferAccess = () => {
-  const { outbox, recordStore } = useAccount();
+  const { recordStore } = useAccount();
+  const submitWrite = useSubmitWrite();
 
   const offerLead = async (assignee, lead) => {
     const firstName = getFirstName(assignee.name);
@@ -40,7 +42,7 @@ export const useOfferAccess = () => {
       cancelLabel: 'Just the appointment',
     });
     if (isConfirmed) {
-      await outbox.submit('lead.update', {
+      await submitWrite('lead.update', {
         id: lead.id,
         changes: { assigneeId: assignee.id },
       });
@@ -56,7 +58,7 @@ export const useOfferAccess = () => {
       cancelLabel: 'Just the appointment',
     });
     if (isConfirmed) {
-      await outbox.submit('job.update', {
+      await submitWrite('job.update', {
         id: job.id,
         changes: { crewIds: [...job.crewIds, assignee.id] },
         previousCrewIds: job.crewIds,

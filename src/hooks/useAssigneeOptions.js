@@ -1,5 +1,6 @@
 // Picker options for who takes a lead: nobody, then the user, then the rest of the team.
 import sortBy from 'lodash-es/sortBy.js';
+import { toUserOptions } from '../utils/toOptions';
 import { useAccount } from './useAccount';
 import { useActiveUsers } from './useRecords';
 
@@ -8,6 +9,6 @@ export const useAssigneeOptions = (unassignedValue = null) => {
   const users = sortBy(useActiveUsers(), user => user.id !== userId);
   return [
     { value: unassignedValue, label: 'Unassigned' },
-    ...users.map(user => ({ value: user.id, label: user.name })),
+    ...toUserOptions(users),
   ];
 };

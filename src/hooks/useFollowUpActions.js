@@ -7,10 +7,12 @@ import { formatInstant } from '../../domain/time';
 import { showActionMenu, showError, showToast } from '../services/feedback';
 import { createId } from '../utils/createId';
 import { useAccount, useCompany } from './useAccount';
+import { useSubmitWrite } from './useWrites';
 
 export const useFollowUpActions = () => {
   const navigation = useNavigation();
-  const { outbox, userId } = useAccount();
+  const { userId } = useAccount();
+  const submitWrite = useSubmitWrite();
   const { timeZone } = useCompany();
 
   const listDueTimeActions = (saveDueTime, editorParams) => [
@@ -35,7 +37,7 @@ export const useFollowUpActions = () => {
   /** `fields` holds `dueAt` and the result of buildFollowUpParent. Resolves to the new id. */
   const createFollowUp = async fields => {
     const id = createId();
-    await outbox.submit('followUp.create', {
+    await submitWrite('followUp.create', {
       assigneeId: userId,
       note: '',
       ...fields,
@@ -45,10 +47,10 @@ export const useFollowUpActions = () => {
   };
 
   const updateFollowUp = (id, changes) =>
-    outbox.submit('followUp.update', { id, changes });
+    submitWrite('followUp.update', { id, changes });
 
   const completeFollowUp = (id, outcome = null) =>
-    outbox.submit('followUp.complete', {
+    submitWrite('followUp.complete', {
       id,
       outcome,
       at: new Date().toISOString(),
@@ -83,8 +85,7 @@ export const useFollowUpActions = () => {
       await completeFollowUp(id);
       showToast('Follow-up done', {
         label: 'Undo',
-        onPress: () =>
-          outbox.submit('followUp.reopen', { id }).catch(showError),
+        onPress: () => submitWrite('followUp.reopen', { id }).catch(showError),
       });
     },
   };

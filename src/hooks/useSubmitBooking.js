@@ -3,10 +3,12 @@ import { findOverlaps } from '../../domain/appointments';
 import { describeOverlaps } from '../../domain/appointmentText';
 import { confirmAction } from '../services/feedback';
 import { useAccount, useCompany } from './useAccount';
+import { useSubmitWrite } from './useWrites';
 
 /** Returns `submitBooking(type, payload, candidates)`, which resolves to false when the user backs out. */
 export const useSubmitBooking = () => {
-  const { outbox, recordStore } = useAccount();
+  const { recordStore } = useAccount();
+  const submitWrite = useSubmitWrite();
   const { timeZone } = useCompany();
 
   const findLocalWarning = candidates => {
@@ -18,9 +20,9 @@ export const useSubmitBooking = () => {
   };
 
   /** Resolves to the server's overlap warning, or to null once the write is queued. */
-  const submitWrite = async (type, payload) => {
+  const submitAndAwaitServer = async (type, payload) => {
     try {
-      await outbox.submit(type, payload, { waitForServer: true });
+      await submitWrite(type, payload, { waitForServer: true });
       return null;
     } catch (error) {
       if (error.code !== 'overlap') {
@@ -32,7 +34,8 @@ export const useSubmitBooking = () => {
 
   return async (type, payload, candidates) => {
     const warning =
-      findLocalWarning(candidates) ?? (await submitWrite(type, payload));
+      findLocalWarning(candidates) ??
+      (await submitAndAwaitServer(type, payload));
     if (!warning) {
       return true;
     }
@@ -43,7 +46,7 @@ export const useSubmitBooking = () => {
       cancelLabel: 'Go back',
     });
     if (isConfirmed) {
-      await submitWrite(type, { ...payload, confirmOverlap: true });
+      await submitAndAwaitServer(type, { ...payload, confirmOverlap: true });
     }
     return Boolean(isConfirmed);
   };

@@ -218,3 +218,14 @@ test('a quote declined, accepted and then lost, all offline, arrives in that ord
     .poll(() => listAllLeads(owner))
     .toMatchObject([{ status: 'lost', statusBeforeLost: 'won' }]);
 });
+
+test('a first quote can start with a new lead', async ({ page, owner }) => {
+  await signIn(page, owner, '/quotes');
+  await getButton(page, 'Create quote').click();
+  await getButton(page, 'Add lead').click();
+  await getField(page, 'Name').fill('Ines Carvalho');
+
+  await getButton(page, 'Save lead').click();
+
+  await expect(page.getByRole('heading', { name: 'New quote' })).toBeVisible();
+});

@@ -151,3 +151,21 @@ test('moving a visit offers a message, which mails the customer the new time', a
     /Your roof inspection has moved to .* at 2:00 PM/,
   );
 });
+
+test('a caller who is not a lead yet is added without leaving the booking', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/appointments/form');
+  await getField(page, 'Notes').fill('Side gate');
+  await getButton(page, 'Customer or lead: Choose').click();
+  await getButton(page, 'Add a new lead').click();
+  await getField(page, 'Name').fill('Ines Carvalho');
+  await getButton(page, 'Save lead').click();
+
+  await getButton(page, 'Save appointment').click();
+
+  await expect
+    .poll(() => listAppointments(owner))
+    .toMatchObject([{ contactName: 'Ines Carvalho', notes: 'Side gate' }]);
+});

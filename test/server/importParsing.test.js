@@ -358,6 +358,28 @@ test('abbreviated and compound headers are matched', () => {
   );
 });
 
+test('headers that say whose detail a column holds are matched', () => {
+  assert.deepEqual(
+    [
+      'Primary Contact: Name',
+      'Insured Name',
+      'Homeowner Phone',
+      'Phone (Mobile)',
+      'Client Email',
+      'Loss Address',
+      'Job Site Address',
+    ].map(matchColumn),
+    ['name', 'name', 'phone', 'phone', 'email', 'street', 'street'],
+  );
+});
+
+test('a salesperson’s or an adjuster’s column is not taken for the contact’s', () => {
+  assert.deepEqual(
+    ['Owner Name', 'Sales Rep Email', 'Adjuster Phone'].map(matchColumn),
+    ['extra', 'extra', 'extra'],
+  );
+});
+
 const CONTACT_SHEET = [
   ['Name', 'Phone'],
   ['Ann Lee', '5125550101'],

@@ -30,6 +30,7 @@ for (const query of [
   'munzo',
   'munos',
   'canda rd',
+  '88 Canada Road',
   '(505) 555-0119',
   '+1 505 555 0119',
   '0119',

@@ -151,7 +151,7 @@
   display: grid;
   gap: 0.5rem;
   margin-bottom: 0.75rem;
-  padding: 0.75rem 1rem;
+  padding: 0.75rem var(--gutter);
   border-radius: 0.75rem;
   background: var(--action);
   color: #fff;
@@ -164,7 +164,7 @@
   margin: 0;
 }
 .quote-running-total strong {
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 10vw);
 }
 .quote-running-total [hidden] {
   display: none;

@@ -1,14 +1,27 @@
 // Who the appointment in the enclosing form is with: a picker, or a fixed name when `isLocked`.
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Text from '../common/Text';
 import PickerButton from '../forms/PickerButton';
 import ContactPickerModal from '../leads/ContactPickerModal';
 
 const AppointmentContactField = ({ contact, isLocked }) => {
+  const navigation = useNavigation();
+  const newLeadId = useRoute().params?.newLeadId;
   const { values, errors, touched, setValues } = useFormikContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  useEffect(() => {
+    if (newLeadId) {
+      setValues(currentValues => ({
+        ...currentValues,
+        leadId: newLeadId,
+        customerId: null,
+      }));
+    }
+  }, [newLeadId, setValues]);
 
   const pickContact = ({ lead, customer }) => {
     setIsPickerOpen(false);
@@ -40,6 +53,9 @@ const AppointmentContactField = ({ contact, isLocked }) => {
       {isPickerOpen && (
         <ContactPickerModal
           onPick={pickContact}
+          onAddLead={() =>
+            navigation.navigate('LeadForm', { purpose: 'appointment' })
+          }
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -3,9 +3,9 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import Row from './Row';
 import Text from './Text';
 
-const TitleRow = ({ title, numberOfLines = 1, children }) => (
+const TitleRow = ({ title, children }) => (
   <Row wraps style={styles.row}>
-    <Text variant="strong" numberOfLines={numberOfLines} style={styles.title}>
+    <Text variant="strong" numberOfLines={1} style={styles.title}>
       {title}
     </Text>
     {children}

@@ -6,6 +6,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useCustomerList } from '../../hooks/useCustomerList';
 import { useLeadList } from '../../hooks/useLeadList';
 import { toOptions } from '../../utils/toOptions';
+import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
 import ListToolbar from '../common/ListToolbar';
@@ -20,7 +21,12 @@ import LeadCard from './LeadCard';
 const KIND_OPTIONS = toOptions({ leads: 'Leads', customers: 'Customers' });
 
 /** Mount it to show it. `onPick` receives `{ lead }` or `{ customer }`, and the caller unmounts it. */
-const ContactPickerModal = ({ isLeadOnly = false, onPick, onClose }) => {
+const ContactPickerModal = ({
+  isLeadOnly = false,
+  onPick,
+  onAddLead,
+  onClose,
+}) => {
   const title = isLeadOnly ? 'Choose a lead' : 'Choose a lead or customer';
   const { top } = useSafeAreaInsets();
   const [q, setQuery] = useState('');
@@ -30,6 +36,11 @@ const ContactPickerModal = ({ isLeadOnly = false, onPick, onClose }) => {
   const matchesOnlyCustomers =
     leadList.matchCount === 0 && customerList.matchCount > 0;
   const kind = chosenKind ?? (matchesOnlyCustomers ? 'customers' : 'leads');
+
+  const addLead = () => {
+    onClose();
+    onAddLead();
+  };
 
   const renderRecord = record =>
     kind === 'leads' ? (
@@ -58,6 +69,15 @@ const ContactPickerModal = ({ isLeadOnly = false, onPick, onClose }) => {
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
+          {onAddLead && (
+            <Button
+              variant="text"
+              icon="plus"
+              label="New"
+              aria-label="Add a new lead"
+              onPress={addLead}
+            />
+          )}
         </Row>
         <ListToolbar
           search={
@@ -87,11 +107,9 @@ const ContactPickerModal = ({ isLeadOnly = false, onPick, onClose }) => {
             <EmptyState
               icon="magnify"
               title={q ? `No ${kind} match` : `No ${kind} yet`}
-              message={
-                q
-                  ? 'Try another name, phone or address.'
-                  : 'Add them on the Leads tab first.'
-              }
+              message={q && 'Try another name, phone or address.'}
+              actionLabel="Add lead"
+              onAction={onAddLead && addLead}
             />
           }
         />

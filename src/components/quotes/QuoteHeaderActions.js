@@ -41,7 +41,9 @@ const QuoteHeaderActions = ({ quote, runWithQuote }) => {
 
   return (
     <>
-      {quote && <QuoteStatusBadge quote={quote} />}
+      {quote && quote.status !== 'accepted' && (
+        <QuoteStatusBadge quote={quote} />
+      )}
       <IconButton
         icon="dots-vertical"
         label="Quote options"

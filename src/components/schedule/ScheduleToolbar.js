@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useActiveUsers } from '../../hooks/useRecords';
-import { toOptions } from '../../utils/toOptions';
+import { toOptions, toUserOptions } from '../../utils/toOptions';
 import Columns from '../common/Columns';
 import FilterChip from '../common/FilterChip';
 import Row from '../common/Row';
@@ -49,7 +49,7 @@ const ScheduleToolbar = ({
               value={filters.personId}
               options={[
                 { value: null, label: 'Everyone' },
-                ...users.map(({ id, name }) => ({ value: id, label: name })),
+                ...toUserOptions(users),
               ]}
               onChange={personId => onChangeFilters({ ...filters, personId })}
             />

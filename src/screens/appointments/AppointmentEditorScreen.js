@@ -13,7 +13,7 @@ import TextField from '../../components/forms/TextField';
 import RecordLoader from '../../components/layout/RecordLoader';
 import { useAppointmentForm } from '../../hooks/useAppointmentForm';
 import { useActiveUsers } from '../../hooks/useRecords';
-import { toOptions } from '../../utils/toOptions';
+import { toOptions, toUserOptions } from '../../utils/toOptions';
 
 const TYPE_OPTIONS = toOptions(APPOINTMENT_TYPE_LABELS);
 
@@ -45,7 +45,7 @@ const AppointmentEditor = ({ appointment, defaults = {} }) => {
           <SelectField
             name="assigneeId"
             label="Assignee"
-            options={users.map(({ id, name }) => ({ value: id, label: name }))}
+            options={toUserOptions(users)}
           />
         </Columns>
       </Card>

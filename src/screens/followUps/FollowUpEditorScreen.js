@@ -19,6 +19,7 @@ import { useFollowUpActions } from '../../hooks/useFollowUpActions';
 import { useFollowUpParent } from '../../hooks/useFollowUpParent';
 import { useForm } from '../../hooks/useForm';
 import { useActiveUsers, useCachedRecord } from '../../hooks/useRecords';
+import { toUserOptions } from '../../utils/toOptions';
 
 const TITLE = 'Follow-up';
 
@@ -41,9 +42,7 @@ const FollowUpEditor = ({ followUp }) => {
   const canBeAssigned = user =>
     user.id === original.assigneeId ||
     (job ? canSeeJob(user, job) : lead && canSeeLead(user, lead));
-  const assigneeOptions = useActiveUsers()
-    .filter(canBeAssigned)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const assigneeOptions = toUserOptions(useActiveUsers().filter(canBeAssigned));
 
   const form = useForm({
     schema: followUpFormSchema,

@@ -95,6 +95,7 @@ const InboxScreen = ({ navigation }) => {
       {isPickerOpen && (
         <ContactPickerModal
           onPick={startThread}
+          onAddLead={() => navigation.navigate('LeadForm')}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -19,7 +19,22 @@ import { useContactForm } from '../../hooks/useContactForm';
 import { showToast } from '../../services/feedback';
 import { toOptions } from '../../utils/toOptions';
 
-const LeadForm = ({ lead, customer, navigation }) => {
+/** `purpose` is what the user was doing when they needed a new lead. */
+const continueWithLead = (navigation, leadId, purpose) => {
+  if (purpose === 'appointment') {
+    navigation.popTo(
+      'AppointmentEditor',
+      { newLeadId: leadId },
+      { merge: true },
+    );
+  } else {
+    navigation.replace(purpose === 'quote' ? 'QuoteBuilder' : 'LeadDetail', {
+      leadId,
+    });
+  }
+};
+
+const LeadForm = ({ lead, customer, purpose, navigation }) => {
   const user = useCurrentUser();
   const assigneeOptions = useAssigneeOptions();
   const form = useContactForm({
@@ -34,7 +49,7 @@ const LeadForm = ({ lead, customer, navigation }) => {
     updateWriteType: 'lead.update',
     onCreate: leadId => {
       if (canSeeLead(user, form.values)) {
-        navigation.replace('LeadDetail', { leadId });
+        continueWithLead(navigation, leadId, purpose);
       } else {
         showToast('Lead saved and handed over');
         navigation.goBack();
@@ -76,7 +91,7 @@ const LeadForm = ({ lead, customer, navigation }) => {
 };
 
 const LeadFormScreen = ({ navigation, route }) => {
-  const { leadId, customerId } = route.params ?? {};
+  const { leadId, customerId, purpose } = route.params ?? {};
   if (leadId) {
     return (
       <RecordLoader collectionName="leads" id={leadId} title="Edit lead">
@@ -89,7 +104,7 @@ const LeadFormScreen = ({ navigation, route }) => {
       {customer => <LeadForm customer={customer} navigation={navigation} />}
     </RecordLoader>
   ) : (
-    <LeadForm navigation={navigation} />
+    <LeadForm purpose={purpose} navigation={navigation} />
   );
 };
 

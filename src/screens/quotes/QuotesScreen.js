@@ -54,6 +54,9 @@ const QuotesScreen = ({ navigation }) => {
             setIsPickingLead(false);
             navigation.navigate('QuoteBuilder', { leadId: lead.id });
           }}
+          onAddLead={() =>
+            navigation.navigate('LeadForm', { purpose: 'quote' })
+          }
           onClose={() => setIsPickingLead(false)}
         />
       )}
