@@ -12,7 +12,10 @@ const STOP_TIMEOUT_MS = 10000;
 const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** Resolves to `{ failure, stop }`. `failure` resolves to an error once the runner must be replaced. */
-const startLeasedRunner = async options => {
+const startLeasedRunner = async ({
+  stopTimeoutMs = STOP_TIMEOUT_MS,
+  ...options
+}) => {
   const leaseClient = await options.pgPool.connect();
   const leaseController = new AbortController();
   const releaseLease = () => {
@@ -35,7 +38,7 @@ const startLeasedRunner = async options => {
     const stop = () =>
       Promise.race([
         runner.stop(),
-        sleep(STOP_TIMEOUT_MS, null, { ref: false }),
+        sleep(stopTimeoutMs, null, { ref: false }),
       ]).finally(releaseLease);
     return { failure, stop };
   } catch (error) {
@@ -44,7 +47,7 @@ const startLeasedRunner = async options => {
   }
 };
 
-/** `options` are those of graphile-worker's `run`. Resolves to `{ stop }`. */
+/** `options` are those of graphile-worker's `run`, and `stopTimeoutMs`. Resolves to `{ stop }`. */
 export const startSupervisedRunner = async (options, logger) => {
   const logError = error => logger.warn({ err: error }, 'task runner failed');
   const stopController = new AbortController();

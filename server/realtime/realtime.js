@@ -7,6 +7,7 @@ import { authenticateToken } from '../auth/sessions.js';
 import { createContext } from '../context.js';
 import { toHttpError } from '../http/errorResponses.js';
 import { findAudience } from './audience.js';
+import { isHandshakeAllowed } from './handshake.js';
 
 // Time for the adapter to run LISTEN on a new connection.
 const LISTEN_DELAY_MS = 1000;
@@ -41,6 +42,8 @@ export const createRealtime = (httpServer, services) => {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
+    allowRequest: (request, callback) =>
+      callback(null, isHandshakeAllowed(request, services.config)),
     adapter: createAdapter(createAdapterPool(services.pool, requestResync), {
       errorHandler: logError,
     }),

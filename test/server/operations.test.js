@@ -97,6 +97,22 @@ test('a pg_dump backup restores every record and photo, and numbering continues'
   assert.equal((await createQuote(restoredOwner)).number, 'Q-0003');
 });
 
+// It precedes the other outages, whose late resync would also satisfy it.
+test('sockets are told to read the feed after a database outage', async () => {
+  const owner = await createOwner(server);
+  const { socket } = await connectSocket(secondServer.url, owner.token);
+  const events = [];
+  socket.on('changes', event => events.push(event));
+
+  await simulateOutage();
+
+  // Only a resync names no collection.
+  assert.deepEqual(
+    await waitUntil(() => events.find(event => event.collections.length === 0)),
+    { collections: [] },
+  );
+});
+
 test('requests and cross-server events resume after a database outage', async () => {
   const owner = await createOwner(server);
   const { collectionNames } = await connectSocket(

@@ -1,10 +1,11 @@
 import { io } from 'socket.io-client';
 
 /** Resolves to the connected socket and the growing list of collections that its events named. */
-export const connectSocket = async (serverUrl, token) => {
+export const connectSocket = async (serverUrl, token, extraHeaders) => {
   const socket = io(serverUrl, {
     transports: ['websocket'],
     auth: { token },
+    extraHeaders,
     reconnection: false,
     forceNew: true,
   });
