@@ -17,7 +17,7 @@ const compileWorklets = (code, filename) =>
     sourceMaps: true,
     plugins: [
       ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
-      'react-native-worklets/plugin',
+      ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
     ],
   });
 
@@ -42,6 +42,14 @@ const createReactNativePlugin = () => ({
     });
     return { code, map };
   },
+});
+
+// Chromium compiles a classic script ahead of time when the service worker stores it. A module
+// would be parsed at each start, and each function compiled on first use.
+const createClassicScriptPlugin = () => ({
+  name: 'classic-script',
+  transformIndexHtml: html =>
+    html.replace('type="module" crossorigin', 'defer'),
 });
 
 // Makes the browser build installable, and able to start with no connection.
@@ -82,6 +90,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     createReactNativePlugin(),
     react(),
+    createClassicScriptPlugin(),
     mode === 'production' && VitePWA(PWA_OPTIONS),
   ],
   define: {
@@ -97,5 +106,10 @@ export default defineConfig(({ mode }) => ({
     outDir: fileURLToPath(new URL('build/web', import.meta.url)),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
+    cssCodeSplit: false,
+    modulePreload: false,
+    rolldownOptions: {
+      output: { format: 'iife', strict: true, charset: 'ascii' },
+    },
   },
 }));

@@ -24,7 +24,7 @@ const emptyRecordStore = createStore(() => ({}));
 
 const TABS_SCREEN = {
   name: 'Tabs',
-  component: TabNavigator,
+  getComponent: () => TabNavigator,
   options: { statusBarStyle: 'light' },
 };
 const SCREEN_OPTIONS = {
@@ -73,12 +73,12 @@ const AppNavigator = ({ account, shouldResumeLink, children }) => {
           shouldResumeLink ? 'lastUnhandled' : 'firstMatch'
         }
       >
-        {listScreensForUser(user).map(({ name, component, options }) => (
+        {listScreensForUser(user).map(({ name, getComponent, options }) => (
           <Stack.Screen
             key={name}
             navigationKey={user ? 'signedIn' : 'signedOut'}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={options}
           />
         ))}

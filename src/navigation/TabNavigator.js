@@ -1,13 +1,14 @@
 // The bottom tab bar.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useDeferredValue } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/common/Icon';
 import { colors, fonts, spacing } from '../constants/theme';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { useIsOfficeLayout } from '../hooks/usePane';
 import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { tabs } from './tabs';
+import { usePreloadScreens } from './usePreloadScreens';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 64;
@@ -38,7 +39,8 @@ const TabNavigator = () => {
   const isOffice = useIsOfficeLayout();
   const badgeCounts = { Inbox: useUnreadMessageCount() };
   // The other tabs mount after the first frame, so that a tap on one has nothing to render.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
+  usePreloadScreens(!isFirstFrame);
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -59,7 +61,7 @@ const TabNavigator = () => {
         <Tab.Screen
           key={tab.name}
           name={tab.name}
-          component={tab.component}
+          getComponent={tab.getComponent}
           options={buildTabOptions(tab, badgeCounts[tab.name])}
         />
       ))}

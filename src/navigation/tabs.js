@@ -1,43 +1,37 @@
 // The five tabs.
-import InboxScreen from '../screens/inbox/InboxScreen';
-import LeadsScreen from '../screens/leads/LeadsScreen';
-import MoreScreen from '../screens/more/MoreScreen';
-import ScheduleScreen from '../screens/schedule/ScheduleScreen';
-import TodayScreen from '../screens/today/TodayScreen';
-
 export const tabs = [
   {
     name: 'Today',
     path: '',
-    component: TodayScreen,
+    getComponent: () => require('../screens/today/TodayScreen').default,
     icon: 'home-outline',
     activeIcon: 'home',
   },
   {
     name: 'Schedule',
     path: 'schedule',
-    component: ScheduleScreen,
+    getComponent: () => require('../screens/schedule/ScheduleScreen').default,
     icon: 'calendar-month-outline',
     activeIcon: 'calendar-month',
   },
   {
     name: 'Leads',
     path: 'leads',
-    component: LeadsScreen,
+    getComponent: () => require('../screens/leads/LeadsScreen').default,
     icon: 'account-multiple-outline',
     activeIcon: 'account-multiple',
   },
   {
     name: 'Inbox',
     path: 'inbox',
-    component: InboxScreen,
+    getComponent: () => require('../screens/inbox/InboxScreen').default,
     icon: 'message-text-outline',
     activeIcon: 'message-text',
   },
   {
     name: 'More',
     path: 'more',
-    component: MoreScreen,
+    getComponent: () => require('../screens/more/MoreScreen').default,
     icon: 'view-grid-outline',
     activeIcon: 'view-grid',
   },

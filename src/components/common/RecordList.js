@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
+import { DRAW_DISTANCE, NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useIsOfficeLayout } from '../../hooks/usePane';
@@ -10,9 +11,6 @@ import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import OpenRecordMarker from './OpenRecordMarker';
 import Text from './Text';
-
-// By default FlashList scrolls to keep the first row in view, which would hide a row added above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 const ListFooter = ({
   list: { items, isLoading, isDeviceOnly, error, refresh },
@@ -65,7 +63,8 @@ const RecordList = ({
       onRefresh={refresh}
       refreshing={isRefreshing}
       {...KEYBOARD_SCROLL_PROPS}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={[
         hasTopPadding && styles.topPadding,
         { paddingBottom: bottom },

@@ -1,9 +1,6 @@
-// Leaves its children out of a screen's first frame, and adds them in an interruptible render.
+// Mounts and updates its children in an interruptible render, after the rest of the screen is drawn.
 import { useDeferredValue } from 'react';
 
-const BelowFold = ({ children }) => {
-  const isPastFirstFrame = useDeferredValue(true, false);
-  return isPastFirstFrame ? children : null;
-};
+const BelowFold = ({ children }) => useDeferredValue(children, null);
 
 export default BelowFold;

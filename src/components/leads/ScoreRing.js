@@ -1,4 +1,5 @@
 // A lead's score inside a ring that fills, and turns from blue to red, as the score rises.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../../constants/theme';
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
 });
 
-export default ScoreRing;
+export default memo(ScoreRing);

@@ -2,6 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { DRAW_DISTANCE } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import MessageHistoryStatus from './MessageHistoryStatus';
@@ -62,6 +63,7 @@ const MessageList = ({ thread, history }) => {
       onStartReached={error ? undefined : loadEarlierMessages}
       onStartReachedThreshold={1}
       maintainVisibleContentPosition={CHAT_SCROLLING}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<MessageHistoryStatus history={history} />}

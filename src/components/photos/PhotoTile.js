@@ -1,6 +1,7 @@
 // A square thumbnail that is a button. Children are laid over it.
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../../constants/theme';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import Touchable from '../common/Touchable';
 import PhotoImage from './PhotoImage';
 import PhotoMarker from './PhotoMarker';
@@ -19,6 +20,8 @@ const SYNC_MARKERS = {
 };
 
 const PhotoTile = ({ photo, label, style, children, ...touchableProps }) => {
+  // The image loads asynchronously anyway, so the grid is drawn before its queries are set up.
+  const isFirstFrame = useIsFirstFrame();
   const syncMarker = SYNC_MARKERS[photo.syncState];
   const labelParts = [
     label,
@@ -32,7 +35,7 @@ const PhotoTile = ({ photo, label, style, children, ...touchableProps }) => {
       style={[styles.tile, style]}
       {...touchableProps}
     >
-      <PhotoImage photo={photo} />
+      {!isFirstFrame && <PhotoImage photo={photo} />}
       {photo.isShared ? <PhotoMarker corner="bottomLeft" icon="eye" /> : null}
       {syncMarker ? <PhotoMarker corner="bottomRight" {...syncMarker} /> : null}
       {children}

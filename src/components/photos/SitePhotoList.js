@@ -2,13 +2,13 @@
 // `onPressPhoto` must be stable, or every tile renders again on each change.
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { DRAW_DISTANCE, NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import SitePhotoCell, { CELL_PADDING } from './SitePhotoCell';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 180;
-const SCROLL_ANCHORING = { disabled: true };
 
 const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
   const [size, onLayout] = useLayoutSize();
@@ -32,7 +32,8 @@ const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
         )}
         keyExtractor={photo => photo.id}
         renderItem={renderTile}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.content}
       />
     </View>

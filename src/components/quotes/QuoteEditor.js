@@ -7,6 +7,7 @@ import {
 } from '../../../domain/quotes';
 import { previewQuote } from '../../../domain/quoteSchema';
 import { useIsOnline } from '../../hooks/useAccount';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { STALE_QUOTE_MESSAGE, useQuoteForm } from '../../hooks/useQuoteForm';
 import { useToday } from '../../hooks/useToday';
 import Button from '../common/Button';
@@ -40,7 +41,12 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
   });
   const today = useToday();
   const isOnline = useIsOnline();
-  const preview = useMemo(() => previewQuote(form.values), [form.values]);
+  // The form starts from the stored quote, so the first frame does not need to validate it.
+  const storedQuote = useIsFirstFrame() ? quote : undefined;
+  const preview = useMemo(
+    () => (storedQuote ? { quote: storedQuote } : previewQuote(form.values)),
+    [storedQuote, form.values],
+  );
   const status = quote ? resolveQuoteStatus(quote, today) : 'draft';
   if (status === 'accepted' && !form.dirty) {
     return <AcceptedQuote quote={quote} />;
@@ -105,8 +111,8 @@ const QuoteEditor = ({ quoteId, quote, lead, sourceQuote }) => {
           }
         />
       )}
-      <MemoizedLineItemsField />
       <BelowFold>
+        <MemoizedLineItemsField />
         <DiscountAndTaxCard leadId={leadId} />
         <CustomerDetailsCard
           leadId={leadId}

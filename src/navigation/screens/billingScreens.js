@@ -1,70 +1,76 @@
-import InvoiceDetailScreen from '../../screens/billing/InvoiceDetailScreen';
-import InvoiceFormScreen from '../../screens/billing/InvoiceFormScreen';
-import JobBillingScreen from '../../screens/billing/JobBillingScreen';
-import JobCostFormScreen from '../../screens/billing/JobCostFormScreen';
-import JobCostsScreen from '../../screens/billing/JobCostsScreen';
-import PaymentFormScreen from '../../screens/billing/PaymentFormScreen';
-import ReceivablesScreen from '../../screens/billing/ReceivablesScreen';
-import VoidEntryScreen from '../../screens/billing/VoidEntryScreen';
-import ClaimCheckFormScreen from '../../screens/insurance/ClaimCheckFormScreen';
-import ClaimDetailScreen from '../../screens/insurance/ClaimDetailScreen';
-import ClaimFormScreen from '../../screens/insurance/ClaimFormScreen';
-import SupplementFormScreen from '../../screens/insurance/SupplementFormScreen';
-
 export const billingScreens = [
-  { name: 'Receivables', path: 'money-owed', component: ReceivablesScreen },
+  {
+    name: 'Receivables',
+    path: 'money-owed',
+    getComponent: () =>
+      require('../../screens/billing/ReceivablesScreen').default,
+  },
   {
     name: 'JobBilling',
     path: 'jobs/:jobId/billing',
-    component: JobBillingScreen,
+    getComponent: () =>
+      require('../../screens/billing/JobBillingScreen').default,
   },
   {
     name: 'PaymentForm',
     path: 'jobs/:jobId/payments/new',
-    component: PaymentFormScreen,
+    getComponent: () =>
+      require('../../screens/billing/PaymentFormScreen').default,
   },
   {
     name: 'InvoiceForm',
     path: 'jobs/:jobId/invoices/new',
-    component: InvoiceFormScreen,
+    getComponent: () =>
+      require('../../screens/billing/InvoiceFormScreen').default,
   },
   {
     name: 'InvoiceDetail',
     path: 'jobs/:jobId/invoices/:invoiceId',
-    component: InvoiceDetailScreen,
+    getComponent: () =>
+      require('../../screens/billing/InvoiceDetailScreen').default,
   },
   {
     name: 'VoidEntry',
     path: 'jobs/:jobId/void/:entryId',
-    component: VoidEntryScreen,
+    getComponent: () =>
+      require('../../screens/billing/VoidEntryScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'JobCosts',
     path: 'jobs/:jobId/costs',
-    component: JobCostsScreen,
+    getComponent: () => require('../../screens/billing/JobCostsScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'JobCostForm',
     path: 'jobs/:jobId/costs/form',
-    component: JobCostFormScreen,
+    getComponent: () =>
+      require('../../screens/billing/JobCostFormScreen').default,
     isOwnerOnly: true,
   },
-  { name: 'ClaimDetail', path: 'claims/:leadId', component: ClaimDetailScreen },
+  {
+    name: 'ClaimDetail',
+    path: 'claims/:leadId',
+    getComponent: () =>
+      require('../../screens/insurance/ClaimDetailScreen').default,
+  },
   {
     name: 'ClaimForm',
     path: 'claims/:leadId/form',
-    component: ClaimFormScreen,
+    getComponent: () =>
+      require('../../screens/insurance/ClaimFormScreen').default,
   },
   {
     name: 'SupplementForm',
     path: 'claims/:leadId/supplement',
-    component: SupplementFormScreen,
+    getComponent: () =>
+      require('../../screens/insurance/SupplementFormScreen').default,
   },
   {
     name: 'ClaimCheckForm',
     path: 'claims/:leadId/check',
-    component: ClaimCheckFormScreen,
+    getComponent: () =>
+      require('../../screens/insurance/ClaimCheckFormScreen').default,
   },
 ];

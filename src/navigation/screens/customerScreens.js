@@ -1,17 +1,20 @@
-import CustomerDetailScreen from '../../screens/customers/CustomerDetailScreen';
-import CustomerFormScreen from '../../screens/customers/CustomerFormScreen';
-import CustomersScreen from '../../screens/customers/CustomersScreen';
-
 export const customerScreens = [
-  { name: 'Customers', path: 'customers', component: CustomersScreen },
+  {
+    name: 'Customers',
+    path: 'customers',
+    getComponent: () =>
+      require('../../screens/customers/CustomersScreen').default,
+  },
   {
     name: 'CustomerForm',
     path: 'customers/form',
-    component: CustomerFormScreen,
+    getComponent: () =>
+      require('../../screens/customers/CustomerFormScreen').default,
   },
   {
     name: 'CustomerDetail',
     path: 'customers/:customerId',
-    component: CustomerDetailScreen,
+    getComponent: () =>
+      require('../../screens/customers/CustomerDetailScreen').default,
   },
 ];

@@ -1,11 +1,14 @@
-import FollowUpEditorScreen from '../../screens/followUps/FollowUpEditorScreen';
-import FollowUpsScreen from '../../screens/followUps/FollowUpsScreen';
-
 export const followUpScreens = [
-  { name: 'FollowUps', path: 'follow-ups', component: FollowUpsScreen },
+  {
+    name: 'FollowUps',
+    path: 'follow-ups',
+    getComponent: () =>
+      require('../../screens/followUps/FollowUpsScreen').default,
+  },
   {
     name: 'FollowUpEditor',
     path: 'follow-ups/form',
-    component: FollowUpEditorScreen,
+    getComponent: () =>
+      require('../../screens/followUps/FollowUpEditorScreen').default,
   },
 ];

@@ -1,17 +1,15 @@
-import ImportDetailScreen from '../../screens/imports/ImportDetailScreen';
-import ImportsScreen from '../../screens/imports/ImportsScreen';
-
 export const importScreens = [
   {
     name: 'Imports',
     path: 'imports',
-    component: ImportsScreen,
+    getComponent: () => require('../../screens/imports/ImportsScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'ImportDetail',
     path: 'imports/:importId',
-    component: ImportDetailScreen,
+    getComponent: () =>
+      require('../../screens/imports/ImportDetailScreen').default,
     isOwnerOnly: true,
   },
 ];

@@ -1,4 +1,5 @@
-// Every pushed screen, as `{ name, path, component, isOwnerOnly?, options? }`. `path` is its link.
+// Every pushed screen, as `{ name, path, getComponent, isOwnerOnly?, options? }`. `path` is its link.
+// `getComponent` requires the screen, so that its modules are not evaluated before the first frame.
 import { leadScreens } from './leadScreens';
 import { customerScreens } from './customerScreens';
 import { followUpScreens } from './followUpScreens';

@@ -1,54 +1,64 @@
-import ChangeOrderDetailScreen from '../../screens/changeOrders/ChangeOrderDetailScreen';
-import ChangeOrderEditorScreen from '../../screens/changeOrders/ChangeOrderEditorScreen';
-import ChangeOrderSigningScreen from '../../screens/changeOrders/ChangeOrderSigningScreen';
-import ChangeOrdersScreen from '../../screens/changeOrders/ChangeOrdersScreen';
-import NewChangeOrderScreen from '../../screens/changeOrders/NewChangeOrderScreen';
-import JobAddressScreen from '../../screens/jobs/JobAddressScreen';
-import JobCancellationScreen from '../../screens/jobs/JobCancellationScreen';
-import JobCrewScreen from '../../screens/jobs/JobCrewScreen';
-import JobDetailScreen from '../../screens/jobs/JobDetailScreen';
-import JobScopeScreen from '../../screens/jobs/JobScopeScreen';
-import JobsScreen from '../../screens/jobs/JobsScreen';
-
 export const jobScreens = [
-  { name: 'Jobs', path: 'jobs', component: JobsScreen },
-  { name: 'JobDetail', path: 'jobs/:jobId', component: JobDetailScreen },
+  {
+    name: 'Jobs',
+    path: 'jobs',
+    getComponent: () => require('../../screens/jobs/JobsScreen').default,
+  },
+  {
+    name: 'JobDetail',
+    path: 'jobs/:jobId',
+    getComponent: () => require('../../screens/jobs/JobDetailScreen').default,
+  },
   {
     name: 'JobAddress',
     path: 'jobs/:jobId/address',
-    component: JobAddressScreen,
+    getComponent: () => require('../../screens/jobs/JobAddressScreen').default,
   },
-  { name: 'JobCrew', path: 'jobs/:jobId/crew', component: JobCrewScreen },
-  { name: 'JobScope', path: 'jobs/:jobId/scope', component: JobScopeScreen },
+  {
+    name: 'JobCrew',
+    path: 'jobs/:jobId/crew',
+    getComponent: () => require('../../screens/jobs/JobCrewScreen').default,
+  },
+  {
+    name: 'JobScope',
+    path: 'jobs/:jobId/scope',
+    getComponent: () => require('../../screens/jobs/JobScopeScreen').default,
+  },
   {
     name: 'JobCancellation',
     path: 'jobs/:jobId/cancel',
-    component: JobCancellationScreen,
+    getComponent: () =>
+      require('../../screens/jobs/JobCancellationScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'ChangeOrders',
     path: 'jobs/:jobId/change-orders',
-    component: ChangeOrdersScreen,
+    getComponent: () =>
+      require('../../screens/changeOrders/ChangeOrdersScreen').default,
   },
   {
     name: 'NewChangeOrder',
     path: 'jobs/:jobId/change-orders/new',
-    component: NewChangeOrderScreen,
+    getComponent: () =>
+      require('../../screens/changeOrders/NewChangeOrderScreen').default,
   },
   {
     name: 'ChangeOrderDetail',
     path: 'change-orders/:changeOrderId',
-    component: ChangeOrderDetailScreen,
+    getComponent: () =>
+      require('../../screens/changeOrders/ChangeOrderDetailScreen').default,
   },
   {
     name: 'ChangeOrderEditor',
     path: 'change-orders/:changeOrderId/edit',
-    component: ChangeOrderEditorScreen,
+    getComponent: () =>
+      require('../../screens/changeOrders/ChangeOrderEditorScreen').default,
   },
   {
     name: 'ChangeOrderSigning',
     path: 'change-orders/:changeOrderId/sign',
-    component: ChangeOrderSigningScreen,
+    getComponent: () =>
+      require('../../screens/changeOrders/ChangeOrderSigningScreen').default,
   },
 ];

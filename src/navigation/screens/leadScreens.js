@@ -1,15 +1,24 @@
-import LeadDetailScreen from '../../screens/leads/LeadDetailScreen';
-import LeadFormScreen from '../../screens/leads/LeadFormScreen';
-import LeadLostReasonScreen from '../../screens/leads/LeadLostReasonScreen';
-import NewRequestsScreen from '../../screens/leads/NewRequestsScreen';
-
 export const leadScreens = [
-  { name: 'NewRequests', path: 'requests', component: NewRequestsScreen },
-  { name: 'LeadForm', path: 'leads/form', component: LeadFormScreen },
-  { name: 'LeadDetail', path: 'leads/:leadId', component: LeadDetailScreen },
+  {
+    name: 'NewRequests',
+    path: 'requests',
+    getComponent: () =>
+      require('../../screens/leads/NewRequestsScreen').default,
+  },
+  {
+    name: 'LeadForm',
+    path: 'leads/form',
+    getComponent: () => require('../../screens/leads/LeadFormScreen').default,
+  },
+  {
+    name: 'LeadDetail',
+    path: 'leads/:leadId',
+    getComponent: () => require('../../screens/leads/LeadDetailScreen').default,
+  },
   {
     name: 'LeadLostReason',
     path: 'leads/:leadId/lost',
-    component: LeadLostReasonScreen,
+    getComponent: () =>
+      require('../../screens/leads/LeadLostReasonScreen').default,
   },
 ];

@@ -1,28 +1,27 @@
-import MaterialCoverageScreen from '../../screens/materials/MaterialCoverageScreen';
-import MaterialListEditorScreen from '../../screens/materials/MaterialListEditorScreen';
-import MaterialListScreen from '../../screens/materials/MaterialListScreen';
-import MaterialOrderScreen from '../../screens/materials/MaterialOrderScreen';
-
 export const materialScreens = [
   {
     name: 'MaterialList',
     path: 'jobs/:jobId/materials',
-    component: MaterialListScreen,
+    getComponent: () =>
+      require('../../screens/materials/MaterialListScreen').default,
   },
   {
     name: 'MaterialListEditor',
     path: 'jobs/:jobId/materials/edit',
-    component: MaterialListEditorScreen,
+    getComponent: () =>
+      require('../../screens/materials/MaterialListEditorScreen').default,
   },
   {
     name: 'MaterialOrder',
     path: 'jobs/:jobId/materials/order',
-    component: MaterialOrderScreen,
+    getComponent: () =>
+      require('../../screens/materials/MaterialOrderScreen').default,
   },
   {
     name: 'MaterialCoverage',
     path: 'settings/material-coverage',
-    component: MaterialCoverageScreen,
+    getComponent: () =>
+      require('../../screens/materials/MaterialCoverageScreen').default,
     isOwnerOnly: true,
   },
 ];

@@ -1,19 +1,21 @@
-import QuickRepliesScreen from '../../screens/messages/QuickRepliesScreen';
-import QuickReplyFormScreen from '../../screens/messages/QuickReplyFormScreen';
-import ThreadScreen from '../../screens/messages/ThreadScreen';
-
 export const messageScreens = [
-  { name: 'Thread', path: 'threads/:threadId', component: ThreadScreen },
+  {
+    name: 'Thread',
+    path: 'threads/:threadId',
+    getComponent: () => require('../../screens/messages/ThreadScreen').default,
+  },
   {
     name: 'QuickReplies',
     path: 'settings/quick-replies',
-    component: QuickRepliesScreen,
+    getComponent: () =>
+      require('../../screens/messages/QuickRepliesScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'QuickReplyForm',
     path: 'settings/quick-replies/form',
-    component: QuickReplyFormScreen,
+    getComponent: () =>
+      require('../../screens/messages/QuickReplyFormScreen').default,
     isOwnerOnly: true,
   },
 ];

@@ -1,15 +1,14 @@
-import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
-import NotificationsScreen from '../../screens/notifications/NotificationsScreen';
-
 export const notificationScreens = [
   {
     name: 'Notifications',
     path: 'notifications',
-    component: NotificationsScreen,
+    getComponent: () =>
+      require('../../screens/notifications/NotificationsScreen').default,
   },
   {
     name: 'NotificationSettings',
     path: 'settings/notifications',
-    component: NotificationSettingsScreen,
+    getComponent: () =>
+      require('../../screens/notifications/NotificationSettingsScreen').default,
   },
 ];

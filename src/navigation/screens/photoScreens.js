@@ -1,8 +1,3 @@
-import PhotoEditorScreen from '../../screens/photos/PhotoEditorScreen';
-import PhotoViewerScreen from '../../screens/photos/PhotoViewerScreen';
-import SitePhotosScreen from '../../screens/photos/SitePhotosScreen';
-import SitePhotoViewerScreen from '../../screens/photos/SitePhotoViewerScreen';
-
 // The Back swipe is off because the same swipe shows the previous photo.
 const VIEWER_OPTIONS = {
   animation: 'fade',
@@ -14,23 +9,27 @@ export const photoScreens = [
   {
     name: 'SitePhotos',
     path: 'leads/:leadId/photos',
-    component: SitePhotosScreen,
+    getComponent: () =>
+      require('../../screens/photos/SitePhotosScreen').default,
   },
   {
     name: 'SitePhotoViewer',
     path: 'leads/:leadId/photos/:photoId',
-    component: SitePhotoViewerScreen,
+    getComponent: () =>
+      require('../../screens/photos/SitePhotoViewerScreen').default,
     options: VIEWER_OPTIONS,
   },
   {
     name: 'PhotoViewer',
     path: 'photos/:photoId',
-    component: PhotoViewerScreen,
+    getComponent: () =>
+      require('../../screens/photos/PhotoViewerScreen').default,
     options: VIEWER_OPTIONS,
   },
   {
     name: 'PhotoEditor',
     path: 'photos/:photoId/edit',
-    component: PhotoEditorScreen,
+    getComponent: () =>
+      require('../../screens/photos/PhotoEditorScreen').default,
   },
 ];

@@ -1,30 +1,32 @@
-import PricingSettingsScreen from '../../screens/pricing/PricingSettingsScreen';
-import QuoteBuilderScreen from '../../screens/quotes/QuoteBuilderScreen';
-import QuoteChoiceScreen from '../../screens/quotes/QuoteChoiceScreen';
-import QuoteSigningScreen from '../../screens/quotes/QuoteSigningScreen';
-import QuotesScreen from '../../screens/quotes/QuotesScreen';
-
 export const quoteScreens = [
-  { name: 'Quotes', path: 'quotes', component: QuotesScreen },
+  {
+    name: 'Quotes',
+    path: 'quotes',
+    getComponent: () => require('../../screens/quotes/QuotesScreen').default,
+  },
   {
     name: 'QuoteBuilder',
     path: 'quotes/:quoteId',
-    component: QuoteBuilderScreen,
+    getComponent: () =>
+      require('../../screens/quotes/QuoteBuilderScreen').default,
   },
   {
     name: 'QuoteChoice',
     path: 'quotes/:quoteId/accept',
-    component: QuoteChoiceScreen,
+    getComponent: () =>
+      require('../../screens/quotes/QuoteChoiceScreen').default,
   },
   {
     name: 'QuoteSigning',
     path: 'quotes/:quoteId/sign',
-    component: QuoteSigningScreen,
+    getComponent: () =>
+      require('../../screens/quotes/QuoteSigningScreen').default,
   },
   {
     name: 'PricingSettings',
     path: 'settings/pricing',
-    component: PricingSettingsScreen,
+    getComponent: () =>
+      require('../../screens/pricing/PricingSettingsScreen').default,
     isOwnerOnly: true,
   },
 ];

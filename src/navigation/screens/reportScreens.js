@@ -1,17 +1,15 @@
-import ReportRecordsScreen from '../../screens/reports/ReportRecordsScreen';
-import ReportsScreen from '../../screens/reports/ReportsScreen';
-
 export const reportScreens = [
   {
     name: 'Reports',
     path: 'reports',
-    component: ReportsScreen,
+    getComponent: () => require('../../screens/reports/ReportsScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'ReportRecords',
     path: 'reports/:reportName',
-    component: ReportRecordsScreen,
+    getComponent: () =>
+      require('../../screens/reports/ReportRecordsScreen').default,
     isOwnerOnly: true,
   },
 ];

@@ -1,39 +1,38 @@
-import AppointmentDetailScreen from '../../screens/appointments/AppointmentDetailScreen';
-import AppointmentEditorScreen from '../../screens/appointments/AppointmentEditorScreen';
-import CalendarFeedScreen from '../../screens/appointments/CalendarFeedScreen';
-import InstallBookingScreen from '../../screens/appointments/InstallBookingScreen';
-import PlacePinScreen from '../../screens/appointments/PlacePinScreen';
-import RainDelayScreen from '../../screens/appointments/RainDelayScreen';
-
 export const scheduleScreens = [
   {
     name: 'AppointmentEditor',
     path: 'appointments/form',
-    component: AppointmentEditorScreen,
+    getComponent: () =>
+      require('../../screens/appointments/AppointmentEditorScreen').default,
   },
   {
     name: 'AppointmentDetail',
     path: 'appointments/:appointmentId',
-    component: AppointmentDetailScreen,
+    getComponent: () =>
+      require('../../screens/appointments/AppointmentDetailScreen').default,
   },
   {
     name: 'PlacePin',
     path: 'appointments/:appointmentId/pin',
-    component: PlacePinScreen,
+    getComponent: () =>
+      require('../../screens/appointments/PlacePinScreen').default,
   },
   {
     name: 'InstallBooking',
     path: 'jobs/:jobId/installs/form',
-    component: InstallBookingScreen,
+    getComponent: () =>
+      require('../../screens/appointments/InstallBookingScreen').default,
   },
   {
     name: 'RainDelay',
     path: 'jobs/:jobId/installs/:installId/delay',
-    component: RainDelayScreen,
+    getComponent: () =>
+      require('../../screens/appointments/RainDelayScreen').default,
   },
   {
     name: 'CalendarFeed',
     path: 'settings/calendar',
-    component: CalendarFeedScreen,
+    getComponent: () =>
+      require('../../screens/appointments/CalendarFeedScreen').default,
   },
 ];

@@ -1,5 +1,7 @@
-import SearchScreen from '../../screens/search/SearchScreen';
-
 export const searchScreens = [
-  { name: 'Search', path: 'search', component: SearchScreen },
+  {
+    name: 'Search',
+    path: 'search',
+    getComponent: () => require('../../screens/search/SearchScreen').default,
+  },
 ];

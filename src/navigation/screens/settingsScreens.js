@@ -1,35 +1,54 @@
-import CompanyProfileScreen from '../../screens/settings/CompanyProfileScreen';
-import DeletionScreen from '../../screens/settings/DeletionScreen';
-import DevicesScreen from '../../screens/settings/DevicesScreen';
-import EmailChangeScreen from '../../screens/settings/EmailChangeScreen';
-import ExportScreen from '../../screens/settings/ExportScreen';
-import PasswordChangeScreen from '../../screens/settings/PasswordChangeScreen';
-import ProfileScreen from '../../screens/settings/ProfileScreen';
-import SettingsScreen from '../../screens/settings/SettingsScreen';
-import TwoStepScreen from '../../screens/settings/TwoStepScreen';
-
 export const settingsScreens = [
-  { name: 'Settings', path: 'settings', component: SettingsScreen },
-  { name: 'Profile', path: 'settings/profile', component: ProfileScreen },
+  {
+    name: 'Settings',
+    path: 'settings',
+    getComponent: () =>
+      require('../../screens/settings/SettingsScreen').default,
+  },
+  {
+    name: 'Profile',
+    path: 'settings/profile',
+    getComponent: () => require('../../screens/settings/ProfileScreen').default,
+  },
   {
     name: 'PasswordChange',
     path: 'settings/password',
-    component: PasswordChangeScreen,
+    getComponent: () =>
+      require('../../screens/settings/PasswordChangeScreen').default,
   },
-  { name: 'EmailChange', path: 'settings/email', component: EmailChangeScreen },
-  { name: 'TwoStep', path: 'settings/two-step', component: TwoStepScreen },
-  { name: 'Devices', path: 'settings/devices', component: DevicesScreen },
-  { name: 'Deletion', path: 'settings/deletion', component: DeletionScreen },
+  {
+    name: 'EmailChange',
+    path: 'settings/email',
+    getComponent: () =>
+      require('../../screens/settings/EmailChangeScreen').default,
+  },
+  {
+    name: 'TwoStep',
+    path: 'settings/two-step',
+    getComponent: () => require('../../screens/settings/TwoStepScreen').default,
+  },
+  {
+    name: 'Devices',
+    path: 'settings/devices',
+    getComponent: () => require('../../screens/settings/DevicesScreen').default,
+  },
+  {
+    name: 'Deletion',
+    path: 'settings/deletion',
+    getComponent: () =>
+      require('../../screens/settings/DeletionScreen').default,
+  },
   {
     name: 'CompanyProfile',
     path: 'settings/company',
-    component: CompanyProfileScreen,
+    getComponent: () =>
+      require('../../screens/settings/CompanyProfileScreen').default,
     isOwnerOnly: true,
   },
   {
     name: 'Export',
     path: 'settings/export',
-    component: ExportScreen,
+    getComponent: () => require('../../screens/settings/ExportScreen').default,
     isOwnerOnly: true,
   },
 ];

@@ -1,13 +1,18 @@
-import JoinScreen from '../../screens/auth/JoinScreen';
-import PasswordResetScreen from '../../screens/auth/PasswordResetScreen';
-import SignInScreen from '../../screens/auth/SignInScreen';
-
 export const signedOutScreens = [
-  { name: 'SignIn', path: 'sign-in', component: SignInScreen },
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    getComponent: () => require('../../screens/auth/SignInScreen').default,
+  },
   {
     name: 'PasswordReset',
     path: 'password-reset',
-    component: PasswordResetScreen,
+    getComponent: () =>
+      require('../../screens/auth/PasswordResetScreen').default,
   },
-  { name: 'Join', path: 'join/:inviteToken', component: JoinScreen },
+  {
+    name: 'Join',
+    path: 'join/:inviteToken',
+    getComponent: () => require('../../screens/auth/JoinScreen').default,
+  },
 ];

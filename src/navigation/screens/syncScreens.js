@@ -1,5 +1,8 @@
-import UnsentChangesScreen from '../../screens/sync/UnsentChangesScreen';
-
 export const syncScreens = [
-  { name: 'UnsentChanges', path: 'unsent', component: UnsentChangesScreen },
+  {
+    name: 'UnsentChanges',
+    path: 'unsent',
+    getComponent: () =>
+      require('../../screens/sync/UnsentChangesScreen').default,
+  },
 ];

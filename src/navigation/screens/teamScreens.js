@@ -1,17 +1,24 @@
-import DeactivationScreen from '../../screens/team/DeactivationScreen';
-import InviteFormScreen from '../../screens/team/InviteFormScreen';
-import JoinWhileSignedInScreen from '../../screens/team/JoinWhileSignedInScreen';
-import TeamMemberScreen from '../../screens/team/TeamMemberScreen';
-import TeamScreen from '../../screens/team/TeamScreen';
-
 const ownerScreens = [
-  { name: 'Team', path: 'team', component: TeamScreen },
-  { name: 'InviteForm', path: 'team/invite', component: InviteFormScreen },
-  { name: 'TeamMember', path: 'team/:userId', component: TeamMemberScreen },
+  {
+    name: 'Team',
+    path: 'team',
+    getComponent: () => require('../../screens/team/TeamScreen').default,
+  },
+  {
+    name: 'InviteForm',
+    path: 'team/invite',
+    getComponent: () => require('../../screens/team/InviteFormScreen').default,
+  },
+  {
+    name: 'TeamMember',
+    path: 'team/:userId',
+    getComponent: () => require('../../screens/team/TeamMemberScreen').default,
+  },
   {
     name: 'Deactivation',
     path: 'team/:userId/deactivate',
-    component: DeactivationScreen,
+    getComponent: () =>
+      require('../../screens/team/DeactivationScreen').default,
   },
 ];
 
@@ -20,6 +27,7 @@ export const teamScreens = [
   {
     name: 'Join',
     path: 'join/:inviteToken',
-    component: JoinWhileSignedInScreen,
+    getComponent: () =>
+      require('../../screens/team/JoinWhileSignedInScreen').default,
   },
 ];

@@ -1,10 +1,9 @@
-import WebsiteSettingsScreen from '../../screens/website/WebsiteSettingsScreen';
-
 export const websiteScreens = [
   {
     name: 'WebsiteSettings',
     path: 'settings/website',
-    component: WebsiteSettingsScreen,
+    getComponent: () =>
+      require('../../screens/website/WebsiteSettingsScreen').default,
     isOwnerOnly: true,
   },
 ];
