@@ -1,4 +1,5 @@
 // Search over every kind of record. Terms become patterns that both PostgreSQL and the device evaluate.
+import chunk from 'lodash-es/chunk.js';
 import escapeRegExp from 'lodash-es/escapeRegExp.js';
 import range from 'lodash-es/range.js';
 import { parseSearchTerms } from './search.js';
@@ -22,39 +23,51 @@ const STREET_TYPE_SPELLINGS = [
   ['street', 'st'],
   ['trail', 'trl'],
 ];
+// PostgreSQL looks up only a few trigrams of each expression, so a few small ones find fewer false candidates.
+// Several terms get one each, because it scans the index once for every combination.
+const SINGLE_TERM_PATTERN_COUNT = 3;
 
-/** A regular expression for `term`, and for word prefixes one insertion, deletion, substitution or transposition from it. */
-const buildTypoPattern = term => {
+/** Regular expressions that together match `term`, and word prefixes one insertion, deletion, substitution or transposition from it. */
+const buildTypoPatterns = (term, maxPatternCount) => {
   // One alternative covers all four edits at an index, because matching time grows with the expression's size.
   const alternatives = range(term.length - 1).map(index => {
     const [letter, nextLetter] = term.slice(index);
     return `${term.slice(0, index)}(?:(?:.${letter}?)?${nextLetter}|${nextLetter}${letter})${term.slice(index + 2)}`;
   });
-  return `${term}| (?:${[...alternatives, term.slice(0, -1)].join('|')})`;
+  return chunk(
+    [...alternatives, term.slice(0, -1)],
+    Math.ceil(term.length / maxPatternCount),
+  ).map(group => `${term}| (?:${group.join('|')})`);
 };
 
-const buildApproximatePattern = term => {
+const buildApproximatePatterns = (term, maxPatternCount) => {
   const spellings = STREET_TYPE_SPELLINGS.find(words =>
     words.includes(term.trim()),
   );
   if (spellings) {
-    return `${term}| (?:${spellings.join('|')})(?: |$)`;
+    return [`${term}| (?:${spellings.join('|')})(?: |$)`];
   }
-  return TYPO_CANDIDATE_PATTERN.test(term) ? buildTypoPattern(term) : null;
+  return TYPO_CANDIDATE_PATTERN.test(term)
+    ? buildTypoPatterns(term, maxPatternCount)
+    : null;
 };
 
-/** Returns `{ term, typoPattern }` for each term of `query`. A text must match every `typoPattern`, or contain `term` where that is null. */
-export const buildSearchPatterns = (query, { allowsTypos }) =>
-  parseSearchTerms(query)
-    .slice(0, MAX_TERM_COUNT)
-    .map(term => ({
-      term,
-      typoPattern: allowsTypos ? buildApproximatePattern(term) : null,
-    }));
+/** Returns `{ term, typoPatterns }` for each term of `query`. A text must match one of `typoPatterns`, or contain `term` where they are null. */
+export const buildSearchPatterns = (query, { allowsTypos }) => {
+  const terms = parseSearchTerms(query).slice(0, MAX_TERM_COUNT);
+  const maxPatternCount = terms.length === 1 ? SINGLE_TERM_PATTERN_COUNT : 1;
+  return terms.map(term => ({
+    term,
+    typoPatterns: allowsTypos
+      ? buildApproximatePatterns(term, maxPatternCount)
+      : null,
+  }));
+};
 
 export const createPatternMatcher = patterns => {
   const expressions = patterns.map(
-    ({ term, typoPattern }) => new RegExp(typoPattern ?? escapeRegExp(term)),
+    ({ term, typoPatterns }) =>
+      new RegExp(typoPatterns?.join('|') ?? escapeRegExp(term)),
   );
   return searchText =>
     expressions.length > 0 &&

@@ -21,10 +21,12 @@ const searchSchema = object({
   q: textField('Search', { required: true, maxLength: 200 }),
 });
 
-// One regular expression uses the trigram index. As dozens of LIKEs, a typo's matches are
+// Regular expressions use the trigram index. As dozens of LIKEs, a typo's matches are
 // overestimated and the whole company is scanned.
-const wherePatternMatches = ({ term, typoPattern }) =>
-  typoPattern ? sql`t.search_text ~ ${typoPattern}` : whereTermMatches(term);
+const wherePatternMatches = ({ term, typoPatterns }) =>
+  typoPatterns
+    ? sql`t.search_text ~ ANY(${typoPatterns})`
+    : whereTermMatches(term);
 
 const wherePatternsMatch = patterns =>
   patterns.length === 0
