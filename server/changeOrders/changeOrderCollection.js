@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
-import { whereVisible } from '../access/records.js';
 import { whereParentJobVisible } from '../access/visibility.js';
-import jobCollection, { JOB_WORKING_SET } from '../jobs/jobCollection.js';
+import { selectWorkingSetJobColumn } from '../jobs/jobCollection.js';
 import { FOLLOWS_JOB } from '../sync/changeScope.js';
 
 export default {
@@ -29,11 +28,8 @@ export default {
   ],
   whereVisible: whereParentJobVisible,
   accessFollows: FOLLOWS_JOB,
-  // Inside the subquery, `t` is a job.
   defineWorkingSet: context => ({
-    where: sql`t.job_id IN (
-      SELECT t.id FROM jobs t WHERE ${whereVisible(context, jobCollection)} AND ${JOB_WORKING_SET.where}
-      ORDER BY ${JOB_WORKING_SET.orderBy} LIMIT ${JOB_WORKING_SET.limit})`,
+    where: sql`t.job_id = ANY(${selectWorkingSetJobColumn(context, 'id')})`,
     orderBy: sql`t.created_at DESC`,
     limit: 500,
   }),

@@ -31,7 +31,8 @@ const INTERNAL_TABLES = [
   'skipped_import_rows',
   'unread_messages',
 ];
-const INTERNAL_COLUMN_PATTERN = /^company_id$|search_text$|_hash$|_secret$/;
+const INTERNAL_COLUMN_PATTERN =
+  /^company_id$|^viewer_ids$|search_text$|_hash$|_secret$/;
 
 /** Resolves to `[{ name, columns, keyColumns }]`. */
 export const listExportedTables = async context =>

@@ -1,6 +1,9 @@
 // A claim has its lead's id, and is shared by the lead and its job.
 import sql from 'sql-template-tag';
 import { whereParentLeadOrJobVisible } from '../access/visibility.js';
+import { selectWorkingSetJobColumn } from '../jobs/jobCollection.js';
+import { selectWorkingSetLeadIds } from '../leads/leadWorkingSet.js';
+import { defineRecentWorkingSet } from '../sync/recentWorkingSet.js';
 
 export default {
   name: 'insuranceClaims',
@@ -23,5 +26,10 @@ export default {
   ],
   whereVisible: viewer => whereParentLeadOrJobVisible(viewer, sql`t.id`),
   accessFollows: { leads: leadIds => sql`t.id = ANY(${leadIds})` },
-  defineWorkingSet: () => ({ orderBy: sql`t.updated_at DESC`, limit: 1000 }),
+  defineWorkingSet: context =>
+    defineRecentWorkingSet(
+      context,
+      'insurance_claims',
+      sql`${selectWorkingSetLeadIds(context)} || ${selectWorkingSetJobColumn(context, 'lead_id')}`,
+    ),
 };

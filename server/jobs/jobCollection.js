@@ -14,6 +14,13 @@ export const JOB_WORKING_SET = {
   limit: 1000,
 };
 
+/** A SQL array of `column` from the jobs that a device keeps. */
+export const selectWorkingSetJobColumn = ({ company, user }, column) => sql`
+  ARRAY(
+    SELECT ${raw(column)} FROM jobs t
+    WHERE t.company_id = ${company.id} AND ${whereJobVisible(user)} AND ${JOB_WORKING_SET.where}
+    ORDER BY ${JOB_WORKING_SET.orderBy} LIMIT ${JOB_WORKING_SET.limit})`;
+
 /** Aggregates the job's rows of `table` into a JSON array. `members` are json_build_object's arguments. */
 export const selectJobEntries = (table, members, orderBy = sql`sequence`) =>
   sql`SELECT coalesce(json_agg(json_build_object(${members}) ORDER BY ${orderBy}), '[]')

@@ -1,6 +1,8 @@
 import sql from 'sql-template-tag';
 import { buildBlankMaterialList } from '../../domain/materialLists.js';
 import { whereParentJobVisible } from '../access/visibility.js';
+import { selectWorkingSetJobColumn } from '../jobs/jobCollection.js';
+import { defineRecentWorkingSet } from '../sync/recentWorkingSet.js';
 
 export default {
   name: 'materialLists',
@@ -11,5 +13,10 @@ export default {
     leads: (leadIds, companyId) =>
       sql`t.id = ANY(ARRAY(SELECT id FROM jobs WHERE company_id = ${companyId} AND lead_id = ANY(${leadIds})))`,
   },
-  defineWorkingSet: () => ({ orderBy: sql`t.updated_at DESC`, limit: 1000 }),
+  defineWorkingSet: context =>
+    defineRecentWorkingSet(
+      context,
+      'material_lists',
+      selectWorkingSetJobColumn(context, 'id'),
+    ),
 };

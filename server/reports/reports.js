@@ -31,11 +31,13 @@ const resolveReport = ({ company }, reportName, query) => {
 /** Resolves to `[{ key, label, count, wonCount?, amount? }]`. */
 export const computeReportRows = async (context, reportName, query) => {
   const { report, source, period } = resolveReport(context, reportName, query);
+  // IS TRUE keeps the scan on the period's index. Through a status index, it reads each page many times.
+  const reportCondition = report.where && sql`(${report.where}) IS TRUE`;
   const groups = await context.db.queryRows(sql`
     SELECT ${report.selectKey(source)} AS key, count(*)::integer AS count,
       (${report.countWon ?? sql`NULL`})::integer AS won_count, sum(${source.amount}) AS amount
     FROM ${raw(source.collection.table)} t
-    WHERE ${combineConditions([whereVisible(context, source.collection), source.where, report.where])}
+    WHERE ${combineConditions([whereVisible(context, source.collection), source.where, reportCondition])}
     GROUP BY 1`);
   return report.buildRows(
     groups.map(group => omitBy(group, isNil)),

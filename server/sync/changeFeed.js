@@ -43,17 +43,19 @@ const selectRevokedIds = async ({ db, company, user }, collection, changes) => {
 export const listSyncedCollections = ({ collections }) =>
   collections.filter(collection => collection.defineWorkingSet);
 
-const readWorkingSet = async context => {
-  const changed = {};
-  for (const collection of listSyncedCollections(context)) {
-    changed[collection.name] = await selectRecordsAsJson(
-      context,
-      collection,
-      await collection.defineWorkingSet(context),
-    );
-  }
-  return changed;
-};
+const readWorkingSet = async context =>
+  Object.fromEntries(
+    await Promise.all(
+      listSyncedCollections(context).map(async collection => [
+        collection.name,
+        await selectRecordsAsJson(
+          context,
+          collection,
+          await collection.defineWorkingSet(context),
+        ),
+      ]),
+    ),
+  );
 
 const readDelta = async (context, changes) => {
   const changed = {};

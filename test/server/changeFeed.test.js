@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { DAY_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
+import { saveClaim } from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -19,6 +20,22 @@ test('a feed without a cursor returns the working set', async () => {
   const feed = await readChanges(owner);
   assert.equal(feed.reset, true);
   assert.deepEqual(feed.changed.leads, [lead]);
+});
+
+test('the working set holds an open lead’s claim beside the 1,000 latest', async () => {
+  const owner = await createOwner(server);
+  const lead = await createLead(owner);
+  await saveClaim(owner, lead.id);
+  await server.db.execute(sql`
+    WITH lost_leads AS (
+      INSERT INTO leads (company_id, name, source, score, score_reasons, status, read_at, search_text, created_at, updated_at)
+      SELECT ${owner.company.id}, 'Lost', 'manual', 0, '{}', 'lost', now(), '', now(), now() FROM generate_series(1, 1100)
+      RETURNING company_id, id)
+    INSERT INTO insurance_claims (company_id, id, carrier, updated_at)
+    SELECT company_id, id, 'Lone Oak Mutual', now() + interval '1 hour' FROM lost_leads`);
+  const { insuranceClaims } = (await readChanges(owner)).changed;
+  assert.equal(insuranceClaims.length, 1001);
+  assert.ok(insuranceClaims.some(claim => claim.id === lead.id));
 });
 
 test('a feed with a current cursor returns no records', async () => {
