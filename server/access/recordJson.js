@@ -23,14 +23,20 @@ const formatColumn = ({ name, dataTypeID }) => {
   return sql`${value} AS ${raw(pg.escapeIdentifier(toFieldName(name)))}`;
 };
 
+/** Resolves to a select list that formats the columns of `query` for row_to_json. */
+export const listJsonColumns = async (db, query) =>
+  join((await db.describeColumns(query)).map(formatColumn));
+
 const selectListsByCollection = new WeakMap();
 
 /** Like selectRecords, but resolves to each record's JSON text. */
 export const selectRecordsAsJson = async (context, collection, selection) => {
   const query = buildRecordQuery(context, collection, selection);
   if (!selectListsByCollection.has(collection)) {
-    const columns = await context.db.describeColumns(query);
-    selectListsByCollection.set(collection, join(columns.map(formatColumn)));
+    selectListsByCollection.set(
+      collection,
+      await listJsonColumns(context.db, query),
+    );
   }
   const rows = await context.db.queryRows(sql`
     SELECT row_to_json(formatted)::text AS json

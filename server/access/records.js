@@ -75,12 +75,14 @@ export const getRecord = async (context, collection, id) => {
 /** Like getRecord, and holds the row lock until commit. */
 export const lockRecord = async (context, collection, id) => {
   // A separate statement, so that computed fields read the state left by the previous lock holder.
-  if (isUuid(id)) {
-    await context.db.execute(
-      sql`SELECT FROM ${raw(collection.table)} WHERE company_id = ${context.company.id} AND id = ${id} FOR NO KEY UPDATE`,
-    );
-  }
-  return getRecord(context, collection, id);
+  const [, record] = await Promise.all([
+    isUuid(id) &&
+      context.db.execute(
+        sql`SELECT FROM ${raw(collection.table)} WHERE company_id = ${context.company.id} AND id = ${id} FOR NO KEY UPDATE`,
+      ),
+    getRecord(context, collection, id),
+  ]);
+  return record;
 };
 
 const clientIdSchema = object({ id: idField('Id') });

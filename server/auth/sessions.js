@@ -3,10 +3,8 @@ import DataLoader from 'dataloader';
 import memoize from 'lodash-es/memoize.js';
 import sql from 'sql-template-tag';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/time.js';
-import {
-  listTableColumns,
-  prepareStatement,
-} from '../database/preparedStatements.js';
+import { listJsonColumns, toIsoInstant } from '../access/recordJson.js';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { insertRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { isPurgedToken } from './purgedTokens.js';
@@ -43,26 +41,33 @@ export const createSession = async (
   return token;
 };
 
-// A JSON parameter has a fixed row estimate, so PostgreSQL reuses one plan; an array's does not.
-const selectAccounts = async (db, tokenHashes) =>
-  db.queryRows(
+let companyColumns;
+
+/** Resolves to each token's account, or null. */
+const selectAccounts = async (db, tokenHashes) => {
+  companyColumns ??= await listJsonColumns(db, sql`SELECT * FROM companies`);
+  // A JSON parameter has a fixed row estimate, so PostgreSQL reuses one plan; an array's does not.
+  const rows = await db.queryRows(
     prepareStatement(sql`
-      SELECT account.*
-      FROM json_array_elements_text(${JSON.stringify(tokenHashes)}) WITH ORDINALITY AS requested
-      LEFT JOIN LATERAL (
-        SELECT ${await listTableColumns(db, 'companies')},
-          sessions.id AS session_id, sessions.is_revoked, sessions.last_used_at, sessions.expires_at,
-          json_build_object(
+      SELECT (
+        SELECT json_build_object(
+          'sessionId', sessions.id, 'isRevoked', sessions.is_revoked,
+          'lastUsedAt', ${toIsoInstant('sessions.last_used_at')},
+          'expiresAt', ${toIsoInstant('sessions.expires_at')},
+          'user', json_build_object(
             'id', users.id, 'companyId', users.company_id, 'name', users.name, 'email', users.email,
-            'role', users.role, 'active', users.active, 'accessVersion', users.access_version
-          ) AS user
+            'role', users.role, 'active', users.active, 'accessVersion', users.access_version),
+          'company', company)
         FROM sessions
         JOIN users ON users.id = sessions.user_id
-        JOIN companies ON companies.id = sessions.company_id
-        WHERE sessions.token_hash = requested.value LIMIT 1
-      ) account ON true
+        JOIN (SELECT ${companyColumns} FROM companies) company ON company.id = sessions.company_id
+        WHERE sessions.token_hash = requested.value
+      ) AS account
+      FROM json_array_elements_text(${JSON.stringify(tokenHashes)}) WITH ORDINALITY AS requested
       ORDER BY requested.ordinality`),
   );
+  return rows.map(row => row.account);
+};
 
 // Requests that arrive in one turn of the event loop share a query. It starts after they have all
 // arrived and nothing is cached, so a revoked token fails at once.
@@ -87,12 +92,12 @@ export const authenticateToken = async (context, token) => {
     throw createSignedOutError();
   }
   const account = await getAccountLoader(db).load(hashToken(token));
-  if (!account.sessionId) {
+  if (!account) {
     throw (await isPurgedToken(context, token))
       ? createAccountClosedError()
       : createSignedOutError();
   }
-  const { user, sessionId, isRevoked, lastUsedAt, expiresAt, ...company } =
+  const { user, sessionId, isRevoked, lastUsedAt, expiresAt, company } =
     account;
   if (!user.active || company.deletionRequestedAt) {
     throw createAccountClosedError();

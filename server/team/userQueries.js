@@ -10,11 +10,11 @@ import userCollection from './userCollection.js';
  * caller's transaction, so its hand-over includes the work that the caller assigns.
  */
 export const findActiveUser = async (context, userId) => {
-  if (!(await tryLockAssignee(context, userId))) {
-    return null;
-  }
-  const user = await findRecord(context, userCollection, userId);
-  return user?.active ? user : null;
+  const [isLocked, user] = await Promise.all([
+    tryLockAssignee(context, userId),
+    findRecord(context, userCollection, userId),
+  ]);
+  return isLocked && user?.active ? user : null;
 };
 
 /** Like findActiveUser, and throws an InputError on `fieldName` in place of null. */
