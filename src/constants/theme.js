@@ -50,6 +50,7 @@ const darkColors = {
   inverseSurface: '#374151',
   headerTop: '#1e40af',
   headerBottom: '#172554',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
 const lightTones = {
@@ -84,6 +85,7 @@ export const radii = {
   pill: 999,
 };
 export const TOUCH_TARGET = 48;
+export const MAX_PICKER_WIDTH = 560;
 // Headers do not scroll, so their text grows less than the content's.
 export const MAX_HEADER_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.65;

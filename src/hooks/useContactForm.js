@@ -9,7 +9,10 @@ import { createId } from '../utils/createId';
 import { useForm } from './useForm';
 import { useSubmitWrite } from './useWrites';
 
-/** Edits `record`, or without one creates a record from `defaults` and passes its id to `onCreate`. */
+/**
+ * Edits `record` and passes the changes to `onUpdate`. Without `record`, it creates one from
+ * `defaults` and passes its id to `onCreate`.
+ */
 export const useContactForm = ({
   schema,
   record,
@@ -17,6 +20,7 @@ export const useContactForm = ({
   createWriteType,
   updateWriteType,
   onCreate,
+  onUpdate,
 }) => {
   const navigation = useNavigation();
   const submitWrite = useSubmitWrite();
@@ -42,6 +46,7 @@ export const useContactForm = ({
       const changes = pickChangedFields(openingValues, fields);
       if (!isEmpty(changes)) {
         await submitWrite(updateWriteType, { id: record.id, changes });
+        await onUpdate?.(changes);
       }
       navigation.goBack();
     },

@@ -262,3 +262,19 @@ test('a payment and a signature taken offline by a removed crew member arrive on
     .poll(() => getJob(owner, job))
     .toMatchObject({ contractTotal: '10180.00', paidTotal: '500.00' });
 });
+
+test('editing a won lead’s address offers to change its job’s', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await signIn(page, owner, `/leads/form?leadId=${job.leadId}`);
+  await getField(page, 'Address').fill('29 Limestone Ct');
+  await getButton(page, 'Save lead').click();
+
+  await getButton(page, 'Change it').click();
+
+  await expect
+    .poll(async () => (await getJob(owner, job)).address)
+    .toBe('29 Limestone Ct');
+});

@@ -4,7 +4,13 @@ import { useEffect } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
+import {
+  colors,
+  MAX_PICKER_WIDTH,
+  radii,
+  spacing,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
@@ -86,7 +92,12 @@ const OptionSheet = ({ title, options, selectedValue, respond }) => {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
-  column: { flex: 1, width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_PICKER_WIDTH,
+    pointerEvents: 'box-none',
+  },
   sheet: {
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,

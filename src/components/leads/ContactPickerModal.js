@@ -1,8 +1,8 @@
 // Picks a lead or a customer by search, from the device when there is no signal.
 import { useMemo, useState } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MAX_PICKER_WIDTH, spacing } from '../../constants/theme';
 import { useCustomerList } from '../../hooks/useCustomerList';
 import { useLeadList } from '../../hooks/useLeadList';
 import { toOptions } from '../../utils/toOptions';
@@ -58,68 +58,80 @@ const ContactPickerModal = ({
 
   return (
     <Modal
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          {onAddLead && (
-            <Button
-              variant="text"
-              icon="plus"
-              label="New"
-              aria-label="Add a new lead"
-              onPress={addLead}
-            />
-          )}
-        </Row>
-        <ListToolbar
-          search={
-            <>
-              <SearchInput
-                label="Search leads and customers"
-                placeholder="Name, phone or address"
-                value={q}
-                onChangeText={setQuery}
+      <View style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+          <Row
+            gap="xs"
+            style={[styles.header, { paddingTop: top + spacing.sm }]}
+          >
+            <IconButton icon="close" label="Close" onPress={onClose} />
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {onAddLead && (
+              <Button
+                variant="text"
+                icon="plus"
+                label="New"
+                aria-label="Add a new lead"
+                onPress={addLead}
               />
-              {!isLeadOnly && (
-                <SegmentedControl
-                  label="Show"
-                  value={kind}
-                  options={KIND_OPTIONS}
-                  onChange={setChosenKind}
+            )}
+          </Row>
+          <ListToolbar
+            search={
+              <>
+                <SearchInput
+                  label="Search leads and customers"
+                  placeholder="Name, phone or address"
+                  value={q}
+                  onChangeText={setQuery}
                 />
-              )}
-            </>
-          }
-        />
-        <RecordList
-          key={kind}
-          list={kind === 'leads' ? leadList : customerList}
-          renderRecord={renderRecord}
-          emptyState={
-            <EmptyState
-              icon="magnify"
-              title={q ? `No ${kind} match` : `No ${kind} yet`}
-              message={q && 'Try another name, phone or address.'}
-              actionLabel="Add lead"
-              onAction={onAddLead && addLead}
-            />
-          }
-        />
-      </KeyboardAvoidingView>
+                {!isLeadOnly && (
+                  <SegmentedControl
+                    label="Show"
+                    value={kind}
+                    options={KIND_OPTIONS}
+                    onChange={setChosenKind}
+                  />
+                )}
+              </>
+            }
+          />
+          <RecordList
+            key={kind}
+            list={kind === 'leads' ? leadList : customerList}
+            renderRecord={renderRecord}
+            emptyState={
+              <EmptyState
+                icon="magnify"
+                title={q ? `No ${kind} match` : `No ${kind} yet`}
+                message={q && 'Try another name, phone or address.'}
+                actionLabel="Add lead"
+                onAction={onAddLead && addLead}
+              />
+            }
+          />
+        </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  screen: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_PICKER_WIDTH,
+    backgroundColor: colors.page,
+  },
   header: {
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.sm,

@@ -20,7 +20,7 @@ import DateTimeField from '../../components/forms/DateTimeField';
 import FormScreen from '../../components/forms/FormScreen';
 import SegmentedField from '../../components/forms/SegmentedField';
 import TextField from '../../components/forms/TextField';
-import RecordLoader from '../../components/layout/RecordLoader';
+import { withJob } from '../../components/jobs/withRecord';
 import { useCompany } from '../../hooks/useAccount';
 import { useOfferVisitUpdate } from '../../hooks/useAppointmentOffers';
 import { useForm } from '../../hooks/useForm';
@@ -32,7 +32,7 @@ import { toOptions } from '../../utils/toOptions';
 
 const TITLE = 'Book install';
 
-const InstallBooking = ({ job }) => {
+const InstallBookingScreen = ({ job }) => {
   const navigation = useNavigation();
   const { timeZone } = useCompany();
   const { contact } = useLocalContact({ jobId: job.id });
@@ -115,10 +115,4 @@ const InstallBooking = ({ job }) => {
   );
 };
 
-const InstallBookingScreen = ({ route }) => (
-  <RecordLoader collectionName="jobs" id={route.params.jobId} title={TITLE}>
-    {job => <InstallBooking job={job} />}
-  </RecordLoader>
-);
-
-export default InstallBookingScreen;
+export default withJob(InstallBookingScreen, TITLE);

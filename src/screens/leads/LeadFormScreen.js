@@ -16,6 +16,7 @@ import ProjectFields from '../../components/leads/ProjectFields';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions';
 import { useContactForm } from '../../hooks/useContactForm';
+import { useOfferJobAddressChange } from '../../hooks/useOfferJobAddressChange';
 import { showToast } from '../../services/feedback';
 import { toOptions } from '../../utils/toOptions';
 
@@ -37,6 +38,7 @@ const continueWithLead = (navigation, leadId, purpose) => {
 const LeadForm = ({ lead, customer, purpose, navigation }) => {
   const user = useCurrentUser();
   const assigneeOptions = useAssigneeOptions();
+  const offerJobAddressChange = useOfferJobAddressChange();
   const form = useContactForm({
     schema: leadSchema,
     record: lead,
@@ -47,6 +49,8 @@ const LeadForm = ({ lead, customer, purpose, navigation }) => {
     },
     createWriteType: 'lead.create',
     updateWriteType: 'lead.update',
+    onUpdate: ({ address }) =>
+      address && offerJobAddressChange(lead.id, address),
     onCreate: leadId => {
       if (canSeeLead(user, form.values)) {
         continueWithLead(navigation, leadId, purpose);

@@ -11,7 +11,7 @@ import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
-import RecordLoader from '../../components/layout/RecordLoader';
+import { withJob } from '../../components/jobs/withRecord';
 import ExtraItemFields from '../../components/materials/ExtraItemFields';
 import QuantityFields from '../../components/materials/QuantityFields';
 import { useForm } from '../../hooks/useForm';
@@ -32,7 +32,7 @@ const toFormValues = list => ({
   })),
 });
 
-const MaterialListForm = ({ job, navigation }) => {
+const MaterialListEditorScreen = ({ job, navigation }) => {
   const submitWrite = useSubmitWrite();
   const { list: currentList, coverage } = useMaterialList(job);
   // The edit is based on the version that the form opened with.
@@ -89,14 +89,4 @@ const MaterialListForm = ({ job, navigation }) => {
   );
 };
 
-const MaterialListEditorScreen = ({ navigation, route }) => (
-  <RecordLoader
-    collectionName="jobs"
-    id={route.params.jobId}
-    title="Edit materials"
-  >
-    {job => <MaterialListForm job={job} navigation={navigation} />}
-  </RecordLoader>
-);
-
-export default MaterialListEditorScreen;
+export default withJob(MaterialListEditorScreen, 'Edit materials');

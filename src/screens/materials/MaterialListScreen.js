@@ -6,7 +6,7 @@ import Columns from '../../components/common/Columns';
 import EmptyState from '../../components/common/EmptyState';
 import Notice from '../../components/common/Notice';
 import Row from '../../components/common/Row';
-import RecordLoader from '../../components/layout/RecordLoader';
+import { withJob } from '../../components/jobs/withRecord';
 import StackScreen from '../../components/layout/StackScreen';
 import OrderItems from '../../components/materials/OrderItems';
 import OrderStatusNotice from '../../components/materials/OrderStatusNotice';
@@ -17,7 +17,7 @@ import { useMaterialList } from '../../hooks/useMaterialList';
 import { useOpenDocument } from '../../hooks/useOpenDocument';
 import { getMaterialWriteId } from '../../services/writes/materialWrites';
 
-const MaterialList = ({ job, navigation }) => {
+const MaterialListScreen = ({ job, navigation }) => {
   const { outbox } = useAccount();
   const isOwner = useIsOwner();
   const openDocument = useOpenDocument();
@@ -111,14 +111,4 @@ const MaterialList = ({ job, navigation }) => {
   );
 };
 
-const MaterialListScreen = ({ navigation, route }) => (
-  <RecordLoader
-    collectionName="jobs"
-    id={route.params.jobId}
-    title="Material list"
-  >
-    {job => <MaterialList job={job} navigation={navigation} />}
-  </RecordLoader>
-);
-
-export default MaterialListScreen;
+export default withJob(MaterialListScreen, 'Material list');

@@ -3,12 +3,14 @@ import maxBy from 'lodash-es/maxBy.js';
 import memoize from 'lodash-es/memoize.js';
 import { useState } from 'react';
 import { materialOrderSchema } from '../../../domain/materialLists';
+import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import LabeledValue from '../../components/common/LabeledValue';
+import Notice from '../../components/common/Notice';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
-import RecordLoader from '../../components/layout/RecordLoader';
+import { withJob } from '../../components/jobs/withRecord';
 import OrderItems from '../../components/materials/OrderItems';
 import { useAccount } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
@@ -19,7 +21,7 @@ import { mailMaterialList } from '../../services/materialService';
 import { getMaterialWriteId } from '../../services/writes/materialWrites';
 import { createId } from '../../utils/createId';
 
-const MaterialOrderForm = ({ job, navigation }) => {
+const MaterialOrderScreen = ({ job, navigation }) => {
   const { outbox } = useAccount();
   const callOnline = useOnlineCall();
   const { list, items } = useMaterialList(job);
@@ -67,7 +69,17 @@ const MaterialOrderForm = ({ job, navigation }) => {
         />
         {job.address ? (
           <LabeledValue label="Deliver to" value={job.address} />
-        ) : null}
+        ) : (
+          <Notice tone="amber" message="This job has no address to deliver to.">
+            <Button
+              variant="secondary"
+              label="Add the address"
+              onPress={() =>
+                navigation.navigate('JobAddress', { jobId: job.id })
+              }
+            />
+          </Notice>
+        )}
         <DateTimeField name="deliveryDate" label="Deliver by" mode="date" />
         <TextField
           name="deliveryNote"
@@ -81,14 +93,4 @@ const MaterialOrderForm = ({ job, navigation }) => {
   );
 };
 
-const MaterialOrderScreen = ({ navigation, route }) => (
-  <RecordLoader
-    collectionName="jobs"
-    id={route.params.jobId}
-    title="E-mail supplier"
-  >
-    {job => <MaterialOrderForm job={job} navigation={navigation} />}
-  </RecordLoader>
-);
-
-export default MaterialOrderScreen;
+export default withJob(MaterialOrderScreen, 'E-mail supplier');
