@@ -66,7 +66,7 @@ export const recordQuoteActivity = (context, quote, activity) =>
 
 const whereStatusOnDate = (status, date) => {
   if (status === 'expired') {
-    return sql`t.status = 'expired' OR (t.status IN ('draft', 'sent') AND t.valid_until < ${date})`;
+    return sql`t.status IN ('draft', 'sent', 'expired') AND (t.status = 'expired' OR t.valid_until < ${date})`;
   }
   return OPEN_QUOTE_STATUSES.includes(status)
     ? sql`t.status = ${status} AND t.valid_until >= ${date}`
