@@ -7,8 +7,8 @@ import { parseSearchTerms } from '../../domain/search.js';
 import { InputError, validateInput } from '../../domain/validation.js';
 import { toColumnName } from '../database/rows.js';
 import { decodeCursor, encodeCursor } from '../http/cursors.js';
-import { joinJsonArray, joinJsonObject, JsonText } from '../http/jsonText.js';
-import { selectRecordsAsJson } from './recordJson.js';
+import { joinJsonObject, JsonText } from '../http/jsonText.js';
+import { selectPageAsJson } from './recordJson.js';
 import { combineConditions } from './records.js';
 
 const pageSchema = object({
@@ -36,11 +36,11 @@ const whereAfterCursor = (cursor, columns, isAscending) => {
 export const listRecordPageAsJson = async (
   context,
   collection,
-  { query, conditions = [], sortKeys, isAscending = false },
+  { query, conditions = [], sortKeys, isAscending = false, isPrepared },
 ) => {
   const { cursor, limit } = validateInput(pageSchema, query);
   const columns = sortKeys.map(key => `t.${toColumnName(key)}`);
-  const records = await selectRecordsAsJson(context, collection, {
+  const { itemsJson, lastItem } = await selectPageAsJson(context, collection, {
     where: combineConditions([
       ...conditions,
       cursor && whereAfterCursor(cursor, columns, isAscending),
@@ -50,16 +50,13 @@ export const listRecordPageAsJson = async (
         .map(column => `${column} ${isAscending ? 'ASC' : 'DESC'}`)
         .join(', '),
     ),
-    limit: limit + 1,
+    limit,
+    isPrepared,
   });
-  const items = records.slice(0, limit);
-  const nextCursor =
-    records.length > limit
-      ? encodeCursor(at(JSON.parse(items.at(-1)), sortKeys))
-      : null;
+  const nextCursor = lastItem && encodeCursor(at(lastItem, sortKeys));
   return new JsonText(
     joinJsonObject({
-      items: joinJsonArray(items),
+      items: itemsJson,
       nextCursor: JSON.stringify(nextCursor),
     }),
   );

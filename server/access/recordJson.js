@@ -2,6 +2,7 @@
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
 import { toFieldName } from '../database/database.js';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { buildRecordQuery } from './records.js';
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
@@ -29,8 +30,7 @@ export const listJsonColumns = async (db, query) =>
 
 const selectListsByCollection = new WeakMap();
 
-/** Like selectRecords, but resolves to each record's JSON text. */
-export const selectRecordsAsJson = async (context, collection, selection) => {
+const buildFormattedQuery = async (context, collection, selection) => {
   const query = buildRecordQuery(context, collection, selection);
   if (!selectListsByCollection.has(collection)) {
     selectListsByCollection.set(
@@ -38,8 +38,39 @@ export const selectRecordsAsJson = async (context, collection, selection) => {
       await listJsonColumns(context.db, query),
     );
   }
-  const rows = await context.db.queryRows(sql`
-    SELECT row_to_json(formatted)::text AS json
-    FROM (SELECT ${selectListsByCollection.get(collection)} FROM (${query}) selected) formatted`);
+  return sql`SELECT ${selectListsByCollection.get(collection)} FROM (${query}) selected`;
+};
+
+/** Like selectRecords, but resolves to each record's JSON text. */
+export const selectRecordsAsJson = async (context, collection, selection) => {
+  const query = await buildFormattedQuery(context, collection, selection);
+  const rows = await context.db.queryRows(
+    sql`SELECT row_to_json(formatted)::text AS json FROM (${query}) formatted`,
+  );
   return rows.map(row => row.json);
+};
+
+/**
+ * Resolves to `{ itemsJson, lastItem }`. `lastItem` is null unless more records follow it.
+ * `isPrepared` is for a selection that meets the conditions in database/preparedStatements.js.
+ */
+export const selectPageAsJson = async (
+  context,
+  collection,
+  { where, orderBy, limit, isPrepared },
+) => {
+  const query = await buildFormattedQuery(context, collection, {
+    where,
+    orderBy,
+    // A plan for a known limit always looks cheaper, so PostgreSQL would never reuse the generic one.
+    limit: isPrepared ? sql`(SELECT ${limit + 1}::integer)` : limit + 1,
+  });
+  // OFFSET 0 stops PostgreSQL from running the query for each use of `items`.
+  const statement = sql`
+    SELECT to_json(items[:${limit}])::text AS items_json,
+      CASE WHEN cardinality(items) > ${limit} THEN to_json(items[${limit}]) END AS last_item
+    FROM (SELECT ARRAY(SELECT formatted FROM (${query}) formatted) AS items OFFSET 0) page`;
+  return context.db.queryRow(
+    isPrepared ? prepareStatement(statement) : statement,
+  );
 };

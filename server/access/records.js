@@ -1,6 +1,7 @@
 // Reads a collection's records, always scoped to the company and to what the user may see.
 // docs/architecture.md describes the collection definition.
 import { randomUUID } from 'node:crypto';
+import memoize from 'lodash-es/memoize.js';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { object } from 'yup';
 import { idField, isUuid } from '../../domain/fields.js';
@@ -27,9 +28,14 @@ export const combineConditions = conditions =>
 export const whereVisible = (context, collection) =>
   sql`t.company_id = ${context.company.id} AND (${collection.whereVisible(getViewer(context))})`;
 
+const listFieldColumns = memoize(fields =>
+  raw(fields.map(field => `t.${toColumnName(field)}`).join(', ')),
+);
+listFieldColumns.cache = new WeakMap();
+
 const buildSelectList = (context, { fields, computeFields }) =>
   join([
-    raw(fields.map(field => `t.${toColumnName(field)}`).join(', ')),
+    listFieldColumns(fields),
     ...Object.entries(computeFields?.(getViewer(context)) ?? {}).map(
       ([field, expression]) =>
         sql`(${expression}) AS ${raw(toColumnName(field))}`,

@@ -1,7 +1,9 @@
 // SQL for leads. Writes to scored or searched fields go through here, so the derived columns stay current.
 import pick from 'lodash-es/pick.js';
-import sql, { join } from 'sql-template-tag';
+import pg from 'pg';
+import sql, { raw } from 'sql-template-tag';
 import { object } from 'yup';
+import { isOwner } from '../../domain/access.js';
 import {
   booleanField,
   enumField,
@@ -61,29 +63,32 @@ export const saveLeadChanges = async (context, lead, changes) => {
 };
 
 // A one-item IN list is an equality, which lets the status index supply the order. `= ANY` is not.
+// Only literals let a prepared plan use the partial index of open leads.
 const whereStatusIn = statuses =>
   statuses.length < LEAD_STATUSES.length &&
-  sql`t.status IN (${join(statuses)})`;
+  raw(`t.status IN (${statuses.map(pg.escapeLiteral).join()})`);
 
 export const listLeads = (context, query) => {
   const { q, status, source, assigneeId, customerId, unread } = validateInput(
     leadFilterSchema,
     query,
   );
+  const filters = [
+    q && whereSearchMatches(q),
+    source && sql`t.source = ${source}`,
+    assigneeId &&
+      (assigneeId === UNASSIGNED
+        ? sql`t.assignee_id IS NULL`
+        : sql`t.assignee_id = ${assigneeId}`),
+    customerId && sql`t.customer_id = ${customerId}`,
+    unread && sql`t.read_at IS NULL`,
+  ].filter(Boolean);
   return listRecordPageAsJson(context, leadCollection, {
     query,
     sortKeys: LEAD_SORT_KEYS,
-    conditions: [
-      whereStatusIn(resolveStatusFilter({ status, q })),
-      q && whereSearchMatches(q),
-      source && sql`t.source = ${source}`,
-      assigneeId &&
-        (assigneeId === UNASSIGNED
-          ? sql`t.assignee_id IS NULL`
-          : sql`t.assignee_id = ${assigneeId}`),
-      customerId && sql`t.customer_id = ${customerId}`,
-      unread && sql`t.read_at IS NULL`,
-    ],
+    conditions: [whereStatusIn(resolveStatusFilter({ status, q })), ...filters],
+    // With no row to skip, reading one index in order is the best plan for every company.
+    isPrepared: isOwner(context.user) && filters.length === 0,
   });
 };
 
