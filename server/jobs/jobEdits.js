@@ -13,7 +13,7 @@ import userCollection from '../team/userCollection.js';
 import { getActiveUser } from '../team/userQueries.js';
 import { notifyOfJob, recordJobActivity } from './jobEvents.js';
 import { changeJobStatus } from './jobProgress.js';
-import { lockJob, reloadJob } from './jobQueries.js';
+import { lockLeadAndJob, reloadJob } from './jobQueries.js';
 
 const saveCrew = async (context, job, crewIds) => {
   // Two merged edits can exceed the size limit that each one kept to.
@@ -51,7 +51,7 @@ const saveNotes = async (context, job, notes) => {
 };
 
 export const updateJob = async (context, jobId, input) => {
-  const job = await lockJob(context, jobId);
+  const job = await lockLeadAndJob(context, jobId);
   const { crewIds, notes } = validatePatch(jobSchema, job, input);
   // First, because a member who leaves the crew loses access to the job.
   if (input.status !== undefined && input.status !== job.status) {

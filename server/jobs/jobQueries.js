@@ -48,7 +48,7 @@ export const selectLeadJobs = (context, leadId) =>
 export const lockJob = (context, jobId) =>
   lockRecord(context, jobCollection, jobId);
 
-/** For a write that messages the customer, which updates the lead: leads are locked before jobs. */
+/** For a write that also updates the lead, its thread or its customer, as a message or a change of crew does. */
 export const lockLeadAndJob = async (context, jobId) => {
   const { leadId } = await getJob(context, jobId);
   await lockRow(context, 'leads', leadId);
