@@ -24,9 +24,7 @@ export const normalizePhone = text => {
   return lacksAreaCode ? null : phone.number;
 };
 
-export const formatPhone = e164 => {
-  const phone = parsePhoneNumberFromString(e164);
-  return phone.countryCallingCode === DEFAULT_CALLING_CODE
-    ? phone.formatNational()
-    : phone.formatInternational();
-};
+export const formatPhone = e164 =>
+  PLAIN_US_NUMBER_PATTERN.test(e164)
+    ? e164.replace(PLAIN_US_NUMBER_PATTERN, '($1) $2-$3')
+    : parsePhoneNumberFromString(e164).formatInternational();

@@ -62,6 +62,9 @@ export const summarizeReceivables = (jobs, today) => {
     invoiced: sumOwed(OWED_FILTERS.invoiced),
     uninvoiced: sumOwed(OWED_FILTERS.uninvoiced),
     refund: sumOwed(OWED_FILTERS.refund),
-    ageing: summarizeAgeing(jobs.flatMap(listOpenInvoices), today),
+    ageing: summarizeAgeing(
+      jobs.filter(job => job.oldestDueDate).flatMap(listOpenInvoices),
+      today,
+    ),
   };
 };

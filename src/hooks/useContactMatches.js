@@ -1,5 +1,5 @@
 // Leads and customers that have a phone or e-mail: from the device at once, then from the server.
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { canSeeLead } from '../../domain/access';
 import { sharesPhoneOrEmail } from '../../domain/customers';
 import { fetchContactMatches } from '../services/leadService';
@@ -7,6 +7,8 @@ import { useAccount, useCurrentUser } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useRecords } from './useRecords';
 import { useServerQuery } from './useServerQuery';
+
+const NO_RECORDS = [];
 
 /** `phone` and `email` are normalized, or null. Returns `{ leads, customers }`. */
 export const useContactMatches = ({ phone, email }) => {
@@ -30,8 +32,9 @@ export const useContactMatches = ({ phone, email }) => {
     },
   });
 
-  const leads = useRecords('leads');
-  const customers = useRecords('customers');
+  // Deferred, so that scanning every contact delays neither a screen's first frame nor a save.
+  const leads = useDeferredValue(useRecords('leads'), NO_RECORDS);
+  const customers = useDeferredValue(useRecords('customers'), NO_RECORDS);
   return useMemo(() => {
     const isMatch = contact => sharesPhoneOrEmail(contact, { phone, email });
     return {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { summarizeReceivables } from '../../domain/receivables';
 import { fetchReceivables } from '../services/billingService';
 import { useIsOnline } from './useAccount';
+import { useIsFirstFrame } from './useIsFirstFrame';
 import { useRecords } from './useRecords';
 import { useServerQuery } from './useServerQuery';
 import { useToday } from './useToday';
@@ -17,8 +18,11 @@ export const useReceivables = () => {
     dependsOn: ['jobs'],
   });
   const serverSummary = isOnline && isSuccess ? data : null;
-  return useMemo(
-    () => serverSummary ?? summarizeReceivables(jobs, today),
-    [serverSummary, jobs, today],
+  // Summing hundreds of ledgers would delay the screen's first frame.
+  const isPending = useIsFirstFrame() && !serverSummary;
+  const summary = useMemo(
+    () => serverSummary ?? summarizeReceivables(isPending ? [] : jobs, today),
+    [serverSummary, isPending, jobs, today],
   );
+  return { ...summary, isPending };
 };

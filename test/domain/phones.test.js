@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { normalizePhone } from '../../domain/phones.js';
+import { formatPhone, normalizePhone } from '../../domain/phones.js';
 
 test('a plainly written US number reads as the phone library reads it', () => {
   fc.assert(
@@ -17,4 +17,12 @@ test('a plainly written US number reads as the phone library reads it', () => {
     ),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+test('a US number is shown in its national format', () => {
+  assert.equal(formatPhone('+15125550142'), '(512) 555-0142');
+});
+
+test('a foreign number is shown with its country code', () => {
+  assert.equal(formatPhone('+4532123456'), '+45 32 12 34 56');
 });

@@ -1,4 +1,5 @@
 // One timeline entry, with a blue left stripe.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInstant } from '../../../domain/time';
 import { colors, spacing } from '../../constants/theme';
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default TimelineEntry;
+export default memo(TimelineEntry);

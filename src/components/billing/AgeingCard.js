@@ -9,7 +9,7 @@ import Card from '../common/Card';
 const AgeingCard = ({ owed, label }) => {
   const receivables = useReceivables();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, receivables.isPending && styles.pending]}>
       <AmountRow isTotal label={label} amount={receivables[owed]} />
       {owed === 'invoiced' &&
         receivables.ageing.map((bucket, index) => (
@@ -30,6 +30,8 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
   },
+  // Holds the card's place without showing its zeros.
+  pending: { opacity: 0 },
 });
 
 export default AgeingCard;

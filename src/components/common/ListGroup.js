@@ -2,29 +2,35 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardSurface, colors, spacing } from '../../constants/theme';
+import { useFirstRows } from '../../hooks/useFirstRows';
 import Text from './Text';
 
-const ListGroup = ({ caption, children }) => (
-  <View style={styles.group}>
-    {caption ? (
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="caption"
-        style={styles.caption}
-      >
-        {caption}
-      </Text>
-    ) : null}
-    <View style={styles.rows}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={child.key} style={index > 0 && styles.divided}>
-          {child}
-        </View>
-      ))}
+const ROWS_PER_SCREEN = 10;
+
+const ListGroup = ({ caption, children }) => {
+  const rows = useFirstRows(Children.toArray(children), ROWS_PER_SCREEN);
+  return (
+    <View style={styles.group}>
+      {caption ? (
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="caption"
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      ) : null}
+      <View style={styles.rows}>
+        {rows.map((child, index) => (
+          <View key={child.key} style={index > 0 && styles.divided}>
+            {child}
+          </View>
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },

@@ -15,6 +15,7 @@ import Columns from '../common/Columns';
 import FormScreen from '../forms/FormScreen';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
+import BelowFold from '../layout/BelowFold';
 import LineItemsField from '../quotes/LineItemsField';
 import ProductFields from '../quotes/ProductFields';
 
@@ -77,37 +78,39 @@ const PricingForm = ({ storedPricing, onSaved }) => {
           detail="Each line item has its own switch"
         />
       </Card>
-      {TIERS.map(tier => (
-        <Card key={tier} title={TIER_LABELS[tier]}>
+      <BelowFold>
+        {TIERS.map(tier => (
+          <Card key={tier} title={TIER_LABELS[tier]}>
+            <TextField
+              name={`tiers.${tier}.pricePerSquare`}
+              label={`${TIER_LABELS[tier]} price per square`}
+              kind="money"
+              placeholder="Same as the default"
+            />
+            <ProductFields tier={tier} pathPrefix={`tiers.${tier}.`} />
+          </Card>
+        ))}
+        <LineItemsField
+          name="savedItems"
+          title="Saved line items"
+          emptyMessage="Save the items you quote often, and add them to a quote with one tap."
+          suggestsSavedItems={false}
+        />
+        <Card title="Terms">
           <TextField
-            name={`tiers.${tier}.pricePerSquare`}
-            label={`${TIER_LABELS[tier]} price per square`}
-            kind="money"
-            placeholder="Same as the default"
+            name="terms"
+            label="Terms"
+            kind="multiline"
+            hint="Printed on every quote, above the signature."
           />
-          <ProductFields tier={tier} pathPrefix={`tiers.${tier}.`} />
+          <TextField
+            name="cancellationNotice"
+            label="Cancellation notice"
+            kind="multiline"
+            hint="Printed in bold beside the signature. Check the wording that your state requires."
+          />
         </Card>
-      ))}
-      <LineItemsField
-        name="savedItems"
-        title="Saved line items"
-        emptyMessage="Save the items you quote often, and add them to a quote with one tap."
-        suggestsSavedItems={false}
-      />
-      <Card title="Terms">
-        <TextField
-          name="terms"
-          label="Terms"
-          kind="multiline"
-          hint="Printed on every quote, above the signature."
-        />
-        <TextField
-          name="cancellationNotice"
-          label="Cancellation notice"
-          kind="multiline"
-          hint="Printed in bold beside the signature. Check the wording that your state requires."
-        />
-      </Card>
+      </BelowFold>
     </FormScreen>
   );
 };

@@ -1,10 +1,10 @@
 // A card that edits a list of line items in the enclosing form. `editorProps` are LineItemEditor's.
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import {
   creditableLineItemSchema,
   lineItemSchema,
 } from '../../../domain/quoteLineItems';
+import { useFirstRows } from '../../hooks/useFirstRows';
 import { useListEditor } from '../../hooks/useListEditor';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -36,8 +36,7 @@ const LineItemsField = ({
       ? creditableLineItemSchema
       : lineItemSchema,
   });
-  // A long list draws its first rows with the screen, and the rest in an interruptible render.
-  const rowLimit = useDeferredValue(Infinity, LONG_LIST_ITEM_COUNT);
+  const items = useFirstRows(editor.parsedItems, LONG_LIST_ITEM_COUNT);
 
   const renderItem = (item, index) =>
     index === editor.openIndex ? (
@@ -61,7 +60,7 @@ const LineItemsField = ({
       {editor.parsedItems.length === 0 ? (
         <Text variant="secondary">{emptyMessage}</Text>
       ) : (
-        <View>{editor.parsedItems.slice(0, rowLimit).map(renderItem)}</View>
+        <View>{items.map(renderItem)}</View>
       )}
       {editor.parsedItems.length > LONG_LIST_ITEM_COUNT &&
         renderAddButton('Add another item')}

@@ -8,6 +8,7 @@ import Text from '../../components/common/Text';
 import ContactActions from '../../components/customers/ContactActions';
 import ContactCard from '../../components/customers/ContactCard';
 import CustomerHistory from '../../components/customers/CustomerHistory';
+import BelowFold from '../../components/layout/BelowFold';
 import RecordLoader from '../../components/layout/RecordLoader';
 import StackScreen from '../../components/layout/StackScreen';
 import SyncBadge from '../../components/sync/SyncBadge';
@@ -54,12 +55,14 @@ const CustomerDetail = ({ customer, navigation }) => {
         </Card>
       ) : null}
       <CustomerHistory customerId={customer.id} />
-      <AppointmentsCard customerId={customer.id} />
-      <TimelineCard
-        collectionName="customers"
-        id={customer.id}
-        dependsOn={['appointments']}
-      />
+      <BelowFold>
+        <AppointmentsCard customerId={customer.id} />
+        <TimelineCard
+          collectionName="customers"
+          id={customer.id}
+          dependsOn={['appointments']}
+        />
+      </BelowFold>
     </StackScreen>
   );
 };
