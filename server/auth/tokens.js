@@ -1,7 +1,6 @@
 // Random secrets for sessions, keys and links. Only their hashes are stored.
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export const generateToken = () => randomBytes(32).toString('base64url');
 
-export const hashToken = token =>
-  createHash('sha256').update(token).digest('hex');
+export const hashToken = token => hash('sha256', token);

@@ -13,10 +13,13 @@ export const toColumnName = memoize(fieldName =>
   pg.escapeIdentifier(toSnakeCase(fieldName)),
 );
 
+// A key that is left out is read as NULL.
 const toColumnValues = row => {
   const columnValues = {};
   for (const key of Object.keys(row)) {
-    columnValues[toSnakeCase(key)] = row[key];
+    if (row[key] !== null) {
+      columnValues[toSnakeCase(key)] = row[key];
+    }
   }
   return columnValues;
 };
