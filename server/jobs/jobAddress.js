@@ -1,4 +1,4 @@
-// Correcting a job's site address. Signed quotes and issued invoices keep the address that they had.
+// Correcting a job's site address. The accepted quote keeps the address that it had.
 import sql from 'sql-template-tag';
 import { buildSiteSearchText, jobAddressSchema } from '../../domain/jobs.js';
 import { describeChanges } from '../../domain/leadDetails.js';
