@@ -24,7 +24,7 @@ export const LEAD_STATUS_LABELS = {
 };
 export const LEAD_SOURCE_LABELS = {
   website: 'Website',
-  manual: 'Added by hand',
+  manual: 'Added by staff',
   referral: 'Referral',
   phone: 'Phone call',
 };

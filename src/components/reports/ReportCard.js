@@ -22,6 +22,7 @@ const ReportCard = ({ reportName, period }) => {
     dependsOn: ['leads', 'jobs'],
   });
   const hasFigures = data?.rows.some(row => row.count > 0);
+  const isOffline = error?.code === 'unreachable';
   const openBar = ({ key, label }) =>
     navigation.navigate('ReportRecords', {
       reportName,
@@ -54,7 +55,12 @@ const ReportCard = ({ reportName, period }) => {
       {data && !hasFigures && (
         <Text variant="secondary">Nothing in this period.</Text>
       )}
-      {error && (
+      {isOffline && (
+        <Text variant="secondary">
+          {data ? 'Updates' : 'Loads'} when you have signal.
+        </Text>
+      )}
+      {error && !isOffline && (
         <Notice tone="amber" message={error.message}>
           <Button variant="secondary" label="Try again" onPress={refetch} />
         </Notice>
