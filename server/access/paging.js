@@ -9,7 +9,7 @@ import { toColumnName } from '../database/rows.js';
 import { decodeCursor, encodeCursor } from '../http/cursors.js';
 import { joinJsonObject, JsonText } from '../http/jsonText.js';
 import { selectPageAsJson } from './recordJson.js';
-import { combineConditions } from './records.js';
+import { combineConditions, whereVisible } from './records.js';
 
 const pageSchema = object({
   cursor: textField('Cursor', { maxLength: 2000 }),
@@ -32,24 +32,38 @@ const whereAfterCursor = (cursor, columns, isAscending) => {
 /**
  * Resolves to `{ items, nextCursor }` as JsonText. `sortKeys` are non-null fields that are unique
  * together; timestamps among them must be `timestamptz(3)`. `query` supplies `cursor` and `limit`.
+ * `selectsIdsFirst` suits a list that skips many rows, where one index holds every filtered column.
  */
 export const listRecordPageAsJson = async (
   context,
   collection,
-  { query, conditions = [], sortKeys, isAscending = false, isPrepared },
+  {
+    query,
+    conditions = [],
+    sortKeys,
+    isAscending = false,
+    isPrepared,
+    selectsIdsFirst,
+  },
 ) => {
   const { cursor, limit } = validateInput(pageSchema, query);
   const columns = sortKeys.map(key => `t.${toColumnName(key)}`);
+  const where = combineConditions([
+    ...conditions,
+    cursor && whereAfterCursor(cursor, columns, isAscending),
+  ]);
+  const orderBy = raw(
+    columns
+      .map(column => `${column} ${isAscending ? 'ASC' : 'DESC'}`)
+      .join(', '),
+  );
   const { itemsJson, lastItem } = await selectPageAsJson(context, collection, {
-    where: combineConditions([
-      ...conditions,
-      cursor && whereAfterCursor(cursor, columns, isAscending),
-    ]),
-    orderBy: raw(
-      columns
-        .map(column => `${column} ${isAscending ? 'ASC' : 'DESC'}`)
-        .join(', '),
-    ),
+    where: selectsIdsFirst
+      ? sql`t.id = ANY(ARRAY(
+          SELECT t.id FROM ${raw(collection.table)} t WHERE ${whereVisible(context, collection)} AND ${where}
+          ORDER BY ${orderBy} LIMIT ${limit + 1}))`
+      : where,
+    orderBy,
     limit,
     isPrepared,
   });

@@ -89,6 +89,9 @@ export const listLeads = (context, query) => {
     conditions: [whereStatusIn(resolveStatusFilter({ status, q })), ...filters],
     // With no row to skip, reading one index in order is the best plan for every company.
     isPrepared: isOwner(context.user) && filters.length === 0,
+    // Skips colleagues' leads in the index, without reading their rows.
+    selectsIdsFirst:
+      !isOwner(context.user) && !(q || assigneeId || customerId || unread),
   });
 };
 

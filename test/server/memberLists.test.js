@@ -109,6 +109,25 @@ test('a member’s lists follow a random sequence of concurrent access changes',
   }
 });
 
+test('a member pages through their own and unassigned leads in the owner’s order', async () => {
+  const { owner, member } = await createTeam();
+  for (const urgency of ['soon', 'emergency', 'planning']) {
+    for (const assigneeId of [member.user.id, owner.user.id, null]) {
+      await createLead(owner, { urgency, assigneeId });
+    }
+  }
+  const firstPage = await member.api.get('/leads?limit=4');
+  const secondPage = await member.api.get(
+    `/leads?limit=4&cursor=${firstPage.nextCursor}`,
+  );
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items],
+    (await listAllLeads(owner)).filter(
+      lead => lead.assigneeId !== owner.user.id,
+    ),
+  );
+});
+
 test('a quote that is created during a reassignment leaves the previous assignee', async () => {
   const { owner, member } = await createTeam();
   const lead = await createLead(owner, { assigneeId: member.user.id });
