@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import {
-  chromiumLaunchOptions,
+  headlessShellLaunchOptions,
   phoneContextOptions,
 } from './test/support/chromium.js';
 
@@ -19,7 +19,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...phoneContextOptions,
-    launchOptions: chromiumLaunchOptions,
+    launchOptions: headlessShellLaunchOptions,
     serviceWorkers: 'block',
     actionTimeout: 20000,
     screenshot: 'only-on-failure',

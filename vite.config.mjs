@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, transformWithOxc } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 // Libraries publish their browser implementations as .web.js files.
@@ -91,7 +92,13 @@ export default defineConfig(({ mode }) => ({
     createReactNativePlugin(),
     react(),
     createClassicScriptPlugin(),
-    mode === 'production' && VitePWA(PWA_OPTIONS),
+    mode === 'production' && [
+      VitePWA(PWA_OPTIONS),
+      compression({
+        algorithms: ['gzip'],
+        include: /^assets\/.*\.(js|css|ttf)$/,
+      }),
+    ],
   ],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),

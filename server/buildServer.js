@@ -43,6 +43,8 @@ export const buildServer = async ({ pool, mailer, clock, logger, config }) => {
     https: config.tls,
     trustProxy: config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A plugin imports every route module, which takes a busy machine over the default 10 seconds.
+    pluginTimeout: 2 * MINUTE_MS,
   });
   const services = {
     pool,

@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { createNotFoundError } from './errors.js';
 
 const setCacheHeader = (reply, path) => {
-  const hasContentHash = /-[\w-]{8}\.\w+$/.test(basename(path));
+  const hasContentHash = /-[\w-]{8}\.\w+(\.gz)?$/.test(basename(path));
   reply.header(
     'cache-control',
     hasContentHash ? 'public, max-age=31536000, immutable' : 'no-cache',
@@ -15,6 +15,8 @@ export const registerWebApp = async (app, { webDirectory }) => {
   await app.register(fastifyStatic, {
     root: webDirectory,
     cacheControl: false,
+    // The build writes a .gz beside each large file. Compressing the bundle for a request takes 0.2 s.
+    preCompressed: true,
     setHeaders: setCacheHeader,
   });
   app.setNotFoundHandler((request, reply) => {

@@ -1,41 +1,49 @@
 // Sheets are read and planned in threads, so that a large file does not delay other requests.
-// A thread ends with its task, which frees the parser's memory before planning starts.
 import { on } from 'node:events';
 import { MessageChannel } from 'node:worker_threads';
-import memoize from 'lodash-es/memoize.js';
+import once from 'lodash-es/once.js';
 import { Piscina } from 'piscina';
 import { InputError } from '../../domain/validation.js';
 
-const getPool = memoize((workerPath, logger) => {
-  const pool = new Piscina({
-    filename: new URL(workerPath, import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: 0,
-    // A thread that blocks in Atomics.wait does not deliver its port's 'close' event.
-    atomics: 'disabled',
-    resourceLimits: {
-      maxOldGenerationSizeMb: 512,
-      maxYoungGenerationSizeMb: 12,
-    },
+const MAX_SMALL_FILE_BYTES = 256 * 1024;
+const IDLE_TIMEOUT_MS = 5000;
+
+/** Returns `getPool(logger)`. */
+const definePool = (workerPath, idleTimeout) =>
+  once(logger => {
+    const pool = new Piscina({
+      filename: new URL(workerPath, import.meta.url).href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout,
+      // A thread that blocks in Atomics.wait does not deliver its port's 'close' event.
+      atomics: 'disabled',
+      resourceLimits: {
+        maxOldGenerationSizeMb: 512,
+        maxYoungGenerationSizeMb: 12,
+      },
+    });
+    // A thread that fails between tasks emits 'error', which ends the process when unhandled.
+    return pool.on('error', error =>
+      logger.error({ err: error }, 'import worker failed'),
+    );
   });
-  // A thread that fails between tasks emits 'error', which ends the process when unhandled.
-  return pool.on('error', error =>
-    logger.error({ err: error }, 'import worker failed'),
-  );
-});
+
+const getSmallFilePool = definePool('./readWorker.js', IDLE_TIMEOUT_MS);
+// Ending the thread with its task frees the parser's memory before planning starts.
+const getLargeFilePool = definePool('./readWorker.js', 0);
+const getPlanPool = definePool('./planWorker.js', IDLE_TIMEOUT_MS);
 
 /** Runs readSpreadsheet. `content` is unusable afterwards. */
 export const readSpreadsheetOnWorker = async (
   { logger },
   { content, filename },
 ) => {
+  const getPool =
+    content.length > MAX_SMALL_FILE_BYTES ? getLargeFilePool : getSmallFilePool;
   // A small Buffer shares its memory with others, so it must be copied.
   const isTransferable = content.byteLength === content.buffer.byteLength;
-  const { invalidFields, ...sheet } = await getPool(
-    './readWorker.js',
-    logger,
-  ).run(
+  const { invalidFields, ...sheet } = await getPool(logger).run(
     { content, filename },
     { transferList: isTransferable ? [content.buffer] : [] },
   );
@@ -52,7 +60,7 @@ export const planImportOnWorker = async (
   onBatch,
 ) => {
   const { port1: receiver, port2: port } = new MessageChannel();
-  const planning = getPool('./planWorker.js', logger).run(
+  const planning = getPlanPool(logger).run(
     { sheet, settings, port },
     { transferList: [port] },
   );

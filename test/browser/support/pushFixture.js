@@ -1,6 +1,7 @@
 // Serves the development browser entry, which hands in the PushGateway that the production one lacks.
 import { resolve } from 'node:path';
 import { build } from 'vite';
+import { chromiumLaunchOptions } from '../../support/chromium.js';
 import { startTestServer } from '../../support/testServer.js';
 import { test as appTest } from './fixtures.js';
 
@@ -8,6 +9,9 @@ const WEB_DIRECTORY = resolve('build/push-web');
 const BUILD_TIMEOUT_MS = 300000;
 
 export const test = appTest.extend({
+  // The headless shell denies every notification.
+  launchOptions: [chromiumLaunchOptions, { scope: 'worker' }],
+
   // A second server on the same database, so events also cross between servers.
   gatewayServer: [
     async ({ server }, use) => {
