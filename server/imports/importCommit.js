@@ -8,6 +8,7 @@ import { getRecord, lockRecord } from '../access/records.js';
 import { queueTask } from '../background/queue.js';
 import { runInTransaction } from '../database/database.js';
 import { acquireLock, insertRows, updateRow } from '../database/rows.js';
+import { findActiveUser, getActiveUser } from '../team/userQueries.js';
 import { markExistingContacts } from './existingContacts.js';
 import importCollection from './importCollection.js';
 import {
@@ -23,8 +24,12 @@ import { unpackRows } from './rowBatches.js';
 // Most of a batch's time is index maintenance, which one connection does on one core.
 const CONCURRENT_BATCH_COUNT = 3;
 
+// A deactivation hands over only the leads that exist by then.
+const findAssigneeId = async (context, { assigneeId }) =>
+  assigneeId && (await findActiveUser(context, assigneeId)) ? assigneeId : null;
+
 const importBatch = async (context, contactImport, batchNumber) => {
-  const { id, kind } = contactImport;
+  const { id, kind, leadStatus } = contactImport;
   const batch = await lockPendingBatch(context, id, batchNumber);
   if (!batch) {
     return;
@@ -39,8 +44,9 @@ const importBatch = async (context, contactImport, batchNumber) => {
     ),
   );
   const [skippedRows, newRows] = partition(rows, 'problem');
+  const assigneeId = await findAssigneeId(context, contactImport);
   const records = newRows.map(row =>
-    buildImportedRecord(context, row.contact, contactImport),
+    buildImportedRecord(context, row.contact, { kind, leadStatus, assigneeId }),
   );
   await insertRows(context.db, kind, records);
   await insertSkippedRows(context, id, skippedRows);
@@ -96,6 +102,9 @@ export const commitImport = async (context, importId) => {
     throw new InputError({
       dateOrder: `Dates like ${draft.ambiguousDate} can be read two ways. Choose month first or day first.`,
     });
+  }
+  if (draft.kind === 'leads' && draft.assigneeId) {
+    await getActiveUser(context, draft.assigneeId, 'assigneeId');
   }
   await acquireLock(context.db, `import:${context.company.id}`);
   const batchNumbers = await listPendingBatchNumbers(context, draft.id);

@@ -10,8 +10,9 @@ const DATE_TIME_PATTERN =
 // A spreadsheet cell that has lost its date format shows a count of days.
 const SERIAL_DATE_PATTERN = /^[2-5]\d{4}(\.\d+)?$/;
 const SERIAL_DATE_EPOCH_MS = Date.parse('1899-12-30');
-// Exports write an unknown date as 0001-01-01 or 12/30/1899.
+// Exports write an unknown date as 0001-01-01, 12/30/1899 or 12/31/9999.
 const MIN_YEAR = 1950;
+const MAX_YEAR = 2999;
 const DAY_AND_MONTH_FORMATS = { monthFirst: 'MM DD', dayFirst: 'DD MM' };
 
 /** A shape has '0' for each digit and 'a' for each word. Looking it up is faster than trying every format. */
@@ -67,7 +68,9 @@ const parseDay = (text, dateOrder) => {
   const date = SERIAL_DATE_PATTERN.test(text)
     ? moment.utc(SERIAL_DATE_EPOCH_MS + Math.round(Number(text) * DAY_MS))
     : parseWrittenDate(text, dateOrder);
-  return date.isValid() && date.year() >= MIN_YEAR ? date.valueOf() : null;
+  return date.isValid() && date.year() >= MIN_YEAR && date.year() <= MAX_YEAR
+    ? date.valueOf()
+    : null;
 };
 
 /** Returns the milliseconds since midnight, or null. */

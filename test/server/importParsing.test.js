@@ -290,6 +290,7 @@ for (const [text, expectedInstant] of [
   ['46095', '2026-03-14T05:00:00.000Z'],
   ['46095.75', '2026-03-14T23:00:00.000Z'],
   ['0001-01-01', null],
+  ['12/31/9999 23:59:59', null],
   ['2/30/2024', null],
 ]) {
   test(`the date ${text} in Chicago reads as ${expectedInstant}`, () => {

@@ -71,6 +71,45 @@ test('leads arrive read, with their own date and the chosen status and assignee'
   );
 });
 
+/** Resolves to a draft of leads for a member, and a function that deactivates that member. */
+const uploadMemberLeads = async (owner, content) => {
+  const { user } = await createMember(server, owner);
+  const { id } = await uploadImport(owner, content, {
+    kind: 'leads',
+    assigneeId: user.id,
+  });
+  return {
+    id,
+    deactivateAssignee: () => owner.api.post(`/users/${user.id}/deactivate`),
+  };
+};
+
+test('an import cannot start once its assignee is deactivated', async () => {
+  const owner = await createOwner(server);
+  const { id, deactivateAssignee } = await uploadMemberLeads(
+    owner,
+    JOBBER_FILE,
+  );
+  await deactivateAssignee();
+  await assert.rejects(
+    owner.api.post(`/imports/${id}/commit`),
+    /400.*assigneeId/,
+  );
+});
+
+test('leads arrive unassigned when their assignee is deactivated during the import', async () => {
+  const owner = await createOwner(server);
+  const { id, deactivateAssignee } = await uploadMemberLeads(
+    owner,
+    buildAddressFile(1001),
+  );
+  await owner.api.post(`/imports/${id}/commit`);
+  await deactivateAssignee();
+  await waitForImport(owner, id);
+  const [lead] = await listItems(owner, '/leads?status=all');
+  assert.equal(lead.assigneeId, null);
+});
+
 test('an import notifies and mails nobody', async () => {
   const owner = await createOwner(server);
   const member = await createMember(server, owner);
