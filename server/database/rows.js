@@ -56,7 +56,8 @@ export const insertRows = async (db, table, rows) => {
 
 /**
  * Like insertRows, but spares a round trip: the rows are sent, and can fail, with the transaction's next
- * statement or its commit. Queued rows share one statement, in which tables are written in no set order.
+ * statement or its commit. Queued rows share one statement, in which tables are written in no set order,
+ * so all rows queued for a table, by any caller, must have the same keys.
  */
 export const queueRows = async (db, table, rows) => {
   if (rows.length > 0) {

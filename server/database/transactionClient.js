@@ -22,6 +22,13 @@ const combineInserts = rowsByTable => {
 export const createTransactionClient = (client, beginStatement) => {
   const queuedRowsByTable = new Map();
   let hasBegun = false;
+  let firstError;
+
+  // Later statements fail only because the transaction is aborted, which would hide a deadlock from its retry.
+  const throwFirstError = error => {
+    firstError ??= error;
+    throw firstError;
+  };
 
   /** Resolves to the results of `statements`. */
   const sendStatements = async statements => {
@@ -33,7 +40,7 @@ export const createTransactionClient = (client, beginStatement) => {
     hasBegun = true;
     queuedRowsByTable.clear();
     const results = await Promise.all(
-      batch.map(statement => client.query(statement)),
+      batch.map(statement => client.query(statement).catch(throwFirstError)),
     );
     return results.slice(-statements.length);
   };

@@ -50,8 +50,10 @@ export const lockJob = (context, jobId) =>
 
 /** For a write that also updates the lead, its thread or its customer, as a message or a change of crew does. */
 export const lockLeadAndJob = async (context, jobId) => {
-  const { leadId } = await getJob(context, jobId);
+  const { leadId, customerId } = await getJob(context, jobId);
   await lockRow(context, 'leads', leadId);
+  // A customer's edit updates their jobs, so the customer is locked before the job.
+  await lockRow(context, 'customers', customerId);
   return lockJob(context, jobId);
 };
 

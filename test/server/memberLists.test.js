@@ -53,17 +53,20 @@ const createVisibilityPredicates = async (owner, memberId) => {
   };
 };
 
+const waitForBlockedQuery = () =>
+  waitUntil(() =>
+    server.db.queryRow(
+      sql`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    ),
+  );
+
 /** Runs `statement`, and commits it only once `sendRequest` waits for one of its locks. */
 const runDuringStatement = async (statement, sendRequest) => {
   let request;
   await server.db.runTransaction(async db => {
     await db.execute(statement);
     request = sendRequest();
-    await waitUntil(() =>
-      server.db.queryRow(
-        sql`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      ),
-    );
+    await waitForBlockedQuery();
   });
   return request;
 };
@@ -147,6 +150,27 @@ test('a thread that begins during a change of crew reaches the new crew', async 
     () => sendMessage(owner, lead.id),
   );
   assert.deepEqual(await readIds(member, '/threads'), collectIds([lead]));
+});
+
+test('a change of crew that waits for the customer leaves the job free for that customer’s edit', async () => {
+  const { owner, member } = await createTeam();
+  const job = await createJob(owner);
+  let crewChange;
+  await server.db.runTransaction(async db => {
+    await db.execute(
+      sql`SELECT FROM customers WHERE id = ${job.customerId} FOR NO KEY UPDATE`,
+    );
+    crewChange = owner.api.patch(`/jobs/${job.id}`, {
+      crewIds: [member.user.id],
+    });
+    await waitForBlockedQuery();
+    await assert.doesNotReject(
+      db.execute(
+        sql`SELECT FROM jobs WHERE id = ${job.id} FOR NO KEY UPDATE NOWAIT`,
+      ),
+    );
+  });
+  await crewChange;
 });
 
 test('a customer follows both of two concurrent reassignments', async () => {

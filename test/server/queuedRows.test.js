@@ -78,3 +78,15 @@ test('a queued row that fails at commit cancels runAfterCommit', async context =
   await assert.rejects(transaction, { code: CHECK_VIOLATION });
   assert.equal(commitCallback.mock.callCount(), 0);
 });
+
+test('statements that are sent together all fail with the error that aborted the transaction', async () => {
+  const transaction = server.db.runTransaction(async db => {
+    await queueRows(db, 'credits', [{ amount: -1 }]);
+    const [, secondResult] = await Promise.allSettled([
+      db.execute(sql`SELECT 1`),
+      db.execute(sql`SELECT 2`),
+    ]);
+    throw secondResult.reason;
+  });
+  await assert.rejects(transaction, { code: CHECK_VIOLATION });
+});
