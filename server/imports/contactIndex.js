@@ -45,11 +45,14 @@ export const createContactIndex = () => {
       }
     },
 
-    /** Returns the value that the matching contact was added with. A blank address or channel matches any. */
+    /**
+     * Returns the value that the matching contact was added with. A contact without an address matches
+     * by channel. One with an address matches only that address, where having no channel matches any.
+     */
     findMatch: ({ name, address, channels }) => {
       indexContacts(name);
       const keys = [
-        ...combineKeys(name, channels, address ? [address, ''] : [ANY]),
+        ...combineKeys(name, channels, [address || ANY]),
         ...combineKeys(
           name,
           [channels.length > 0 ? '' : ANY],

@@ -32,18 +32,14 @@ const selectSameAddress = (scope, contacts) =>
     sql`${SEARCH_PREFIX} BETWEEN left(key, 80) AND left(key, 80) || '!' AND starts_with(search_text, key)`,
   );
 
-// A shared phone or e-mail decides only when one of the two contacts has no address.
-const selectSameChannel = (scope, contacts, field) => {
-  const valuesWithoutAddress = contacts
-    .filter(contact => !contact.address)
-    .map(contact => contact[field]);
-  return selectByKeys(
+// A shared phone or e-mail decides only for a row that has no address.
+const selectSameChannel = (scope, contacts, field) =>
+  selectByKeys(
     scope,
-    contacts.map(contact => contact[field]),
+    contacts.filter(contact => !contact.address).map(contact => contact[field]),
     raw(field),
-    sql`${raw(field)} = key AND (address = '' OR key = ANY(${valuesWithoutAddress}))`,
+    sql`${raw(field)} = key`,
   );
-};
 
 /** Returns `rows` with a problem set on each one whose contact is already among the company's `kind`. */
 export const markExistingContacts = async ({ db, company }, kind, rows) => {

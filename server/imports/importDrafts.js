@@ -1,4 +1,5 @@
 // Uploading a file and correcting its settings. Both stage every row, so the preview's counts are exact.
+import has from 'lodash-es/has.js';
 import partition from 'lodash-es/partition.js';
 import sumBy from 'lodash-es/sumBy.js';
 import sql from 'sql-template-tag';
@@ -24,6 +25,9 @@ import { planImportOnWorker, readSpreadsheetOnWorker } from './workerPools.js';
 import { unpackRows } from './rowBatches.js';
 
 const PLAN_SETTINGS = ['kind', 'mapping', 'dateOrder'];
+
+export const needsPlanning = changes =>
+  PLAN_SETTINGS.some(setting => has(changes, setting));
 
 /** Resolves to `{ rowCount, skippedCount, previewContacts }`. */
 const stageBatch = async (context, { id, kind }, batchNumber, packedRows) => {
@@ -121,7 +125,7 @@ export const updateImport = async (context, importId, input) => {
   const changes = validatePatch(importSettingsSchema, draft, input);
   await assertAssignee(context, changes);
   await updateRow(context, 'imports', draft.id, changes);
-  if (PLAN_SETTINGS.some(setting => setting in changes)) {
+  if (needsPlanning(changes)) {
     await stageSheet(
       context,
       { ...draft, ...changes },

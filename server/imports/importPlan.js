@@ -1,4 +1,5 @@
 // Works out what importing a sheet would do, without the database.
+import sortBy from 'lodash-es/sortBy.js';
 import { createContactIndex, identifyContact } from './contactIndex.js';
 import { createContactReader, findContactProblem } from './contactRows.js';
 import { createDateParser, inferDateOrder } from './importDates.js';
@@ -13,20 +14,44 @@ const listDateValues = ({ columns, packedBatches }) => {
       );
 };
 
-const createRowPlanner = readContact => {
+/** Returns a Map from each duplicate's row number to its problem. */
+const findDuplicates = identities => {
   const contactIndex = createContactIndex();
-  return ({ rowNumber, cells }) => {
+  const problemsByRowNumber = new Map();
+  // The most complete row is kept, wherever it is in the sheet.
+  for (const identity of sortBy(identities, [
+    ({ address }) => !address,
+    ({ channels }) => -channels.length,
+    ({ channels }) => channels.join(),
+  ])) {
+    const keptRowNumber = contactIndex.findMatch(identity);
+    if (keptRowNumber) {
+      problemsByRowNumber.set(
+        identity.rowNumber,
+        `Duplicate of row ${keptRowNumber}`,
+      );
+    } else {
+      contactIndex.addContact(identity, identity.rowNumber);
+    }
+  }
+  return problemsByRowNumber;
+};
+
+/** Returns the batches with each row's `contact` and `problem`, and the identities of the valid rows. */
+const readContacts = (packedBatches, readContact) => {
+  const identities = [];
+  const readRow = ({ rowNumber, cells }) => {
     const contact = readContact(cells);
-    const identity = identifyContact(contact);
-    const firstRowNumber = contactIndex.findMatch(identity);
-    const problem =
-      findContactProblem(contact) ??
-      (firstRowNumber ? `Duplicate of row ${firstRowNumber}` : null);
+    const problem = findContactProblem(contact);
     if (!problem) {
-      contactIndex.addContact(identity, rowNumber);
+      identities.push({ rowNumber, ...identifyContact(contact) });
     }
     return { rowNumber, cells, contact, problem };
   };
+  const contactBatches = packedBatches.map(packedRows =>
+    packRows(unpackRows(packedRows).map(readRow)),
+  );
+  return { contactBatches, identities };
 };
 
 /** `sheet` is `{ columns, packedBatches }`. Calls `onBatch(packedRows)` with each planned batch, and returns `{ ambiguousDate }`. */
@@ -36,11 +61,17 @@ export const planImport = (sheet, { kind, dateOrder, timeZone }, onBatch) => {
   const parseDate = resolvedOrder
     ? createDateParser(resolvedOrder, timeZone)
     : () => null;
-  const planRow = createRowPlanner(
+  const { contactBatches, identities } = readContacts(
+    sheet.packedBatches,
     createContactReader(sheet.columns, { kind, parseDate }),
   );
-  for (const packedRows of sheet.packedBatches) {
-    onBatch(packRows(unpackRows(packedRows).map(planRow)));
+  const duplicateProblems = findDuplicates(identities);
+  const markDuplicate = row => ({
+    ...row,
+    problem: duplicateProblems.get(row.rowNumber) ?? row.problem,
+  });
+  for (const packedRows of contactBatches) {
+    onBatch(packRows(unpackRows(packedRows).map(markDuplicate)));
   }
   return { ambiguousDate: inferred.ambiguousDate };
 };

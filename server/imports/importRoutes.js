@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { MAX_IMPORT_BYTES } from '../../domain/imports.js';
 import { listRecordPage } from '../access/paging.js';
 import { getRecord } from '../access/records.js';
@@ -15,11 +16,16 @@ import { commitImport } from './importCommit.js';
 import {
   createImport,
   deleteImportDraft,
+  needsPlanning,
   readImportUpload,
   updateImport,
 } from './importDrafts.js';
 import { generateSkippedRows } from './importQueries.js';
 import { undoImport } from './importUndo.js';
+
+// There is one planning thread. Requests queue for it before they open a transaction, so that
+// the waiting ones hold no database connection.
+const runInPlanningQueue = pLimit(1);
 
 const uploadImport = async (request, reply) => {
   const { fields, files, fileError } = await readMultipart(request, {
@@ -34,8 +40,18 @@ const uploadImport = async (request, reply) => {
     fields,
     files[0],
   );
-  return handleCreate(context => createImport(context, upload))(request, reply);
+  const saveDraft = handleCreate(context => createImport(context, upload));
+  return runInPlanningQueue(() => saveDraft(request, reply));
 };
+
+const saveSettings = handleWrite((context, { params, body }) =>
+  updateImport(context, params.id, body),
+);
+
+const changeSettings = (request, reply) =>
+  needsPlanning(request.body)
+    ? runInPlanningQueue(() => saveSettings(request, reply))
+    : saveSettings(request, reply);
 
 const sendSkippedRows = async (context, { params }, reply) => {
   const { id, columns } = await getRecord(context, importCollection, params.id);
@@ -70,13 +86,7 @@ export default async api => {
       getRecord(context, importCollection, params.id),
     ),
   );
-  api.patch(
-    '/imports/:id',
-    OWNER_ONLY,
-    handleWrite((context, { params, body }) =>
-      updateImport(context, params.id, body),
-    ),
-  );
+  api.patch('/imports/:id', OWNER_ONLY, changeSettings);
   api.delete(
     '/imports/:id',
     OWNER_ONLY,

@@ -21,6 +21,13 @@ after(server.close);
 const JOBBER_FILE = readContactFixture('jobber.csv');
 const AMBIGUOUS_DATE_FILE = 'Name,Phone,Date\nAnn Lee,5125550101,03/04/2026';
 
+const LANDLORD_FILE = [
+  'Name,Phone,Address',
+  'Eva Lee,5125550101,',
+  'Eva Lee,5125550101,9 Elm St',
+  'Eva Lee,5125550101,4 Oak St',
+].join('\n');
+
 const buildAddressFile = rowCount =>
   [
     'Name,Address',
@@ -165,7 +172,8 @@ for (const [existingRow, row, expectedCount] of [
   ['Éva Lee,,,9 Elm St.', 'EVA LEE,,,9 elm st', 0],
   ['Eva Lee,5125550101,,9 Elm St', 'Eva Lee,,,9 Elm St', 0],
   ['Eva Lee,5125550101,,9 Elm St', 'Eva Lee,5125550101,,', 0],
-  ['Eva Lee,,lee@example.com,', 'Eva Lee,,lee@example.com,9 Elm St', 0],
+  ['Eva Lee,,lee@example.com,', 'Eva Lee,,lee@example.com,9 Elm St', 1],
+  ['Eva Lee,,lee@example.com,', 'Eva Lee,,lee@example.com,', 0],
   ['Eva Lee,5125550101,,9 Elm St', 'Eva Lee,5125550101,,9 Elm St B', 1],
   ['Eva Lee,5125550101,,9 Elm St', 'Eva Lee,5125550102,,9 Elm St', 1],
 ]) {
@@ -179,6 +187,59 @@ for (const [existingRow, row, expectedCount] of [
     );
   });
 }
+
+const listAddresses = async owner =>
+  (await listItems(owner, '/customers'))
+    .map(customer => customer.address)
+    .sort();
+
+test('every property is imported when a row without an address comes first', async () => {
+  const owner = await createOwner(server);
+  await importContacts(owner, LANDLORD_FILE);
+  assert.deepEqual(await listAddresses(owner), ['4 Oak St', '9 Elm St']);
+});
+
+test('every property is imported once for a stored customer without an address', async () => {
+  const owner = await createOwner(server);
+  await owner.api.post('/customers', { name: 'Eva Lee', phone: '5125550101' });
+  await importContacts(owner, LANDLORD_FILE);
+  await importContacts(owner, LANDLORD_FILE);
+  assert.deepEqual(await listAddresses(owner), ['', '4 Oak St', '9 Elm St']);
+});
+
+/** Resolves to the most transactions that were seen writing to `imports` at once, until `requests` end. */
+const measurePeakTransactionCount = async requests => {
+  let isPending = true;
+  Promise.allSettled(requests).then(() => {
+    isPending = false;
+  });
+  let peakCount = 0;
+  while (isPending) {
+    const locks = await server.db.queryRows(sql`
+      SELECT pid FROM pg_locks JOIN pg_database ON pg_database.oid = database
+      WHERE datname = current_database() AND relation = 'imports'::regclass AND mode = 'RowExclusiveLock'`);
+    peakCount = Math.max(peakCount, locks.length);
+  }
+  await Promise.all(requests);
+  return peakCount;
+};
+
+test('concurrent uploads hold one database connection at a time', async () => {
+  const owner = await createOwner(server);
+  const uploads = times(6, () => uploadImport(owner, buildAddressFile(500)));
+  assert.equal(await measurePeakTransactionCount(uploads), 1);
+});
+
+test('concurrent corrections hold one database connection at a time', async () => {
+  const owner = await createOwner(server);
+  const drafts = await Promise.all(
+    times(6, () => uploadImport(owner, buildAddressFile(500))),
+  );
+  const corrections = drafts.map(({ id }) =>
+    owner.api.patch(`/imports/${id}`, { kind: 'leads' }),
+  );
+  assert.equal(await measurePeakTransactionCount(corrections), 1);
+});
 
 test('a large import finishes in the background', async () => {
   const owner = await createOwner(server);
