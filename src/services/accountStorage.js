@@ -63,12 +63,18 @@ export const createAccountStorage = (storage, userId) => {
 
     /** Resolves to `{ [name]: value }` for every name that starts with `namePrefix`. */
     readValues: async namePrefix => {
-      const keys = await listKeys(keyPrefix + namePrefix);
-      const entries = await storage.getMany(keys);
-      const names = keys.filter(key => key.endsWith('#count')).map(getName);
+      const keys = new Set(await listKeys(keyPrefix + namePrefix));
+      const names = [...keys]
+        .filter(key => key.endsWith('#count'))
+        .map(getName);
+      // Most values never had a second chunk, and skipping their counts halves the reads at start.
+      names
+        .filter(name => !keys.has(getKey(name, 1)))
+        .forEach(name => keys.delete(getKey(name, 'count')));
+      const entries = await storage.getMany([...keys]);
       return Object.fromEntries(
         names.map(name => {
-          const chunks = range(Number(entries[getKey(name, 'count')])).map(
+          const chunks = range(Number(entries[getKey(name, 'count')] ?? 1)).map(
             index => entries[getKey(name, index)],
           );
           chunkCountsByName.set(name, chunks.length);

@@ -82,7 +82,7 @@ const paneBorder = { borderLeftWidth: 1, borderLeftColor: colors.border };
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
-  single: { flex: 1 },
+  single: { flex: 1, contain: 'strict' },
   wide: { ...paneBorder, flex: 1 },
   narrow: { ...paneBorder, width: 400 },
   // Unlike `display: none`, this keeps a covered list's size and scroll position.

@@ -4,6 +4,7 @@ import { getFirstName } from '../../../domain/names';
 import { DATE_FORMAT, toZonedMoment } from '../../../domain/time';
 import TimeZoneNotice from '../../components/appointments/TimeZoneNotice';
 import Columns from '../../components/common/Columns';
+import BelowFold from '../../components/layout/BelowFold';
 import ScrollBody from '../../components/layout/ScrollBody';
 import TabScreen from '../../components/layout/TabScreen';
 import NotificationBell from '../../components/notifications/NotificationBell';
@@ -63,8 +64,10 @@ const TodayScreen = ({ navigation }) => {
           <TodayAppointmentsCard today={localTime.format(DATE_FORMAT)} />
           <View style={styles.tasks}>
             <FollowUpCountsCard now={now} />
-            <CallNextCard now={now} />
-            <FirstRunChecklist />
+            <BelowFold>
+              <CallNextCard now={now} />
+              <FirstRunChecklist />
+            </BelowFold>
           </View>
         </Columns>
       </ScrollBody>
