@@ -37,21 +37,33 @@ const findDuplicates = identities => {
   return problemsByRowNumber;
 };
 
-/** Returns the batches with each row's `contact` and `problem`, and the identities of the valid rows. */
-const readContacts = (packedBatches, readContact) => {
-  const identities = [];
-  const readRow = ({ rowNumber, cells }) => {
+/** Returns the batch with each row's `contact` and `problem`, and the identities of its valid rows. */
+const readBatch = (packedRows, readContact) => {
+  const rows = unpackRows(packedRows).map(({ rowNumber, cells }) => {
     const contact = readContact(cells);
-    const problem = findContactProblem(contact);
-    if (!problem) {
-      identities.push({ rowNumber, ...identifyContact(contact) });
-    }
-    return { rowNumber, cells, contact, problem };
+    return { rowNumber, cells, contact, problem: findContactProblem(contact) };
+  });
+  return {
+    packedRows: packRows(rows),
+    identities: rows
+      .filter(row => !row.problem)
+      .map(({ rowNumber, contact }) => ({
+        rowNumber,
+        ...identifyContact(contact),
+      })),
   };
-  const contactBatches = packedBatches.map(packedRows =>
-    packRows(unpackRows(packedRows).map(readRow)),
+};
+
+const markDuplicates = ({ packedRows, identities }, problemsByRowNumber) => {
+  if (!identities.some(({ rowNumber }) => problemsByRowNumber.has(rowNumber))) {
+    return packedRows;
+  }
+  return packRows(
+    unpackRows(packedRows).map(row => ({
+      ...row,
+      problem: problemsByRowNumber.get(row.rowNumber) ?? row.problem,
+    })),
   );
-  return { contactBatches, identities };
 };
 
 /** `sheet` is `{ columns, packedBatches }`. Calls `onBatch(packedRows)` with each planned batch, and returns `{ ambiguousDate }`. */
@@ -61,17 +73,15 @@ export const planImport = (sheet, { kind, dateOrder, timeZone }, onBatch) => {
   const parseDate = resolvedOrder
     ? createDateParser(resolvedOrder, timeZone)
     : () => null;
-  const { contactBatches, identities } = readContacts(
-    sheet.packedBatches,
-    createContactReader(sheet.columns, { kind, parseDate }),
+  const readContact = createContactReader(sheet.columns, { kind, parseDate });
+  const batches = sheet.packedBatches.map(packedRows =>
+    readBatch(packedRows, readContact),
   );
-  const duplicateProblems = findDuplicates(identities);
-  const markDuplicate = row => ({
-    ...row,
-    problem: duplicateProblems.get(row.rowNumber) ?? row.problem,
-  });
-  for (const packedRows of contactBatches) {
-    onBatch(packRows(unpackRows(packedRows).map(markDuplicate)));
+  const problemsByRowNumber = findDuplicates(
+    batches.flatMap(batch => batch.identities),
+  );
+  for (const batch of batches) {
+    onBatch(markDuplicates(batch, problemsByRowNumber));
   }
   return { ambiguousDate: inferred.ambiguousDate };
 };
