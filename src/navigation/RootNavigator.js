@@ -1,7 +1,6 @@
 // Chooses between the signed-out and signed-in screens.
 import { useStore } from 'zustand';
 import AppFailureScreen from '../components/layout/AppFailureScreen';
-import BelowFold from '../components/layout/BelowFold';
 import LaunchScreen from '../components/layout/LaunchScreen';
 import NotificationHost from '../components/notifications/NotificationHost';
 import { AccountContext } from '../hooks/useAccount';
@@ -21,11 +20,7 @@ const RootNavigator = () => {
   return (
     <AccountContext value={account}>
       <AppNavigator account={account} shouldResumeLink={!hasSignedOut}>
-        {account && (
-          <BelowFold>
-            <NotificationHost />
-          </BelowFold>
-        )}
+        {account && <NotificationHost />}
       </AppNavigator>
     </AccountContext>
   );
