@@ -1,6 +1,7 @@
 // An appointment on the timeline or the week grid, tinted by its type.
 import mapValues from 'lodash-es/mapValues.js';
-import { StyleSheet } from 'react-native';
+import times from 'lodash-es/times.js';
+import { StyleSheet, View } from 'react-native';
 import { APPOINTMENT_TYPE_TONES } from '../../constants/appointmentTones';
 import { fonts, radii, spacing, tones } from '../../constants/theme';
 import Icon from '../common/Icon';
@@ -15,7 +16,14 @@ const STATE_ICONS = {
   completed: 'check-circle',
 };
 
-const AppointmentBlock = ({ appointment, detail, label, onOpen, style }) => {
+const AppointmentBlock = ({
+  appointment,
+  detail,
+  label,
+  titleCount = 1,
+  onOpen,
+  style,
+}) => {
   const { type, status, syncState, contactName } = appointment;
   const toneStyle = toneStyles[type];
   const icon = STATE_ICONS[syncState ?? status];
@@ -25,20 +33,24 @@ const AppointmentBlock = ({ appointment, detail, label, onOpen, style }) => {
       onPress={() => onOpen(appointment)}
       style={[styles.block, toneStyle.block, style]}
     >
-      <Text
-        variant="label"
-        numberOfLines={1}
-        style={[styles.name, toneStyle.text, icon && styles.besideIcon]}
-      >
-        {contactName}
-      </Text>
-      <Text
-        variant="caption"
-        numberOfLines={1}
-        style={[styles.detail, toneStyle.text]}
-      >
-        {detail}
-      </Text>
+      {times(titleCount, index => (
+        <View key={index} style={titleCount > 1 && styles.section}>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            style={[styles.name, toneStyle.text, icon && styles.besideIcon]}
+          >
+            {contactName}
+          </Text>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            style={[styles.detail, toneStyle.text]}
+          >
+            {detail}
+          </Text>
+        </View>
+      ))}
       {icon && (
         <Icon
           name={icon}
@@ -69,6 +81,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 3,
     borderRadius: radii.field,
   },
+  section: { flex: 1 },
   name: { fontFamily: fonts.semiBold },
   besideIcon: { marginRight: spacing.lg },
   detail: { fontFamily: fonts.regular },

@@ -18,6 +18,9 @@ import { useRecordsById } from '../../hooks/useRecords';
 import Touchable from '../common/Touchable';
 import AppointmentBlock from './AppointmentBlock';
 
+// A long appointment repeats its title, so that it keeps a name when its start scrolls out of view.
+const MINUTES_PER_TITLE = 240;
+
 const TimelineColumn = ({ blocks, hours, hourHeight, onOpen, onBook }) => {
   const { timeZone } = useCompany();
   const usersById = useRecordsById('users');
@@ -40,6 +43,7 @@ const TimelineColumn = ({ blocks, hours, hourHeight, onOpen, onBook }) => {
           appointment={appointment}
           detail={detail}
           label={`${contactName}, ${detail}, ${formatTimeRange(appointment, timeZone)}, ${APPOINTMENT_STATUS_LABELS[status]}`}
+          titleCount={Math.ceil((endMinute - startMinute) / MINUTES_PER_TITLE)}
           onOpen={onOpen}
           style={styles.block}
         />
