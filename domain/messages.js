@@ -9,6 +9,8 @@ import { booleanField, idField, textField } from './fields.js';
 import { matchesSearchTerms, parseSearchTerms } from './search.js';
 import { truncateText } from './truncateText.js';
 
+/** How many of a thread's newest messages the change feed puts on a device. */
+export const RECENT_MESSAGE_COUNT = 20;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_MESSAGE_PHOTOS = 5;
 export const THREAD_SORT_KEYS = ['lastMessageAt', 'id'];

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
+import { RECENT_MESSAGE_COUNT } from '../../domain/messages.js';
 import { buildRecentThreadsQuery, whereThreadVisible } from './threadAccess.js';
-
-const RECENT_MESSAGE_COUNT = 20;
 
 const whereThreadIdIn = ids => sql`t.thread_id = ANY(${ids})`;
 
