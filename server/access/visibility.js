@@ -51,6 +51,23 @@ export const whereParentLeadOrJobVisible = (viewer, leadId = sql`t.lead_id`) =>
     sql`${whereParentLeadVisible(viewer, leadId)} OR ${existsOwnJob(viewer, sql`access_job.lead_id = ${leadId}`)}`,
   );
 
+/** `t` is a lead that the viewer's devices may still hold. The `Once` conditions allow forwarded writes, and never a read. */
+export const whereLeadOnceVisible = viewer => sql`
+  ${whereLeadVisible(viewer)}
+  OR ${viewer.id} = ANY(t.previous_assignee_ids)
+  OR array_position(t.previous_assignee_ids, NULL) IS NOT NULL`;
+
+export const whereJobOnceVisible = (viewer, job = sql`t`) =>
+  restrictMembers(
+    viewer,
+    sql`${matchSellerOrCrew(viewer, job)} OR ${viewer.id} = ANY(${job}.previous_crew_ids)`,
+  );
+
+export const whereLeadOrJobOnceVisible = viewer => sql`
+  ${whereLeadOnceVisible(viewer)} OR EXISTS (
+    SELECT FROM jobs access_job
+    WHERE access_job.company_id = t.company_id AND access_job.lead_id = t.id AND ${whereJobOnceVisible(viewer, sql`access_job`)})`;
+
 /** A customer with no lead counts as unassigned: `bool_or` of no rows is NULL. */
 export const whereCustomerVisible = (viewer, customerId = sql`t.id`) =>
   restrictMembers(

@@ -19,7 +19,12 @@ import { lockJob } from '../jobs/jobQueries.js';
 import { listOwnerIds } from '../team/userQueries.js';
 import { reconcileJob } from './reconcileJob.js';
 
-export const recordPayment = async (context, jobId, input) => {
+export const recordPayment = async (
+  context,
+  jobId,
+  input,
+  recordedById = context.user.id,
+) => {
   const { db, company, user, now } = context;
   const job = await lockJob(context, jobId);
   const id = resolveEntryId(input);
@@ -42,7 +47,7 @@ export const recordPayment = async (context, jobId, input) => {
       id,
       companyId: company.id,
       jobId: job.id,
-      recordedById: user.id,
+      recordedById,
       createdAt: now,
     },
   ]);

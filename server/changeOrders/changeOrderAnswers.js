@@ -18,7 +18,7 @@ import { validateInput } from '../../domain/validation.js';
 import { queueTask } from '../background/queue.js';
 import { reconcileJob } from '../billing/reconcileJob.js';
 import { updateRow } from '../database/rows.js';
-import { HttpError } from '../http/errors.js';
+import { createNotFoundError, HttpError } from '../http/errors.js';
 import { notifyStaffAndOwners } from '../jobs/jobEvents.js';
 import {
   createChangeOrder,
@@ -71,7 +71,13 @@ const saveSignature = async (context, job, id, signature) => {
 export const signInPerson = async (context, id, input) => {
   if (input.jobId) {
     const { jobId } = validateInput(draftTargetSchema, input);
-    await createChangeOrder(context, jobId, { ...input.content, id });
+    const draft = await createChangeOrder(context, jobId, {
+      ...input.content,
+      id,
+    });
+    if (draft.jobId !== jobId) {
+      throw createNotFoundError();
+    }
   }
   const { job, changeOrder } = await lockChangeOrder(context, id);
   const signature = validateInput(signatureSchema, input);

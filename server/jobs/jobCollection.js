@@ -71,6 +71,7 @@ export default {
     'balance',
     'dueNow',
     'oldestDueDate',
+    'heldEntries',
     'statusChangedAt',
     'completedAt',
     'cancelReason',

@@ -11,11 +11,16 @@ const listJobUserIds = job => [...job.crewIds, job.soldById];
 export const notifyOfJob = (
   context,
   job,
-  { title, userIds = listJobUserIds(job), path = `/jobs/${job.id}` },
+  {
+    title,
+    kind = 'job_changed',
+    userIds = listJobUserIds(job),
+    path = `/jobs/${job.id}`,
+  },
 ) =>
   notifyUsers(context, {
     userIds,
-    kind: 'job_changed',
+    kind,
     title,
     body: [job.customerName, job.address].filter(Boolean).join(' · '),
     path,

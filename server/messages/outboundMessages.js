@@ -31,7 +31,7 @@ const movePhotosToLead = ({ db, company }, photoIds, { leadId, customerId }) =>
     WHERE company_id = ${company.id} AND id = ANY(${photoIds}) AND customer_id = ${customerId}`);
 
 // A photo that was refused and discarded never arrives. What remains must still be a message.
-const omitMissingPhotos = async (context, thread, fields) => {
+export const omitMissingPhotos = async (context, thread, fields) => {
   const photoIds = await filterPhotoIds(context, fields.photoIds, thread);
   return validateInput(messageSchema, { ...fields, photoIds });
 };

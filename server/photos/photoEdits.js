@@ -37,6 +37,17 @@ const lockPhotoCounts = async ({ db, company }, leadId) => {
     FROM photos WHERE company_id = ${company.id} AND lead_id = ${leadId} AND purpose = 'site'`);
 };
 
+/** `fields` must have passed photoUploadSchema. The caller has checked access. */
+export const insertPhoto = async (context, processedPhoto, fields) => {
+  if (fields.purpose === 'site') {
+    const { siteCount } = await lockPhotoCounts(context, fields.leadId);
+    if (siteCount >= MAX_SITE_PHOTO_COUNT) {
+      throw new InputError({ file: SITE_PHOTO_LIMIT_MESSAGE });
+    }
+  }
+  await savePhoto(context, processedPhoto, fields);
+};
+
 export const createPhoto = (context, processedPhoto, input) =>
   createRecordOnce(context, photoCollection, input, async id => {
     const fields = validateInput(photoUploadSchema, input);
@@ -45,13 +56,7 @@ export const createPhoto = (context, processedPhoto, input) =>
     } else {
       await getRecord(context, customerCollection, fields.customerId);
     }
-    if (fields.purpose === 'site') {
-      const { siteCount } = await lockPhotoCounts(context, fields.leadId);
-      if (siteCount >= MAX_SITE_PHOTO_COUNT) {
-        throw new InputError({ file: SITE_PHOTO_LIMIT_MESSAGE });
-      }
-    }
-    await savePhoto(context, processedPhoto, { ...fields, id });
+    await insertPhoto(context, processedPhoto, { ...fields, id });
     return getRecord(context, photoCollection, id);
   });
 

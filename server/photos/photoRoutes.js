@@ -2,14 +2,15 @@ import sql from 'sql-template-tag';
 import { object } from 'yup';
 import { idField } from '../../domain/fields.js';
 import { PHOTO_SORT_KEYS } from '../../domain/photos.js';
-import { InputError, validateInput } from '../../domain/validation.js';
+import { validateInput } from '../../domain/validation.js';
 import { listRecordPage } from '../access/paging.js';
 import { getRecord } from '../access/records.js';
-import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
+import { handleRead, handleWrite } from '../http/handlers.js';
 import { registerMultipart } from '../http/multipart.js';
 import photoCollection from './photoCollection.js';
 import { createPhoto, deletePhoto, updatePhoto } from './photoEdits.js';
-import { readPhotoForm, sendPhoto } from './photoStore.js';
+import { sendPhoto } from './photoStore.js';
+import { handlePhotoUpload } from './uploadHandler.js';
 
 const photoFilterSchema = object({
   leadId: idField('Lead', { required: true }),
@@ -25,23 +26,6 @@ const listSitePhotos = (context, { query }) => {
   });
 };
 
-// The body is received and resized first, so that a slow upload holds no database connection.
-const uploadPhoto = async (request, reply) => {
-  const { fields, photos, photoError } = await readPhotoForm(request, {
-    maxPhotoCount: 1,
-  });
-  if (photoError) {
-    throw photoError;
-  }
-  if (photos.length === 0) {
-    throw new InputError({ file: 'Attach a photo.' });
-  }
-  return handleCreate(context => createPhoto(context, photos[0], fields))(
-    request,
-    reply,
-  );
-};
-
 // The app draws annotations over the image itself, so these URLs never change content.
 const sendUnmarkedImage = async (context, { params }, reply) => {
   await getRecord(context, photoCollection, params.id);
@@ -51,7 +35,7 @@ const sendUnmarkedImage = async (context, { params }, reply) => {
 export default async api => {
   registerMultipart(api);
   api.get('/photos', handleRead(listSitePhotos));
-  api.post('/photos', uploadPhoto);
+  api.post('/photos', handlePhotoUpload(createPhoto));
   api.get(
     '/photos/:id',
     handleRead((context, { params }) =>

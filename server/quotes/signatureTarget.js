@@ -1,13 +1,12 @@
-// Finds the quote that an in-person signature belongs to. This is the one write that a member can
-// make on a lead that has left them, because their device may hold the only copy of the signature.
-import sql from 'sql-template-tag';
+// Finds the quote that an in-person signature belongs to. A member can deliver one for a lead that
+// has left them, because their device may hold the only copy of the signature.
 import { object } from 'yup';
 import { canSeeLead } from '../../domain/access.js';
 import { idField } from '../../domain/fields.js';
 import { quoteSchema } from '../../domain/quoteSchema.js';
 import { validateInput } from '../../domain/validation.js';
 import { createRecordOnce, findRecord, lockRecord } from '../access/records.js';
-import { whereLeadVisible } from '../access/visibility.js';
+import { whereLeadOnceVisible } from '../access/visibility.js';
 import quoteCollection from './quoteCollection.js';
 import { insertQuote } from './quoteEdits.js';
 import { lockQuote } from './quoteQueries.js';
@@ -17,10 +16,7 @@ const targetSchema = object({ leadId: idField('Lead') });
 const signableLeads = {
   table: 'leads',
   fields: ['id', 'assigneeId'],
-  whereVisible: viewer => sql`
-    ${whereLeadVisible(viewer)}
-    OR ${viewer.id} = ANY(t.previous_assignee_ids)
-    OR array_position(t.previous_assignee_ids, NULL) IS NOT NULL`,
+  whereVisible: whereLeadOnceVisible,
 };
 
 /**

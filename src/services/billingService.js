@@ -14,6 +14,12 @@ export const voidInvoice = (api, invoice, reason) =>
 export const voidPayment = (api, { jobId, id }, reason) =>
   api.post(`/jobs/${jobId}/payments/${id}/void`, { reason });
 
+export const confirmHeldEntry = (api, jobId, entryId) =>
+  api.post(`/jobs/${jobId}/held-entries/${entryId}/confirm`);
+
+export const dismissHeldEntry = (api, jobId, entryId) =>
+  api.post(`/jobs/${jobId}/held-entries/${entryId}/dismiss`);
+
 export const sendChangeOrder = (api, { id }) =>
   api.post(`/change-orders/${id}/send`);
 

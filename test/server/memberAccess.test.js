@@ -18,7 +18,11 @@ import { startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 // The table that holds a path's `:id`, where it is not named after the path's first segment.
-const TABLE_BY_SEGMENT = { threads: 'leads', 'material-lists': 'jobs' };
+const TABLE_BY_SEGMENT = {
+  forwarded: 'photos',
+  threads: 'leads',
+  'material-lists': 'jobs',
+};
 const COMPANY_WIDE_PATH = /^\/(users|quote-terms|account)\b/;
 const PRIVATE_TEXTS = [...Object.values(MARKERS), MARKED_CONTACT.phone];
 

@@ -13,6 +13,8 @@ export const KIND_APPEARANCES = {
   appointment_changed: { icon: 'calendar-sync-outline', tone: 'purple' },
   job_changed: { icon: 'hammer', tone: 'purple' },
   follow_up_due: { icon: 'phone-clock', tone: 'amber' },
+  write_forwarded: { icon: 'share-outline', tone: 'amber' },
+  write_refused: { icon: 'alert-circle-outline', tone: 'red' },
 };
 // A newer server can send a kind that this version of the app does not know.
 const DEFAULT_APPEARANCE = { icon: 'bell-outline', tone: 'gray' };

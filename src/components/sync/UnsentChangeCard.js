@@ -18,7 +18,7 @@ import SyncBadge from './SyncBadge';
 const STALE_EDIT_MESSAGE =
   'Someone else changed this first. Keep your changes to apply them on top of theirs, or discard yours.';
 const LOST_ACCESS_ADVICE =
-  'Only this device has your change. Ask an owner to put you back on the lead or job, then tap Retry.';
+  'The owner has been told. If they put you back on the lead or job, tap Retry.';
 const FREE_TEXT_FIELDS = ['body', 'issue', 'notes', 'note', 'caption'];
 
 const getTypedText = payload => {

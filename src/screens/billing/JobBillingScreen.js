@@ -2,6 +2,7 @@
 import { isNegative, isPositive } from '../../../domain/jobLedger';
 import BalanceSummary from '../../components/billing/BalanceSummary';
 import ContractCard from '../../components/billing/ContractCard';
+import HeldEntryNotice from '../../components/billing/HeldEntryNotice';
 import InvoicesCard from '../../components/billing/InvoicesCard';
 import PaymentsCard from '../../components/billing/PaymentsCard';
 import Button from '../../components/common/Button';
@@ -41,6 +42,9 @@ const JobBillingScreen = ({ job, navigation }) => {
       <Card>
         <BalanceSummary job={job} />
       </Card>
+      {job.heldEntries.map(entry => (
+        <HeldEntryNotice key={entry.id} job={job} entry={entry} />
+      ))}
       <InvoicesCard job={job} />
       <PaymentsCard job={job} />
       <ContractCard job={job} />

@@ -4,6 +4,7 @@ import { isJobSettled, OPEN_JOB_STATUSES } from '../../../domain/jobs';
 import TimelineCard from '../../components/activity/TimelineCard';
 import AppointmentsCard from '../../components/appointments/AppointmentsCard';
 import InstallCard from '../../components/appointments/InstallCard';
+import HeldEntryNotice from '../../components/billing/HeldEntryNotice';
 import JobBalanceCard from '../../components/billing/JobBalanceCard';
 import JobCostsCard from '../../components/billing/JobCostsCard';
 import Notice from '../../components/common/Notice';
@@ -39,6 +40,9 @@ const JobDetailScreen = ({ job }) => {
         !isJobSettled(job) && !awaitsOwner && <JobNextStepButton job={job} />
       }
     >
+      {job.heldEntries.map(entry => (
+        <HeldEntryNotice key={entry.id} job={job} entry={entry} />
+      ))}
       <JobSummaryCard job={job} />
       {job.notes ? (
         <Notice tone="amber" icon="note-text-outline" message={job.notes} />

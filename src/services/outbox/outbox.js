@@ -26,6 +26,7 @@ const buildEntry = (type, payload, writeType) => ({
   isSilent: Boolean(writeType.isSilent),
   isSelfContained: Boolean(writeType.isSelfContained),
   isBulk: Boolean(writeType.isBulk),
+  isForwardable: Boolean(writeType.buildForwardRequest),
 });
 
 /** `describeEntry(entry)` returns the entry's line in the list of unsent changes. */

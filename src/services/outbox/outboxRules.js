@@ -3,8 +3,10 @@
 const MAX_ATTEMPT_COUNT = 3;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-const isRefusal = ({ status }) =>
+export const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+
+export const isAccessError = ({ status }) => status === 403 || status === 404;
 
 export const isEntryRefused = entry =>
   entry.state === 'failed' && isRefusal(entry.error);
@@ -14,6 +16,10 @@ const listWrittenIds = entry => [entry.recordId, ...entry.impliedIds];
 const dependsOnAny = (entry, recordIds) =>
   listRequiredIds(entry).some(id => recordIds.has(id));
 
+// A forwardable write has its own way past a loss of access.
+const isHeldUpBy = (entry, error) =>
+  Boolean(error) && !(entry.isForwardable && isAccessError(error));
+
 /** Maps the id of each entry that failed, or that depends on a failed entry, to that failure's error. */
 export const mapErrorsByEntryId = entries => {
   const errorsByRecordId = new Map();
@@ -22,13 +28,32 @@ export const mapErrorsByEntryId = entries => {
     const requiredIds = entry.isSelfContained ? [] : listRequiredIds(entry);
     const error =
       entry.error ??
-      requiredIds.map(id => errorsByRecordId.get(id)).find(Boolean);
+      requiredIds
+        .map(id => errorsByRecordId.get(id))
+        .find(earlierError => isHeldUpBy(entry, earlierError));
     if (error) {
       errorsByEntryId.set(entry.id, error);
       listWrittenIds(entry).forEach(id => errorsByRecordId.set(id, error));
     }
   }
   return errorsByEntryId;
+};
+
+/** A signature carries the document that was signed, so it stands for the earlier writes of that document. */
+export const isSupersededBy = (entry, laterEntry) =>
+  laterEntry.isSelfContained &&
+  laterEntry.recordId === entry.recordId &&
+  laterEntry.sequence > entry.sequence;
+
+/** Returns the entries that a loss of access holds up, and that `sentEntry` has made unnecessary. */
+export const listSupersededEntries = (entries, sentEntry) => {
+  const errorsByEntryId = mapErrorsByEntryId(entries);
+  return entries.filter(
+    entry =>
+      isSupersededBy(entry, sentEntry) &&
+      errorsByEntryId.has(entry.id) &&
+      isAccessError(errorsByEntryId.get(entry.id)),
+  );
 };
 
 /** Returns the entries that will be sent without the user's intervention, oldest first. */

@@ -1,7 +1,13 @@
 // Sends outbox entries, each under its id as the Idempotency-Key. Bulk uploads have their own
 // lane, so that 100 photos on a weak signal do not delay a message. A lane sends one entry at a time.
 import { createSerialRunner } from '../../utils/createSerialRunner';
-import { findNextEntry, recordFailedAttempt } from './outboxRules';
+import { deliverEntry } from './entryDelivery';
+import {
+  findNextEntry,
+  isSupersededBy,
+  listSupersededEntries,
+  recordFailedAttempt,
+} from './outboxRules';
 
 // Indexed by attempt count. A server outage leaves the count unchanged.
 const RETRY_DELAYS_MS = [5000, 2000, 8000];
@@ -25,13 +31,11 @@ export const createOutboxSender = ({
   /** Resolves to the entry's changes, or to null when sending must wait for a connection or a sign-in. */
   const attemptEntry = async entry => {
     try {
-      const config = await writeTypes[entry.type].buildRequest(entry.payload, {
+      await deliverEntry(entry, {
+        api,
         device,
-      });
-      await api.request({
-        ...config,
-        headers: { ...config.headers, 'Idempotency-Key': entry.id },
-        isBackground: true,
+        writeType: writeTypes[entry.type],
+        isSuperseded: listEntries().some(other => isSupersededBy(entry, other)),
       });
       return { state: 'sent' };
     } catch (error) {
@@ -45,6 +49,13 @@ export const createOutboxSender = ({
       return recordFailedAttempt(entry, error);
     }
   };
+
+  const settleSupersededEntries = sentEntry =>
+    Promise.all(
+      listSupersededEntries(listEntries(), sentEntry).map(entry =>
+        updateEntry({ ...entry, state: 'sent', error: null }),
+      ),
+    );
 
   const createLane = ({ isBulk }) => {
     let retryTimer = null;
@@ -68,6 +79,7 @@ export const createOutboxSender = ({
         }
         await updateEntry(attemptedEntry);
         if (changes.state === 'sent') {
+          await settleSupersededEntries(entry);
           onSent();
         }
         // The other lane may have been waiting for this entry.

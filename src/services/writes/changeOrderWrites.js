@@ -88,6 +88,11 @@ export const changeOrderWrites = {
       url: `/change-orders/${id}/sign`,
       data: { ...signature, jobId, content },
     }),
+    buildForwardRequest: ({ id, jobId, signature, content }) => ({
+      method: 'POST',
+      url: '/forwarded/change-orders',
+      data: { ...signature, id, jobId, content },
+    }),
     applyLocally: signLocally,
   },
 

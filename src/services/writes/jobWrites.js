@@ -23,6 +23,7 @@ export const insertJobLocally = (draft, fields, at) => {
     signedChanges: [],
     invoices: [],
     payments: [],
+    heldEntries: [],
     createdAt: at,
     updatedAt: at,
     ...fields,

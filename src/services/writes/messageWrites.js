@@ -44,6 +44,11 @@ export const messageWrites = {
       url: `/threads/${threadId}/messages`,
       data: { id, body, photoIds, internal },
     }),
+    buildForwardRequest: message => ({
+      method: 'POST',
+      url: '/forwarded/messages',
+      data: message,
+    }),
     applyLocally: insertMessageLocally,
   },
 

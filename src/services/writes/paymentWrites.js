@@ -30,6 +30,11 @@ export const paymentWrites = {
       url: `/jobs/${jobId}/payments`,
       data: payment,
     }),
+    buildForwardRequest: ({ dependencyIds, ...payment }) => ({
+      method: 'POST',
+      url: '/forwarded/payments',
+      data: payment,
+    }),
     applyLocally: (draft, { dependencyIds, ...payment }, { userId }) =>
       reconcileJobLocally(draft, payment.jobId, ({ payments }) => ({
         payments: findEntry(payments, payment.id)

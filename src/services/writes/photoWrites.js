@@ -40,6 +40,10 @@ export const photoWrites = {
       payload.purpose === 'site' ? getSitePhotosPath(payload) : null,
     listDependencyIds: ({ leadId, customerId }) => [leadId ?? customerId],
     buildRequest: buildUploadRequest,
+    buildForwardRequest: async (payload, services) => ({
+      ...(await buildUploadRequest(payload, services)),
+      url: '/forwarded/photos',
+    }),
     applyLocally: (draft, payload, { userId }) =>
       draft.insert('photos', {
         caption: '',
@@ -65,6 +69,11 @@ export const photoWrites = {
     buildRequest: ({ id, changes }) => ({
       method: 'PATCH',
       url: `/photos/${id}`,
+      data: changes,
+    }),
+    buildForwardRequest: ({ id, changes }) => ({
+      method: 'PATCH',
+      url: `/forwarded/photos/${id}`,
       data: changes,
     }),
     applyLocally: (draft, { id, changes }) =>

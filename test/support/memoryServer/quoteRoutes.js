@@ -28,6 +28,7 @@ const NEW_JOB_FIELDS = {
   crewIds: [],
   notes: '',
   signedChanges: [],
+  heldEntries: [],
   invoices: [],
   payments: [],
   cancellationCharge: null,
