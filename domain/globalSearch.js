@@ -7,6 +7,7 @@ import { parseSearchTerms } from './search.js';
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_RESULTS_PER_COLLECTION = 10;
 const MAX_TERM_COUNT = 8;
+const MIN_CLAIM_TERM_LENGTH = 4;
 // A changed digit is another number, and a short word with a changed letter is another word.
 const TYPO_CANDIDATE_PATTERN = /^[a-z]{4,20}$/;
 const STREET_TYPE_SPELLINGS = [
@@ -72,6 +73,15 @@ export const createPatternMatcher = patterns => {
   return searchText =>
     expressions.length > 0 &&
     expressions.every(expression => expression.test(searchText));
+};
+
+export const normalizeClaimNumber = text =>
+  text.replace(/[^A-Za-z0-9]/g, '').toLowerCase();
+
+/** Returns the text that a normalized claim number must contain, or null when `query` is no part of one. */
+export const parseClaimNumberTerm = query => {
+  const term = normalizeClaimNumber(query).replace(/^claim/, '');
+  return term.length >= MIN_CLAIM_TERM_LENGTH && /\d/.test(term) ? term : null;
 };
 
 export const hasSearchResults = recordsByCollection =>

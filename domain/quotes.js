@@ -1,4 +1,5 @@
 // A quote's statuses, expiry and list order.
+import { parseQuoteNumber } from './documentNumbers.js';
 import { matchesSearchTerms, parseSearchTerms } from './search.js';
 import { formatDate, formatInstant } from './time.js';
 
@@ -57,12 +58,6 @@ export const formatQuoteDate = (quote, timeZone) =>
 /** `state` is 'accepted', 'conflict' or 'dismissed'. */
 export const findSignature = (quote, state) =>
   quote.signatures.find(signature => signature.state === state);
-
-/** Returns `Q-0042` for a search such as `q42` or `42`, and otherwise null. */
-export const parseQuoteNumber = query => {
-  const digits = /^\s*(?:q[\s-]?)?0*(\d{1,9})\s*$/i.exec(query)?.[1];
-  return digits ? `Q-${digits.padStart(4, '0')}` : null;
-};
 
 export const createQuotePredicate = ({ q, status, leadId }, date) => {
   const terms = parseSearchTerms(q ?? '');

@@ -1,10 +1,10 @@
 // Reading, locking and listing quotes.
 import sql from 'sql-template-tag';
 import { object } from 'yup';
+import { parseQuoteNumber } from '../../domain/documentNumbers.js';
 import { enumField, idField, textField } from '../../domain/fields.js';
 import {
   OPEN_QUOTE_STATUSES,
-  parseQuoteNumber,
   QUOTE_SORT_KEYS,
   QUOTE_STATUS_LABELS,
   resolveQuoteStatus,

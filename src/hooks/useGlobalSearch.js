@@ -24,7 +24,7 @@ export const useGlobalSearch = query => {
     queryKey: ['search', query],
     fetchData: api => fetchSearchResults(api, query),
     enabled: useDebouncedValue(query) === query && isLongEnough,
-    dependsOn: ['leads', 'customers', 'quotes', 'jobs'],
+    dependsOn: ['leads', 'customers', 'quotes', 'jobs', 'insuranceClaims'],
   });
   if (!isLongEnough) {
     return null;

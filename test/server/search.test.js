@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import mapValues from 'lodash-es/mapValues.js';
 import { createMember, createOwner } from '../support/accounts.js';
+import { issueInvoice, saveClaim } from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import { createJob } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
@@ -10,13 +11,24 @@ const server = await startTestServer();
 after(server.close);
 
 const owner = await createOwner(server);
+const member = await createMember(server, owner);
 const lead = await createLead(owner, {
   name: 'José Muñoz',
   phone: '505.555.0119',
   address: '88 Cañada Rd',
   assigneeId: owner.user.id,
 });
-await createJob(owner, { leadId: lead.id });
+const job = await createJob(owner, { leadId: lead.id });
+await issueInvoice(owner, job, '1000');
+await saveClaim(owner, lead.id, { claimNumber: 'LO-48213' });
+
+const NO_RESULTS = {
+  leads: 0,
+  customers: 0,
+  quotes: 0,
+  jobs: 0,
+  insuranceClaims: 0,
+};
 
 const countResults = async (account, query) =>
   mapValues(
@@ -41,18 +53,14 @@ for (const query of [
       customers: 1,
       quotes: 1,
       jobs: 1,
+      insuranceClaims: 0,
     });
   });
 }
 
 for (const query of ['505 555 0118', '%', '__', "' OR 1=1 --"]) {
   test(`"${query}" finds nothing`, async () => {
-    assert.deepEqual(await countResults(owner, query), {
-      leads: 0,
-      customers: 0,
-      quotes: 0,
-      jobs: 0,
-    });
+    assert.deepEqual(await countResults(owner, query), NO_RESULTS);
   });
 }
 
@@ -60,9 +68,26 @@ test('a quote is found by its number', async () => {
   assert.equal((await countResults(owner, 'q1')).quotes, 1);
 });
 
-test('a member does not find a colleague’s records', async () => {
-  assert.deepEqual(
-    await countResults(await createMember(server, owner), 'munoz'),
-    { leads: 0, customers: 0, quotes: 0, jobs: 0 },
-  );
-});
+for (const query of ['INV-0001', 'inv 1', 'Invoice #1', 'Inv. #0001']) {
+  test(`"${query}" finds the invoice’s job`, async () => {
+    assert.deepEqual(await countResults(owner, query), {
+      ...NO_RESULTS,
+      jobs: 1,
+    });
+  });
+}
+
+for (const query of ['LO-48213', 'lo 482 13', '8213', 'claim #48213']) {
+  test(`"${query}" finds the claim`, async () => {
+    assert.deepEqual(await countResults(owner, query), {
+      ...NO_RESULTS,
+      insuranceClaims: 1,
+    });
+  });
+}
+
+for (const query of ['munoz', 'INV-0001', 'LO-48213']) {
+  test(`"${query}" finds none of a colleague’s records for a member`, async () => {
+    assert.deepEqual(await countResults(member, query), NO_RESULTS);
+  });
+}

@@ -9,12 +9,12 @@ const NO_RECORDS = [];
 const ResultRow = memo(({ group, record, onOpenPath }) => (
   <ListRow
     icon={group.icon}
-    title={record.name ?? record.customerName}
+    title={record.name ?? record.customerName ?? record.carrier}
     detail={[...group.listFacts(record), record.address]
       .filter(Boolean)
       .join(' · ')}
     trailing={record.syncState && <SyncBadge record={record} />}
-    onPress={() => onOpenPath(`/${group.collectionName}/${record.id}`)}
+    onPress={() => onOpenPath(`${group.path}/${record.id}`)}
   />
 ));
 

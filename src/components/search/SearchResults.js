@@ -18,27 +18,41 @@ import SearchResultGroup from './SearchResultGroup';
 const GROUPS = [
   {
     collectionName: 'leads',
+    path: '/leads',
     caption: 'Leads',
     icon: 'account-outline',
     listFacts: lead => [LEAD_STATUS_LABELS[lead.status]],
   },
   {
     collectionName: 'customers',
+    path: '/customers',
     caption: 'Customers',
     icon: 'home-account',
     listFacts: () => [],
   },
   {
     collectionName: 'quotes',
+    path: '/quotes',
     caption: 'Quotes',
     icon: 'file-document-outline',
     listFacts: quote => [quote.number, formatMoney(quote.total)],
   },
   {
     collectionName: 'jobs',
+    path: '/jobs',
     caption: 'Jobs',
     icon: 'hammer',
-    listFacts: job => [JOB_STATUS_LABELS[job.status]],
+    listFacts: job => [
+      JOB_STATUS_LABELS[job.status],
+      ...job.invoices.map(invoice => invoice.number),
+    ],
+  },
+  {
+    collectionName: 'insuranceClaims',
+    path: '/claims',
+    caption: 'Insurance claims',
+    icon: 'shield-home-outline',
+    listFacts: claim => [claim.claimNumber, claim.carrier],
   },
 ];
 
@@ -50,7 +64,7 @@ const SearchResults = ({ query }) => {
       <EmptyState
         icon="magnify"
         title="Find anyone"
-        message="Searches leads, customers, quotes and jobs, open or closed."
+        message="Open or closed, by name, phone or address, or by a quote, invoice or claim number."
       />
     );
   }

@@ -1,4 +1,4 @@
-// One search over leads, customers, quotes and jobs.
+// One search over leads, customers, quotes, jobs and claims.
 import { useState } from 'react';
 import SearchInput from '../../components/forms/SearchInput';
 import StackScreen from '../../components/layout/StackScreen';
@@ -11,7 +11,7 @@ const SearchScreen = () => {
       <SearchInput
         autoFocus
         label="Search everything"
-        placeholder="Name, phone, address or quote"
+        placeholder="Name, phone, address or number"
         value={text}
         onChangeText={setText}
       />

@@ -1,5 +1,6 @@
 // In-memory routes for quotes and jobs.
 import pick from 'lodash-es/pick.js';
+import { formatDocumentNumber } from '../../../domain/documentNumbers.js';
 import { calculateJobTotals } from '../../../domain/jobLedger.js';
 import {
   buildQuoteDefaults,
@@ -13,7 +14,6 @@ import {
 import {
   buildDeclinedChanges,
   EDITED_QUOTE_STATE,
-  parseQuoteNumber,
 } from '../../../domain/quotes.js';
 import { quoteSchema } from '../../../domain/quoteSchema.js';
 import { calculateStoredTotals } from '../../../domain/quoteTotals.js';
@@ -58,7 +58,7 @@ export const quoteRoutes = {
       leadId: lead.id,
       customerName: lead.name,
       address: lead.address,
-      number: parseQuoteNumber(String(store.list(user, 'quotes').length + 1)),
+      number: formatDocumentNumber('Q', store.list(user, 'quotes').length + 1),
       createdById: user.id,
       revision: 0,
       signatures: [],
