@@ -92,12 +92,15 @@ export const joinSchema = object({
 
 export const profileSchema = object({ name, phone: phoneField('Phone') });
 export const emailSchema = object({ email });
-export const passwordSchema = object({ password: passwordField() });
+export const identitySchema = object({
+  password: passwordField(),
+  twoStepCode,
+});
 export const mailedCodeSchema = object({ code: mailedCode });
 export const authenticatorCodeSchema = object({
   code: digitCodeField(AUTHENTICATOR_CODE_LENGTH),
 });
-export const emailChangeSchema = object({ email, password: passwordField() });
+export const emailChangeSchema = identitySchema.shape({ email });
 export const deletionByMailSchema = object({
   email,
   code: mailedCode,
@@ -110,12 +113,10 @@ export const passwordResetSchema = object({
   newPassword: newPasswordField(),
 });
 
-export const passwordChangeSchema = object({
-  password: passwordField(),
+export const passwordChangeSchema = identitySchema.shape({
   newPassword: newPasswordField(),
 });
 
-export const deletionRequestSchema = object({
-  password: passwordField(),
+export const deletionRequestSchema = identitySchema.shape({
   scope: enumField('Scope', ['account', 'company']),
 });

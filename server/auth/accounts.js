@@ -29,7 +29,7 @@ export const scopeToUser = async (context, user) => ({
 
 /** Resolves to the response of a sign-in or a sign-up. */
 export const startSession = async (context, deviceName) => ({
-  token: await createSession(context, deviceName),
+  ...(await createSession(context, deviceName)),
   user: await getRecord(context, userCollection, context.user.id),
   company: await getRecord(context, companyCollection, context.company.id),
 });

@@ -1,7 +1,7 @@
 import { handleWrite, PUBLIC } from '../http/handlers.js';
 import { handleCredentials } from './credentialHandler.js';
 import { requestPasswordReset, resetPassword } from './passwordChanges.js';
-import { endSession } from './signedInDevices.js';
+import { endSession, endSignedOutSession } from './signedInDevices.js';
 import { signIn } from './signIn.js';
 import { signUp } from './signUp.js';
 
@@ -11,6 +11,11 @@ export default async api => {
   api.post(
     '/auth/sign-out',
     handleWrite(context => endSession(context, context.sessionId)),
+  );
+  api.post(
+    '/auth/end-session',
+    PUBLIC,
+    handleWrite((context, { body }) => endSignedOutSession(context, body)),
   );
   api.post(
     '/auth/password-reset',

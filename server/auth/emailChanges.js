@@ -11,14 +11,14 @@ import {
   revokeCodes,
   sendCode,
 } from './mailedCodes.js';
-import { confirmPassword } from './passwords.js';
+import { confirmIdentity } from './reauthentication.js';
 
 const PURPOSE = 'email_change';
 const EMAIL_TAKEN_MESSAGE = 'That e-mail already has an account.';
 
 export const requestEmailChange = async (context, input) => {
-  const { email, password } = validateInput(emailChangeSchema, input);
-  await confirmPassword(context, password);
+  const { email, ...identity } = validateInput(emailChangeSchema, input);
+  await confirmIdentity(context, identity);
   await reserveEmail(context, email, EMAIL_TAKEN_MESSAGE);
   await sendCode(context, { user: context.user, purpose: PURPOSE, email });
 };

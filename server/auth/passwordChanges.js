@@ -16,7 +16,8 @@ import {
   revokeCodes,
   sendCode,
 } from './mailedCodes.js';
-import { confirmPassword, hashNewPassword } from './passwords.js';
+import { hashNewPassword } from './passwords.js';
+import { confirmIdentity } from './reauthentication.js';
 import { endOtherSessions } from './signedInDevices.js';
 import { listEmailSignInLimits } from './signIn.js';
 
@@ -34,8 +35,11 @@ const savePassword = async (context, passwordHash) => {
 };
 
 export const changePassword = async (requestContext, input) => {
-  const { password, newPassword } = validateInput(passwordChangeSchema, input);
-  await confirmPassword(requestContext, password);
+  const { newPassword, ...identity } = validateInput(
+    passwordChangeSchema,
+    input,
+  );
+  await confirmIdentity(requestContext, identity);
   const passwordHash = await hashNewPassword(newPassword, {
     email: requestContext.user.email,
     fieldName: 'newPassword',

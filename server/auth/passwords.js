@@ -1,9 +1,7 @@
 // Hashing and checking passwords, with Argon2id at the library's defaults (19 MiB, 2 passes).
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
-import sql from 'sql-template-tag';
 import { InputError } from '../../domain/validation.js';
-import { getLimit, limitFailures } from '../limits/limitPolicies.js';
 import { generateToken } from './tokens.js';
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
@@ -29,18 +27,4 @@ export const hashNewPassword = (password, { email, fieldName }) => {
     });
   }
   return hash(password);
-};
-
-/** Re-authenticates the signed-in user before a sensitive change. Call it outside a transaction. */
-export const confirmPassword = (context, password) => {
-  const { db, user } = context;
-  const limit = getLimit(context, 'passwordFailuresPerUser', user.id);
-  return limitFailures(context, [limit], async () => {
-    const { passwordHash } = await db.queryRow(
-      sql`SELECT password_hash FROM users WHERE id = ${user.id}`,
-    );
-    if (!(await verifySecret(passwordHash, password))) {
-      throw new InputError({ password: 'That isn’t your password.' });
-    }
-  });
 };

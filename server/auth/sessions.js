@@ -22,13 +22,13 @@ const createSignedOutError = () =>
 export const createAccountClosedError = () =>
   new HttpError(401, 'account_closed', 'This account is no longer active.');
 
-/** Resolves to the new session's token. */
+/** Resolves to `{ token, sessionId }`. */
 export const createSession = async (
   { db, logger, user, clientIp, now },
   deviceName,
 ) => {
   const token = generateToken();
-  await insertRow(db, 'sessions', {
+  const { id } = await insertRow(db, 'sessions', {
     companyId: user.companyId,
     userId: user.id,
     tokenHash: hashToken(token),
@@ -38,7 +38,7 @@ export const createSession = async (
     expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
   });
   logger.info({ userId: user.id, ip: clientIp }, 'session started');
-  return token;
+  return { token, sessionId: id };
 };
 
 let companyColumns;

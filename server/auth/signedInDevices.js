@@ -1,6 +1,13 @@
 // Listing and ending a user's sessions. Ending one also closes its socket, on any server.
 import sql from 'sql-template-tag';
+import { object } from 'yup';
+import { idField } from '../../domain/fields.js';
+import { validateInput } from '../../domain/validation.js';
 import { createNotFoundError } from '../http/errors.js';
+
+const sessionIdSchema = object({
+  sessionId: idField('Session', { required: true }),
+});
 
 export const listSessions = async ({ db, user, sessionId, now }) => ({
   items: await db.queryRows(sql`
@@ -23,6 +30,17 @@ const deleteSessions = async ({ db, realtime, user }, condition) => {
 export const endSession = async (context, sessionId) => {
   if ((await deleteSessions(context, sql`id::text = ${sessionId}`)) === 0) {
     throw createNotFoundError();
+  }
+};
+
+/** For a device that signed out with no signal, and so has erased its token. An unknown id is no error. */
+export const endSignedOutSession = async (context, input) => {
+  const { sessionId } = validateInput(sessionIdSchema, input);
+  const user = await context.db.queryRow(
+    sql`SELECT user_id AS id FROM sessions WHERE id = ${sessionId} AND NOT is_revoked`,
+  );
+  if (user) {
+    await deleteSessions({ ...context, user }, sql`id = ${sessionId}`);
   }
 };
 

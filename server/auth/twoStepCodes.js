@@ -7,6 +7,8 @@ import { InputError } from '../../domain/validation.js';
 import { HttpError } from '../http/errors.js';
 import { getLimit, limitFailures } from '../limits/limitPolicies.js';
 
+export const MISSING_CODE_MESSAGE =
+  'Enter the code from your authenticator app.';
 export const WRONG_CODE_MESSAGE =
   'That code is wrong or was already used. Try the next one.';
 
@@ -54,11 +56,7 @@ export const checkTwoStepCode = async (context, code) => {
     return;
   }
   if (!code) {
-    throw new HttpError(
-      401,
-      'two_step_required',
-      'Enter the code from your authenticator app.',
-    );
+    throw new HttpError(401, 'two_step_required', MISSING_CODE_MESSAGE);
   }
   const limit = getLimit(context, 'twoStepFailuresPerUser', context.user.id);
   await limitFailures(context, [limit], async () => {

@@ -6,14 +6,14 @@ import { TOTP } from 'otpauth';
 import sql from 'sql-template-tag';
 import {
   authenticatorCodeSchema,
-  passwordSchema,
+  identitySchema,
 } from '../../domain/accounts.js';
 import { InputError, validateInput } from '../../domain/validation.js';
 import { runInTransaction } from '../database/database.js';
 import { insertRows } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
 import { queueSecurityNotice } from './accountMail.js';
-import { confirmPassword } from './passwords.js';
+import { confirmIdentity } from './reauthentication.js';
 import { endOtherSessions } from './signedInDevices.js';
 import {
   consumeAuthenticatorCode,
@@ -66,7 +66,7 @@ const assertTwoStepEnabled = async context => {
 /** Resolves to `{ secret, uri }`. Sign-in asks for no code until enableTwoStep has accepted one. */
 export const startTwoStepSetup = async (context, input) => {
   const { db, user } = context;
-  await confirmPassword(context, validateInput(passwordSchema, input).password);
+  await confirmIdentity(context, validateInput(identitySchema, input));
   const totp = new TOTP({ issuer: 'Eavesline', label: user.email });
   const secret = totp.secret.base32;
   const savedCount = await db.execute(sql`
@@ -106,10 +106,7 @@ export const enableTwoStep = (requestContext, input) =>
   });
 
 export const disableTwoStep = async (requestContext, input) => {
-  await confirmPassword(
-    requestContext,
-    validateInput(passwordSchema, input).password,
-  );
+  await confirmIdentity(requestContext, validateInput(identitySchema, input));
   await runInTransaction(requestContext, async context => {
     await assertTwoStepEnabled(context);
     await context.db.execute(
@@ -125,10 +122,7 @@ export const disableTwoStep = async (requestContext, input) => {
 };
 
 export const regenerateRecoveryCodes = async (requestContext, input) => {
-  await confirmPassword(
-    requestContext,
-    validateInput(passwordSchema, input).password,
-  );
+  await confirmIdentity(requestContext, validateInput(identitySchema, input));
   return runInTransaction(requestContext, async context => {
     await assertTwoStepEnabled(context);
     await queueSecurityNotice(

@@ -7,7 +7,7 @@ import {
 } from '../../domain/accounts.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
-import { confirmPassword } from '../auth/passwords.js';
+import { confirmIdentity } from '../auth/reauthentication.js';
 import { runInTransaction } from '../database/database.js';
 import { updateRow } from '../database/rows.js';
 import { lockTeam, lockTeamAsOwner } from '../team/teamLock.js';
@@ -66,8 +66,8 @@ export const startDeletion = async (context, scope) => {
 
 /** Without `scope`, an owner deletes the company and a member their own account. */
 export const requestDeletion = async (context, input) => {
-  const { password, scope } = validateInput(deletionRequestSchema, input);
-  await confirmPassword(context, password);
+  const { scope, ...identity } = validateInput(deletionRequestSchema, input);
+  await confirmIdentity(context, identity);
   return startDeletion(
     context,
     scope ?? (isOwner(context.user) ? 'company' : 'account'),

@@ -18,7 +18,7 @@ const QUERY_DEFAULTS = {
 };
 
 export const openAccount = async ({ device, credentials, onUnauthorized }) => {
-  const { token, userId, companyId } = credentials;
+  const { token, sessionId, userId, companyId } = credentials;
   const api = createApiClient({ ...device, token, onUnauthorized });
   const storage = createAccountStorage(device.storage, userId);
   const queryClient = new QueryClient({
@@ -73,6 +73,7 @@ export const openAccount = async ({ device, credentials, onUnauthorized }) => {
   let stopSyncTriggers;
 
   return {
+    sessionId,
     userId,
     companyId,
     api,

@@ -19,17 +19,17 @@ export const endOtherSessions = api => api.delete('/account/sessions');
 
 export const fetchTwoStepStatus = api => api.get('/account/two-step');
 
-export const startTwoStepSetup = (api, password) =>
-  api.post('/account/two-step/setup', { password });
+export const startTwoStepSetup = (api, identity) =>
+  api.post('/account/two-step/setup', identity);
 
 export const enableTwoStep = (api, code) =>
   api.post('/account/two-step/enable', { code });
 
-export const disableTwoStep = (api, password) =>
-  api.post('/account/two-step/disable', { password });
+export const disableTwoStep = (api, identity) =>
+  api.post('/account/two-step/disable', identity);
 
-export const regenerateRecoveryCodes = (api, password) =>
-  api.post('/account/two-step/recovery-codes', { password });
+export const regenerateRecoveryCodes = (api, identity) =>
+  api.post('/account/two-step/recovery-codes', identity);
 
 export const requestDeletion = (api, fields) =>
   api.post('/deletion-request', fields);

@@ -1,9 +1,12 @@
-// Calls that need no sign-in. signIn and signUp resolve to `{ token, user, company }`.
+// Calls that need no sign-in. signIn and signUp resolve to `{ token, sessionId, user, company }`.
 export const signIn = (api, credentials) =>
   api.post('/auth/sign-in', credentials);
 
 export const signUp = (api, registration) =>
   api.post('/auth/sign-up', registration);
+
+export const endSignedOutSession = (api, sessionId) =>
+  api.post('/auth/end-session', { sessionId });
 
 export const fetchInvite = (api, inviteToken) =>
   api.get(`/auth/invites/${encodeURIComponent(inviteToken)}`);

@@ -5,6 +5,7 @@ import { openAccount } from './account';
 import { createAccountStorage } from './accountStorage';
 import { createApiClient } from './apiClient';
 import { feedbackStore } from './feedback';
+import { createPendingSignOuts } from './pendingSignOuts';
 import { removePersistedRecords } from './sync/recordPersistence';
 import { startSyncTriggers } from './sync/syncTriggers';
 
@@ -27,6 +28,14 @@ export const createSession = device => {
       createAccountStorage(device.storage, userId).clear(),
       device.photoFiles.removeAll(userId),
     ]);
+
+  const publicApi = createApiClient({
+    ...device,
+    // A device whose token expired before the account was closed learns of it only at sign-in.
+    onUnauthorized: ({ code, body }) =>
+      code === 'account_closed' && eraseUserData(body.userId),
+  });
+  const pendingSignOuts = createPendingSignOuts(device, publicApi);
 
   const stopAccount = account => {
     store.setState({ status: 'loading', account: null, hasSignedOut: true });
@@ -58,10 +67,10 @@ export const createSession = device => {
     }
   };
 
-  const activateAccount = async (token, { user, company }) => {
+  const activateAccount = async (token, { sessionId, user, company }) => {
     const account = await openAccount({
       device,
-      credentials: { token, userId: user.id, companyId: company.id },
+      credentials: { token, sessionId, userId: user.id, companyId: company.id },
       onUnauthorized: error =>
         closeAccount(account, {
           shouldKeepUnsentWork: error.code !== 'account_closed',
@@ -103,14 +112,10 @@ export const createSession = device => {
   return {
     store,
     /** For calls that need no sign-in. */
-    publicApi: createApiClient({
-      ...device,
-      // A device whose token expired before the account was closed learns of it only at sign-in.
-      onUnauthorized: ({ code, body }) =>
-        code === 'account_closed' && eraseUserData(body.userId),
-    }),
+    publicApi,
 
     restore: async () => {
+      pendingSignOuts.flush();
       await restoreSession();
       if (store.getState().status === 'signedOut') {
         await device.tokenStore.clearToken();
@@ -118,23 +123,23 @@ export const createSession = device => {
     },
 
     /** Takes the response of a sign-in or sign-up call. */
-    begin: async ({ token, user, company }) => {
+    begin: async ({ token, sessionId, user, company }) => {
+      pendingSignOuts.flush();
       // Removed first, so that a crash cannot pair the new token with the previous account.
       await device.storage.removeItem(ACTIVE_ACCOUNT_KEY);
       await device.tokenStore.saveToken(token);
       await device.storage.setItem(
         ACTIVE_ACCOUNT_KEY,
-        JSON.stringify({ user, company }),
+        JSON.stringify({ sessionId, user, company }),
       );
       tabChannel?.postMessage(null);
-      await activateAccount(token, { user, company });
+      await activateAccount(token, { sessionId, user, company });
     },
 
     signOut: async ({ shouldKeepUnsentWork = false } = {}) => {
       const { account } = store.getState();
-      // Signing out works offline: the token is erased here and expires on the server.
-      account.api.post('/auth/sign-out').catch(() => {});
       await closeAccount(account, { shouldKeepUnsentWork });
+      await pendingSignOuts.add(account.sessionId);
     },
   };
 };

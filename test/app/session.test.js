@@ -75,3 +75,12 @@ test('unsent work that outlived its token is erased when sign-in finds the accou
   await advanceTime(0);
   expect(await app.device.storage.getAllKeys()).toEqual([]);
 });
+
+test('a sign-out with no signal ends the token at the next start', async () => {
+  app.setFaults({ isUnreachable: true });
+  await app.session.signOut();
+  await advanceTime();
+  app.setFaults({ isUnreachable: false });
+  await app.restart();
+  await expect(app.owner.api.get('/leads')).rejects.toThrow(/401/);
+});

@@ -214,3 +214,44 @@ test('replacing the recovery codes is reported by mail', async () => {
   const mail = await server.waitForMail(owner.user.email, /recovery codes/);
   assert.match(mail.text, /no longer work/);
 });
+
+test('a session’s id ends it without its token', async () => {
+  const owner = await createOwner(server);
+  await publicApi.post('/auth/end-session', { sessionId: owner.sessionId });
+  assert.equal(await getTokenState(owner), 'signed_out');
+});
+
+test('with two-step sign-in on, 11 minutes after signing in', async testContext => {
+  const owner = await createOwner(server);
+  const { generateCode } = await enableTwoStep(server, owner);
+  server.clock.advance(11 * MINUTE_MS);
+  const fields = {
+    password: TEST_PASSWORD,
+    newPassword: NEW_PASSWORD,
+    email: generateEmail(),
+  };
+
+  for (const path of [
+    '/account/password',
+    '/account/email',
+    '/account/two-step/disable',
+    '/account/two-step/recovery-codes',
+    '/deletion-request',
+  ]) {
+    await testContext.test(`${path} asks for the code`, async () => {
+      const { status, body } = await owner.api.request('POST', path, fields);
+      assert.deepEqual(
+        [status, Object.keys(body.fields)],
+        [400, ['twoStepCode']],
+      );
+    });
+  }
+
+  await testContext.test('the code allows the change', async () => {
+    await owner.api.post('/account/two-step/disable', {
+      ...fields,
+      twoStepCode: generateCode(),
+    });
+    assert.equal(await getSignInStatus(owner), 200);
+  });
+});

@@ -46,6 +46,7 @@ test('only the expected routes are public', () => {
       .map(route => route.path)
       .sort(),
     [
+      '/auth/end-session',
       '/auth/invites/:token',
       '/auth/password-reset',
       '/auth/password-reset/confirm',

@@ -1,5 +1,5 @@
-// Whether two-step sign-in is on, and the password that any change to it needs.
-import { passwordSchema } from '../../../domain/accounts';
+// Whether two-step sign-in is on, and the proof of identity that any change to it needs.
+import { identitySchema } from '../../../domain/accounts';
 import { useForm } from '../../hooks/useForm';
 import {
   disableTwoStep,
@@ -12,17 +12,17 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
 import FormScreen from '../forms/FormScreen';
-import PasswordField from '../forms/PasswordField';
+import IdentityFields, { BLANK_IDENTITY } from './IdentityFields';
 
 const TwoStepStatusForm = ({
   status: { isEnabled, recoveryCodeCount },
   onRequest,
 }) => {
   const form = useForm({
-    schema: passwordSchema,
-    initialValues: { password: '' },
-    onSubmit: ({ password }, serviceFunction) =>
-      onRequest(serviceFunction, password),
+    schema: identitySchema,
+    initialValues: BLANK_IDENTITY,
+    onSubmit: (identity, serviceFunction) =>
+      onRequest(serviceFunction, identity),
   });
   const renderButton = (label, variant, serviceFunction) => (
     <Button
@@ -64,11 +64,7 @@ const TwoStepStatusForm = ({
             ? `Signing in needs a code from your authenticator app. You have ${formatCount(recoveryCodeCount, 'recovery code')} left.`
             : 'Ask for a code from an authenticator app at each sign-in, so a stolen password isn’t enough to get in.'}
         </Text>
-        <PasswordField
-          name="password"
-          label="Password"
-          hint="To confirm it’s you."
-        />
+        <IdentityFields />
       </Card>
     </FormScreen>
   );

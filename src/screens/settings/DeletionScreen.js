@@ -5,9 +5,11 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
 import FormScreen from '../../components/forms/FormScreen';
-import PasswordField from '../../components/forms/PasswordField';
 import SegmentedField from '../../components/forms/SegmentedField';
 import DeletionEffectsCard from '../../components/settings/DeletionEffectsCard';
+import IdentityFields, {
+  BLANK_IDENTITY,
+} from '../../components/settings/IdentityFields';
 import { useCompany, useCurrentUser, useIsOwner } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useActiveUsers } from '../../hooks/useRecords';
@@ -36,7 +38,10 @@ const DeletionScreen = ({ navigation }) => {
 
   const form = useForm({
     schema: deletionRequestSchema,
-    initialValues: { password: '', scope: isOnlyOwner ? 'company' : 'account' },
+    initialValues: {
+      ...BLANK_IDENTITY,
+      scope: isOnlyOwner ? 'company' : 'account',
+    },
     onSubmit: async fields => {
       const isConfirmed = await confirmAction({
         title: `Delete ${fields.scope === 'company' ? company.name : 'your account'}?`,
@@ -85,11 +90,7 @@ const DeletionScreen = ({ navigation }) => {
         </Notice>
       )}
       <Card>
-        <PasswordField
-          name="password"
-          label="Password"
-          hint="To confirm it’s you."
-        />
+        <IdentityFields />
       </Card>
     </FormScreen>
   );

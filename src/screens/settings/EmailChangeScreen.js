@@ -1,4 +1,7 @@
 // Changes the sign-in e-mail: first the new address and the password, then the code sent to that address.
+import IdentityFields, {
+  BLANK_IDENTITY,
+} from '../../components/settings/IdentityFields';
 import { useState } from 'react';
 import {
   emailChangeSchema,
@@ -10,7 +13,6 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Text from '../../components/common/Text';
 import FormScreen from '../../components/forms/FormScreen';
-import PasswordField from '../../components/forms/PasswordField';
 import TextField from '../../components/forms/TextField';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
@@ -28,7 +30,7 @@ const EmailChangeScreen = ({ navigation }) => {
 
   const sendCode = async fields => {
     await callOnline(requestEmailChange, fields);
-    form.resetForm({ values: { ...fields, code: '' } });
+    form.resetForm({ values: { ...fields, twoStepCode: '', code: '' } });
     setCodeRecipient(fields.email);
   };
   const submitCode = async ({ code }) => {
@@ -38,7 +40,7 @@ const EmailChangeScreen = ({ navigation }) => {
   };
   const form = useForm({
     schema: codeRecipient ? mailedCodeSchema : emailChangeSchema,
-    initialValues: { email: '', password: '', code: '' },
+    initialValues: { email: '', ...BLANK_IDENTITY, code: '' },
     onSubmit: codeRecipient ? submitCode : sendCode,
   });
 
@@ -70,7 +72,7 @@ const EmailChangeScreen = ({ navigation }) => {
             kind="email"
             hint="We’ll send a code there to confirm it."
           />
-          <PasswordField name="password" label="Password" />
+          <IdentityFields />
         </Card>
       )}
     </FormScreen>

@@ -4,7 +4,9 @@ import NewPasswordField from '../../components/auth/NewPasswordField';
 import Card from '../../components/common/Card';
 import Notice from '../../components/common/Notice';
 import FormScreen from '../../components/forms/FormScreen';
-import PasswordField from '../../components/forms/PasswordField';
+import IdentityFields, {
+  BLANK_IDENTITY,
+} from '../../components/settings/IdentityFields';
 import { useForm } from '../../hooks/useForm';
 import { useOnlineCall } from '../../hooks/useWrites';
 import { changePassword } from '../../services/accountService';
@@ -14,7 +16,7 @@ const PasswordChangeScreen = ({ navigation }) => {
   const callOnline = useOnlineCall();
   const form = useForm({
     schema: passwordChangeSchema,
-    initialValues: { password: '', newPassword: '' },
+    initialValues: { ...BLANK_IDENTITY, newPassword: '' },
     onSubmit: async fields => {
       await callOnline(changePassword, fields);
       showToast('Password changed');
@@ -28,7 +30,7 @@ const PasswordChangeScreen = ({ navigation }) => {
       submitLabel="Change password"
     >
       <Card>
-        <PasswordField name="password" label="Current password" />
+        <IdentityFields passwordLabel="Current password" />
         <NewPasswordField />
       </Card>
       <Notice message="Your other devices will be signed out." />

@@ -44,7 +44,9 @@ export const assertAccountOpen = account => {
 const startSession = (state, account) => {
   const token = randomUUID();
   state.accountsByToken.set(token, account);
-  return { token, user: account.user, company: account.company };
+  const sessionId = randomUUID();
+  state.tokensBySessionId.set(sessionId, token);
+  return { token, sessionId, user: account.user, company: account.company };
 };
 
 export const publicRoutes = {
@@ -85,6 +87,11 @@ export const publicRoutes = {
     }
     assertAccountOpen(account);
     return startSession(state, account);
+  },
+
+  'POST /auth/end-session': ({ state, body }) => {
+    state.accountsByToken.delete(state.tokensBySessionId.get(body.sessionId));
+    return {};
   },
 
   'POST /intake': ({ state, headers, body, now }) => {

@@ -112,6 +112,7 @@ export const createMemoryServer = () => {
   const state = {
     accounts: [],
     accountsByToken: new Map(),
+    tokensBySessionId: new Map(),
     resultsByKey: new Map(),
   };
   const faults = {
