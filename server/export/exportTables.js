@@ -1,5 +1,6 @@
 // A company's tables as CSV. Rows are read in batches, so a slow download holds no connection.
 import camelCase from 'lodash-es/camelCase.js';
+import without from 'lodash-es/without.js';
 import sql, { join } from 'sql-template-tag';
 import { formatPhone } from '../../domain/phones.js';
 import {
@@ -24,6 +25,7 @@ const INTERNAL_TABLES = [
   'intake_contacts',
   'mailed_codes',
   'notifications',
+  'open_lead_counts',
   'outgoing_mails',
   'record_changes',
   'recovery_codes',
@@ -57,7 +59,12 @@ const formatCell = (fieldName, value) => {
 };
 
 const selectBatch = ({ db, company }, table, previousKey) => {
-  const keyColumns = table.keyColumns.map(quoteIdentifier);
+  // In a row comparison, company_id would make PostgreSQL start each batch at the company's first row.
+  const keyColumns = (
+    table.keyColumns.length > 1
+      ? without(table.keyColumns, 'company_id')
+      : table.keyColumns
+  ).map(quoteIdentifier);
   return db.queryRows(sql`
     SELECT ${join(table.columns.map(quoteIdentifier))},
       ARRAY[${join(keyColumns.map(column => sql`${column}::text`))}] AS export_key

@@ -16,14 +16,12 @@ import {
   LEAD_SORT_KEYS,
   LEAD_SOURCE_LABELS,
   LEAD_STATUSES,
-  OPEN_LEAD_STATUSES,
   resolveStatusFilter,
   UNASSIGNED,
 } from '../../domain/leads.js';
 import { buildSearchText } from '../../domain/search.js';
 import { validateInput } from '../../domain/validation.js';
 import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
-import { whereVisible } from '../access/records.js';
 import { queueRows, updateRow } from '../database/rows.js';
 import leadCollection from './leadCollection.js';
 
@@ -94,8 +92,3 @@ export const listLeads = (context, query) => {
       !isOwner(context.user) && !(q || assigneeId || customerId || unread),
   });
 };
-
-export const countOpenLeads = context =>
-  context.db.queryRow(sql`
-    SELECT count(*)::integer AS open_count FROM leads t
-    WHERE ${whereVisible(context, leadCollection)} AND t.status = ANY(${OPEN_LEAD_STATUSES})`);

@@ -5,8 +5,9 @@ import { recordLeadCall } from './calls.js';
 import { assignLeads } from './leadAssignment.js';
 import leadCollection from './leadCollection.js';
 import { createLead, updateLead } from './leadEdits.js';
-import { countOpenLeads, listLeads } from './leadQueries.js';
+import { listLeads } from './leadQueries.js';
 import { markLeadRead, setLeadStatus } from './leadStatus.js';
+import { countOpenLeads } from './openLeadCounts.js';
 
 const getLead = (context, { params }) =>
   getRecord(context, leadCollection, params.id);

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { AGE_PENALTY_DELAY_MS, scoreLead } from '../../domain/leadScore.js';
 import { addMilliseconds } from '../../domain/time.js';
 import { runInTransaction } from '../database/database.js';
+import { mergeOpenLeadCounts } from './openLeadCounts.js';
 
 const BATCH_SIZE = 1000;
 
@@ -32,4 +33,5 @@ const applyAgePenalties = async context => {
 
 export default {
   applyAgePenalties: { cron: '* * * * *', run: applyAgePenalties },
+  mergeOpenLeadCounts: { cron: '* * * * *', run: mergeOpenLeadCounts },
 };

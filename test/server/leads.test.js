@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import fc from 'fast-check';
 import map from 'lodash-es/map.js';
 import times from 'lodash-es/times.js';
+import sql from 'sql-template-tag';
 import { createLeadPredicate } from '../../domain/leads.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
@@ -75,6 +77,56 @@ test('the open count leaves out lost leads and a colleague’s', async () => {
   await createLead(owner, { assigneeId: owner.user.id });
   await postStatus(owner, (await createLead(owner)).id, LOST);
   assert.deepEqual(await member.api.get('/leads/count'), { openCount: 1 });
+});
+
+test('the open count equals the open list after concurrent changes and merges', async () => {
+  const { owner, member } = await createTeam();
+  const leads = await Promise.all(times(3, () => createLead(owner)));
+  const operations = [
+    () => createLead(owner),
+    ...times(2, () => () => server.worker.runTask('mergeOpenLeadCounts')),
+    ...leads.flatMap(({ id }) => [
+      () => postStatus(owner, id, LOST),
+      () => postStatus(owner, id, { status: 'contacted' }),
+      ...[member.user.id, owner.user.id, null].map(
+        assigneeId => () => owner.api.patch(`/leads/${id}`, { assigneeId }),
+      ),
+    ]),
+  ];
+  const steps = fc.sample(fc.shuffledSubarray(operations, { maxLength: 6 }), {
+    seed: 1,
+    numRuns: 12,
+    unbiased: true,
+  });
+  for (const step of steps) {
+    await Promise.all(step.map(runOperation => runOperation()));
+    for (const { api } of [owner, member]) {
+      assert.equal(
+        (await api.get('/leads/count')).openCount,
+        (await api.get('/leads')).items.length,
+      );
+    }
+  }
+});
+
+test('a deleted lead leaves the open count', async () => {
+  const owner = await createOwner(server);
+  const [lead] = await Promise.all(times(2, () => createLead(owner)));
+  await server.db.execute(sql`DELETE FROM leads WHERE id = ${lead.id}`);
+  assert.deepEqual(await owner.api.get('/leads/count'), { openCount: 1 });
+});
+
+test('merging leaves one count row for an assignee', async () => {
+  const owner = await createOwner(server);
+  await createLead(owner);
+  await createLead(owner);
+  await server.worker.runTask('mergeOpenLeadCounts');
+  assert.deepEqual(
+    await server.db.queryRows(
+      sql`SELECT lead_count FROM open_lead_counts WHERE company_id = ${owner.company.id}`,
+    ),
+    [{ leadCount: 2 }],
+  );
 });
 
 test('the age penalty reaches an untouched lead after seven days', async () => {
