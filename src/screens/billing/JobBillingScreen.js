@@ -42,7 +42,7 @@ const JobBillingScreen = ({ job, navigation }) => {
       <Card>
         <BalanceSummary job={job} />
       </Card>
-      {job.heldEntries.map(entry => (
+      {job.heldEntries?.map(entry => (
         <HeldEntryNotice key={entry.id} job={job} entry={entry} />
       ))}
       <InvoicesCard job={job} />

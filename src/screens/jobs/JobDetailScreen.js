@@ -40,7 +40,7 @@ const JobDetailScreen = ({ job }) => {
         !isJobSettled(job) && !awaitsOwner && <JobNextStepButton job={job} />
       }
     >
-      {job.heldEntries.map(entry => (
+      {job.heldEntries?.map(entry => (
         <HeldEntryNotice key={entry.id} job={job} entry={entry} />
       ))}
       <JobSummaryCard job={job} />
