@@ -8,12 +8,16 @@ import { validateInput } from '../../domain/validation.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { listOwnerIds } from '../team/userQueries.js';
 
+const APP_PATH_PATTERN = /^(\/[\w-]+)+$/;
+
 const refusalSchema = object({
   description: textField('Description', { required: true, maxLength: 1000 }),
   path: textField('Path', {
     maxLength: 200,
     defaultValue: '/notifications',
-  }).matches(/^(\/[\w-]+)+$/, 'Path must be a link in the app.'),
+  }).test('isAppPath', 'Path must be a link in the app.', path =>
+    APP_PATH_PATTERN.test(path),
+  ),
 });
 
 /** The write is about to disappear from its sender's device, along with the record. */
