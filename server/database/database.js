@@ -1,6 +1,7 @@
 // Query and transaction helpers over a pg pool. Queries are `sql` templates; row keys are camelCase.
 import camelCase from 'lodash-es/camelCase.js';
 import memoize from 'lodash-es/memoize.js';
+import { createGroupCommit } from './groupCommit.js';
 import { apiTypeParsers } from './pool.js';
 import { createTransactionClient } from './transactionClient.js';
 
@@ -46,33 +47,34 @@ const createExecutor = client => {
 
 /** `onCommit` receives the id of each committed transaction that wrote a row. */
 export const createDatabase = (pool, { onCommit } = {}) => {
+  const commitInserts = createGroupCommit(pool);
+
   const runWithClient = async (beginStatement, callback) => {
-    const client = await pool.connect();
-    const transactionClient = createTransactionClient(client, beginStatement);
-    let connectionError;
+    const transactionClient = createTransactionClient(
+      { pool, commitInserts },
+      beginStatement,
+    );
+    const commitCallbacks = [];
+    const transaction = {
+      queueInsert: transactionClient.queueInsert,
+      runTransaction: nestedCallback => nestedCallback(transaction),
+      runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
+      ...createExecutor(transactionClient),
+    };
+    let result;
+    let transactionId;
     try {
-      const commitCallbacks = [];
-      const transaction = {
-        queueInsert: transactionClient.queueInsert,
-        runTransaction: nestedCallback => nestedCallback(transaction),
-        runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
-        ...createExecutor(transactionClient),
-      };
-      const result = await callback(transaction);
-      const transactionId = await transactionClient.commit();
-      if (transactionId) {
-        onCommit?.(transactionId);
-      }
-      commitCallbacks.forEach(commitCallback => commitCallback());
-      return result;
+      result = await callback(transaction);
+      transactionId = await transactionClient.commit();
     } catch (error) {
-      await transactionClient.rollBack().catch(rollbackError => {
-        connectionError = rollbackError;
-      });
+      await transactionClient.rollBack();
       throw error;
-    } finally {
-      client.release(connectionError);
     }
+    if (transactionId) {
+      onCommit?.(transactionId);
+    }
+    commitCallbacks.forEach(commitCallback => commitCallback());
+    return result;
   };
 
   const runWithRetries = async (callback, attempt) => {

@@ -1,9 +1,10 @@
 // INSERT and UPDATE from camelCase objects. Values travel as one JSON parameter and are cast by
 // column type, so arrays and jsonb need no special handling. Keys must never come from a client.
+import groupBy from 'lodash-es/groupBy.js';
 import memoize from 'lodash-es/memoize.js';
 import snakeCase from 'lodash-es/snakeCase.js';
 import pg from 'pg';
-import sql, { raw } from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
 import { listTableColumns, prepareStatement } from './preparedStatements.js';
 
 const toSnakeCase = memoize(snakeCase);
@@ -32,11 +33,25 @@ const listColumns = row =>
       .join(', '),
   );
 
-export const buildInsert = (table, rows) => {
+const buildInsert = (table, rows) => {
   const columns = listColumns(rows[0]);
   return sql`
     INSERT INTO ${raw(table)} (${columns})
     SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(rows.map(toColumnValues))})`;
+};
+
+/** Returns one statement that runs `inserts`, which are `[{ table, rows }]`, and selects the transaction's `id`. */
+export const combineInserts = inserts => {
+  const statements = Object.entries(groupBy(inserts, 'table')).map(
+    ([table, tableInserts]) => {
+      const rows = tableInserts.flatMap(insert => insert.rows);
+      return sql`${raw(`new_${table}`)} AS (${buildInsert(table, rows)})`;
+    },
+  );
+  // The SELECT runs before the inserts, so it has to assign the id.
+  return prepareStatement(
+    sql`WITH ${join(statements)} SELECT pg_current_xact_id() AS id`,
+  );
 };
 
 /** Resolves to the inserted row. */

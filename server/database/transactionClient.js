@@ -1,27 +1,21 @@
-// One transaction on a pooled client, in as few round trips as possible. BEGIN and queued inserts are
-// sent with the next statement, and the error of the first one that fails is thrown in its place.
-import sql, { join, raw } from 'sql-template-tag';
+// One transaction, in as few round trips as possible. It takes a connection for its first statement. BEGIN and
+// queued inserts are sent with the next statement, and the error of the first one that fails is thrown in its place.
+import sql from 'sql-template-tag';
 import { prepareStatement } from './preparedStatements.js';
-import { buildInsert } from './rows.js';
+import { combineInserts } from './rows.js';
 
 const SELECT_TRANSACTION_ID = prepareStatement(
   sql`SELECT pg_current_xact_id_if_assigned() AS id`,
 );
 
-// The SELECT runs before the inserts, so it has to assign the id.
-const combineInserts = rowsByTable => {
-  const inserts = [...rowsByTable].map(
-    ([table, rows]) =>
-      sql`${raw(`new_${table}`)} AS (${buildInsert(table, rows)})`,
-  );
-  return prepareStatement(
-    sql`WITH ${join(inserts)} SELECT pg_current_xact_id() AS id`,
-  );
-};
-
-export const createTransactionClient = (client, beginStatement) => {
-  const queuedRowsByTable = new Map();
-  let hasBegun = false;
+/** `commitInserts` comes from createGroupCommit. End the transaction with `commit`, or `rollBack` after any error. */
+export const createTransactionClient = (
+  { pool, commitInserts },
+  beginStatement,
+) => {
+  const queuedInserts = [];
+  let clientPromise;
+  let hasEnded = false;
   let firstError;
 
   // Later statements fail only because the transaction is aborted, which would hide a deadlock from its retry.
@@ -32,13 +26,16 @@ export const createTransactionClient = (client, beginStatement) => {
 
   /** Resolves to the results of `statements`. */
   const sendStatements = async statements => {
+    if (hasEnded) {
+      throw new Error('The transaction has already ended');
+    }
     const batch = [
-      !hasBegun && beginStatement,
-      queuedRowsByTable.size > 0 && combineInserts(queuedRowsByTable),
+      !clientPromise && beginStatement,
+      queuedInserts.length > 0 && combineInserts(queuedInserts.splice(0)),
       ...statements,
     ].filter(Boolean);
-    hasBegun = true;
-    queuedRowsByTable.clear();
+    clientPromise ??= pool.connect();
+    const client = await clientPromise;
     const results = await Promise.all(
       batch.map(statement => client.query(statement).catch(throwFirstError)),
     );
@@ -49,24 +46,31 @@ export const createTransactionClient = (client, beginStatement) => {
     query: async statement => (await sendStatements([statement]))[0],
 
     queueInsert: (table, rows) => {
-      const queuedRows = queuedRowsByTable.get(table) ?? [];
-      queuedRowsByTable.set(table, queuedRows.concat(rows));
+      queuedInserts.push({ table, rows });
     },
 
     /** Resolves to the transaction's id, or to null when it wrote nothing. */
     commit: async () => {
-      // A single statement is a transaction without BEGIN and COMMIT.
-      const isSingleStatement = !hasBegun && queuedRowsByTable.size > 0;
-      const [{ rows }] = isSingleStatement
-        ? [await client.query(combineInserts(queuedRowsByTable))]
-        : await sendStatements([SELECT_TRANSACTION_ID, 'COMMIT']);
+      if (!clientPromise) {
+        hasEnded = true;
+        return queuedInserts.length > 0 ? commitInserts(queuedInserts) : null;
+      }
+      const [{ rows }] = await sendStatements([
+        SELECT_TRANSACTION_ID,
+        'COMMIT',
+      ]);
+      hasEnded = true;
+      (await clientPromise).release();
       return rows[0].id;
     },
 
     rollBack: async () => {
-      if (hasBegun) {
-        await client.query('ROLLBACK');
-      }
+      hasEnded = true;
+      const client = await clientPromise?.catch(() => null);
+      await client?.query('ROLLBACK').then(
+        () => client.release(),
+        connectionError => client.release(connectionError),
+      );
     },
   };
 };

@@ -1,6 +1,8 @@
 // Adapts logic functions, which take a context, to Fastify handlers.
+import { findRecord } from '../access/records.js';
 import { createContext } from '../context.js';
 import { runInTransaction } from '../database/database.js';
+import { isConnectionError } from './connectionErrors.js';
 import { runIdempotently } from './idempotency.js';
 import { JsonText } from './jsonText.js';
 
@@ -40,6 +42,29 @@ export const handleWrite =
 
 export const handleCreate = handler =>
   handleWrite(handler, { statusCode: 201 });
+
+/**
+ * Like handleCreate around createRecordOnce, but spares a new record the look-up's round trip: a replay of
+ * `body.id` fails, on the primary key at the latest, and is rolled back. Only then is the record looked up.
+ */
+export const handleOptimisticCreate = (collection, handler) => {
+  const createRecord = handleCreate(handler);
+  return (request, reply) =>
+    createRecord(request, reply).catch(async error => {
+      const existingRecord =
+        !isConnectionError(error) &&
+        (await findRecord(
+          createRequestContext(request),
+          collection,
+          request.body.id,
+        ));
+      if (!existingRecord) {
+        throw error;
+      }
+      reply.code(201);
+      return existingRecord;
+    });
+};
 
 // Route options. A route with neither requires a signed-in user.
 export const PUBLIC = { config: { access: 'public' } };

@@ -6,7 +6,8 @@ import {
   validateInput,
   validatePatch,
 } from '../../domain/validation.js';
-import { createRecordOnce, getRecord, lockRecord } from '../access/records.js';
+import { resolveEntryId } from '../access/entries.js';
+import { getRecord, lockRecord } from '../access/records.js';
 import { recordActivity } from '../activity/activity.js';
 import {
   correctCustomerOfLead,
@@ -18,29 +19,30 @@ import leadCollection from './leadCollection.js';
 import { insertLead } from './leadQueries.js';
 import { setLeadStatus } from './leadStatus.js';
 
-export const createLead = (context, input) =>
-  createRecordOnce(context, leadCollection, input, async id => {
-    const fields = validateInput(leadSchema, input);
-    const assignee = await getAssignee(context, fields.assigneeId);
-    if (fields.customerId) {
-      await getRecord(context, customerCollection, fields.customerId);
-    }
-    const lead = await insertLead(context, {
-      id,
-      readAt: context.now,
-      ...fields,
-    });
-    await recordActivity(context, {
-      entityType: 'lead',
-      entityId: id,
-      kind: 'created',
-      summary: 'Lead added',
-    });
-    if (assignee && assignee.id !== context.user.id) {
-      await announceAssignment(context, [lead], assignee);
-    }
-    return lead;
+/** Fails when `input.id` is a replay. */
+export const createLead = async (context, input) => {
+  const id = resolveEntryId(input);
+  const fields = validateInput(leadSchema, input);
+  const assignee = await getAssignee(context, fields.assigneeId);
+  if (fields.customerId) {
+    await getRecord(context, customerCollection, fields.customerId);
+  }
+  const lead = await insertLead(context, {
+    id,
+    readAt: context.now,
+    ...fields,
   });
+  await recordActivity(context, {
+    entityType: 'lead',
+    entityId: id,
+    kind: 'created',
+    summary: 'Lead added',
+  });
+  if (assignee && assignee.id !== context.user.id) {
+    await announceAssignment(context, [lead], assignee);
+  }
+  return lead;
+};
 
 const recordCustomerLink = async (context, lead, customerId) => {
   const job = await context.db.queryRow(

@@ -1,6 +1,10 @@
 import { getRecord } from '../access/records.js';
 import { listActivity } from '../activity/activity.js';
-import { handleCreate, handleRead, handleWrite } from '../http/handlers.js';
+import {
+  handleOptimisticCreate,
+  handleRead,
+  handleWrite,
+} from '../http/handlers.js';
 import { recordLeadCall } from './calls.js';
 import { assignLeads } from './leadAssignment.js';
 import leadCollection from './leadCollection.js';
@@ -24,7 +28,9 @@ export default async api => {
   );
   api.post(
     '/leads',
-    handleCreate((context, { body }) => createLead(context, body)),
+    handleOptimisticCreate(leadCollection, (context, { body }) =>
+      createLead(context, body),
+    ),
   );
   api.get('/leads/count', handleRead(countOpenLeads));
   api.post(

@@ -4,7 +4,9 @@ import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { queueRows } from '../../server/database/rows.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
+const ADMIN_SHUTDOWN = '57P01';
 const CHECK_VIOLATION = '23514';
 
 const server = await startTestServer();
@@ -89,4 +91,71 @@ test('statements that are sent together all fail with the error that aborted the
     throw secondResult.reason;
   });
   await assert.rejects(transaction, { code: CHECK_VIOLATION });
+});
+
+test('transactions of queued rows that end together share a commit', async () => {
+  const accountId = randomUUID();
+  await Promise.all(
+    [1, 2].map(amount =>
+      queueRows(server.db, 'debits', [{ accountId, amount }]),
+    ),
+  );
+  assert.deepEqual(
+    await server.db.queryRows(
+      sql`SELECT count(*)::integer AS row_count FROM debits WHERE account_id = ${accountId} GROUP BY xmin`,
+    ),
+    [{ rowCount: 2 }],
+  );
+});
+
+test('a transaction that fails in a shared commit does not fail the others', async () => {
+  const accountId = randomUUID();
+  const results = await Promise.allSettled(
+    [[1], [2, -1], [3]].map(amounts =>
+      queueRows(
+        server.db,
+        'debits',
+        amounts.map(amount => ({ accountId, amount })),
+      ),
+    ),
+  );
+  assert.deepEqual(
+    results.map(result => result.reason?.code),
+    [undefined, CHECK_VIOLATION, undefined],
+  );
+  assert.deepEqual((await listDebits(server.db, accountId)).sort(), [1, 3]);
+});
+
+test('transactions that end together keep their own columns', async () => {
+  const accountId = randomUUID();
+  await Promise.all(
+    [{ accountId }, { accountId, amount: 1 }].map(row =>
+      queueRows(server.db, 'debits', [row]),
+    ),
+  );
+  assert.deepEqual((await listDebits(server.db, accountId)).sort(), [1, null]);
+});
+
+test('a shared commit that loses its connection is not sent again', async () => {
+  const results = await server.db.runTransaction(async db => {
+    await db.execute(sql`LOCK TABLE debits`);
+    const commits = Promise.allSettled(
+      [1, 2].map(amount => queueRows(server.db, 'debits', [{ amount }])),
+    );
+    await waitUntil(() =>
+      server.db.queryRow(sql`
+        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'`),
+    );
+    return commits;
+  });
+  assert.deepEqual(
+    results.map(result => result.reason.code),
+    [ADMIN_SHUTDOWN, ADMIN_SHUTDOWN],
+  );
+});
+
+test('a transaction that has ended refuses a statement', async () => {
+  const db = await server.db.runTransaction(transaction => transaction);
+  await assert.rejects(db.execute(sql`SELECT 1`), /already ended/);
 });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createOwner } from '../support/accounts.js';
+import { createMember, createOwner } from '../support/accounts.js';
 import { createAppointment } from '../support/appointments.js';
-import { createLead } from '../support/leads.js';
+import { createLead, listLeadActivity } from '../support/leads.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -27,6 +27,24 @@ test('concurrent requests with one id create one record', async () => {
   const id = randomUUID();
   const responses = await runConcurrently(() => createLead(owner, { id }));
   assert.deepEqual((await owner.api.get('/leads')).items, [responses[5]]);
+});
+
+test('a replayed id returns the lead as it is now, with no second timeline entry', async () => {
+  const owner = await createOwner(server);
+  const { id } = await createLead(owner);
+  const editedLead = await owner.api.patch(`/leads/${id}`, { notes: 'Dog' });
+  const activity = await listLeadActivity(owner, editedLead);
+  assert.deepEqual(await createLead(owner, { id }), editedLead);
+  assert.deepEqual(await listLeadActivity(owner, editedLead), activity);
+});
+
+test('the id of a colleague’s lead does not return that lead', async () => {
+  const owner = await createOwner(server);
+  const { id } = await createLead(owner, { assigneeId: owner.user.id });
+  await assert.rejects(
+    createLead(await createMember(server, owner), { id }),
+    /409.*already_exists/,
+  );
 });
 
 test('a replayed edit does not undo a later edit', async () => {
