@@ -1,8 +1,11 @@
 // One text normalization for the server's search index and the device's offline search.
 import deburr from 'lodash-es/deburr.js';
 import memoize from 'lodash-es/memoize.js';
+import { truncateText } from './truncateText.js';
 
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]*\d[\s().+-]*$/;
+// At 3 bytes each, this fits a PostgreSQL index row. Only decomposed text, such as Hangul, can be longer.
+const MAX_SEARCH_TEXT_LENGTH = 849;
 
 export const normalizeSearchText = text =>
   deburr(text.normalize('NFD'))
@@ -14,7 +17,8 @@ export const normalizeSearchText = text =>
 /** Builds a contact's searchable text. Every word is preceded by a space. */
 export const buildSearchText = ({ name, address, email, phone }) => {
   const phoneDigits = phone?.replace(/^\+1?/, '');
-  return ` ${normalizeSearchText([name, address, email, phoneDigits].filter(Boolean).join(' '))}`;
+  const text = [name, address, email, phoneDigits].filter(Boolean).join(' ');
+  return ` ${truncateText(normalizeSearchText(text), MAX_SEARCH_TEXT_LENGTH)}`;
 };
 
 /** Returns the substrings that a search text must all contain. Terms under 3 characters match word prefixes. */

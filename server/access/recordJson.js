@@ -30,7 +30,8 @@ export const listJsonColumns = async (db, query) =>
 
 const selectListsByCollection = new WeakMap();
 
-const buildFormattedQuery = async (context, collection, selection) => {
+/** Resolves to a query for each record's JSON text. */
+const buildJsonQuery = async (context, collection, selection) => {
   const query = buildRecordQuery(context, collection, selection);
   if (!selectListsByCollection.has(collection)) {
     selectListsByCollection.set(
@@ -38,14 +39,15 @@ const buildFormattedQuery = async (context, collection, selection) => {
       await listJsonColumns(context.db, query),
     );
   }
-  return sql`SELECT ${selectListsByCollection.get(collection)} FROM (${query}) selected`;
+  return sql`
+    SELECT row_to_json(formatted)::text AS json
+    FROM (SELECT ${selectListsByCollection.get(collection)} FROM (${query}) selected) formatted`;
 };
 
 /** Like selectRecords, but resolves to each record's JSON text. */
 export const selectRecordsAsJson = async (context, collection, selection) => {
-  const query = await buildFormattedQuery(context, collection, selection);
   const rows = await context.db.queryRows(
-    sql`SELECT row_to_json(formatted)::text AS json FROM (${query}) formatted`,
+    await buildJsonQuery(context, collection, selection),
   );
   return rows.map(row => row.json);
 };
@@ -59,7 +61,7 @@ export const selectPageAsJson = async (
   collection,
   { where, orderBy, limit, isPrepared },
 ) => {
-  const query = await buildFormattedQuery(context, collection, {
+  const query = await buildJsonQuery(context, collection, {
     where,
     orderBy,
     // A plan for a known limit always looks cheaper, so PostgreSQL would never reuse the generic one.
@@ -67,9 +69,9 @@ export const selectPageAsJson = async (
   });
   // OFFSET 0 stops PostgreSQL from running the query for each use of `items`.
   const statement = sql`
-    SELECT to_json(items[:${limit}])::text AS items_json,
-      CASE WHEN cardinality(items) > ${limit} THEN to_json(items[${limit}]) END AS last_item
-    FROM (SELECT ARRAY(SELECT formatted FROM (${query}) formatted) AS items OFFSET 0) page`;
+    SELECT '[' || array_to_string(items[:${limit}], ',') || ']' AS items_json,
+      CASE WHEN cardinality(items) > ${limit} THEN items[${limit}]::json END AS last_item
+    FROM (SELECT ARRAY(${query}) AS items OFFSET 0) page`;
   return context.db.queryRow(
     isPrepared ? prepareStatement(statement) : statement,
   );

@@ -87,8 +87,8 @@ export const listLeads = (context, query) => {
     conditions: [whereStatusIn(resolveStatusFilter({ status, q })), ...filters],
     // With no row to skip, reading one index in order is the best plan for every company.
     isPrepared: isOwner(context.user) && filters.length === 0,
-    // Skips colleagues' leads in the index, without reading their rows.
+    // Skips colleagues' leads, and those that a search misses, in the index, without reading their rows.
     selectsIdsFirst:
-      !isOwner(context.user) && !(q || assigneeId || customerId || unread),
+      (q || !isOwner(context.user)) && !(assigneeId || customerId || unread),
   });
 };

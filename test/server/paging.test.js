@@ -18,12 +18,12 @@ const leads = await Promise.all(
 );
 const sortedLeads = orderBy(leads, LEAD_SORT_KEYS).reverse();
 
-const listPages = async (account, limit) => {
+const listPages = async (account, limit, q = '') => {
   const pages = [];
   let cursor = '';
   while (cursor !== null) {
     const page = await account.api.get(
-      `/leads?limit=${limit}&cursor=${cursor}`,
+      `/leads?limit=${limit}&q=${q}&cursor=${cursor}`,
     );
     pages.push(page.items);
     cursor = page.nextCursor;
@@ -41,6 +41,10 @@ for (const [role, account] of Object.entries({ owner, member })) {
       );
     });
   }
+
+  test(`the ${role}’s search pages hold every match in order`, async () => {
+    assert.deepEqual(await listPages(account, 3, 'br'), chunk(sortedLeads, 3));
+  });
 }
 
 test('a list with no record has no next page', async () => {

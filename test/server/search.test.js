@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import fc from 'fast-check';
 import mapValues from 'lodash-es/mapValues.js';
+import { TEXT_LIMITS } from '../../domain/leads.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import { issueInvoice, saveClaim } from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
@@ -91,3 +93,23 @@ for (const query of ['munoz', 'INV-0001', 'LO-48213']) {
     assert.deepEqual(await countResults(member, query), NO_RESULTS);
   });
 }
+
+test('a lead whose decomposed text would overflow an index row is saved and found', async () => {
+  const generateHangul = length =>
+    String.fromCodePoint(
+      ...fc.sample(fc.integer({ min: 0xac00, max: 0xd7a3 }), {
+        seed: length,
+        numRuns: length,
+        unbiased: true,
+      }),
+    );
+  const { id, name } = await createLead(owner, {
+    name: generateHangul(TEXT_LIMITS.name),
+    address: generateHangul(TEXT_LIMITS.address),
+  });
+  const { items } = await owner.api.get(`/leads?q=${name.slice(0, 5)}`);
+  assert.deepEqual(
+    items.map(item => item.id),
+    [id],
+  );
+});
