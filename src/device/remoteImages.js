@@ -11,11 +11,13 @@ const getImagePath = url =>
 export const remoteImages = {
   adoptPhoto: ({ url, fileKey }) =>
     moveFile(getPhotoPath(fileKey), getImagePath(url)),
-  loadSource: async download => {
+  findSource: async url => {
+    const path = getImagePath(url);
+    return (await FileSystem.exists(path)) ? { uri: toFileUri(path) } : null;
+  },
+  downloadSource: async download => {
     const path = getImagePath(download.url);
-    if (!(await FileSystem.exists(path))) {
-      await downloadFile(download, path);
-    }
+    await downloadFile(download, path);
     return { uri: toFileUri(path) };
   },
 };

@@ -1,12 +1,18 @@
 // Finds an image for a photo: its file while it is queued, then the server's, cached on the device.
-import { getPhotoImagePath } from '../services/photoService';
+import { hashKey } from '@tanstack/react-query';
+import { loadPhotoImage } from '../services/photoImages';
+import { useAccount } from './useAccount';
 import { useDevice } from './useDevice';
 import { useServerQuery } from './useServerQuery';
 
 const useImageQuery = ({ id, fileKey }, size, enabled) => {
   const { photoFiles, remoteImages } = useDevice();
+  const { queryClient } = useAccount();
+  const queryKey = ['photoImage', id, fileKey ?? size];
+  const isShown = () =>
+    queryClient.getQueryCache().get(hashKey(queryKey))?.isActive();
   return useServerQuery({
-    queryKey: ['photoImage', id, fileKey ?? size],
+    queryKey,
     enabled,
     staleTime: Infinity,
     // Keeps the local image up while the uploaded one loads, but not in a recycled list cell.
@@ -15,9 +21,7 @@ const useImageQuery = ({ id, fileKey }, size, enabled) => {
     fetchData: async api =>
       fileKey
         ? { uri: await photoFiles.getUri(fileKey) }
-        : remoteImages.loadSource(
-            api.describeDownload(getPhotoImagePath(id, size)),
-          ),
+        : loadPhotoImage({ api, remoteImages }, { id, size, isShown }),
   });
 };
 

@@ -37,7 +37,7 @@ test.each([...tabs, ...signedInScreens])(
     const unrecordedPaths = [];
     const device = createTestDevice({
       httpAdapter: createReplayAdapter(unrecordedPaths),
-      remoteImages: { loadSource: async ({ url }) => ({ uri: url }) },
+      remoteImages: { findSource: async url => ({ uri: url }) },
       DateTimeInput,
       PinMap,
     });

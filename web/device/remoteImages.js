@@ -5,25 +5,18 @@ import { photoFiles } from './photoFiles';
 
 const CACHE_NAME = 'images';
 const MAX_CACHED_IMAGE_COUNT = 2000;
+const TIMEOUT_MS = 60000;
 
-const objectUrlPromises = new Map();
+const sourcesByUrl = new Map();
 
 const evictOldestImages = once(async cache => {
   const requests = (await cache.keys()).slice(0, -MAX_CACHED_IMAGE_COUNT);
   await Promise.all(requests.map(request => cache.delete(request)));
 });
 
-const createObjectUrl = async download => {
-  const cache = await caches.open(CACHE_NAME);
-  const cachedResponse = await cache.match(download.url);
-  if (cachedResponse) {
-    return URL.createObjectURL(await cachedResponse.blob());
-  }
-  const blob = await fetchBlob(download);
-  // With the storage quota exceeded, the image is still shown.
-  await cache.put(download.url, new Response(blob)).catch(() => {});
-  evictOldestImages(cache);
-  return URL.createObjectURL(blob);
+const createSource = (url, blob) => {
+  sourcesByUrl.set(url, { uri: URL.createObjectURL(blob) });
+  return sourcesByUrl.get(url);
 };
 
 export const remoteImages = {
@@ -38,25 +31,28 @@ export const remoteImages = {
       await photoFiles.remove(fileKey);
     }
   },
-  loadSource: async download => {
-    if (!objectUrlPromises.has(download.url)) {
-      objectUrlPromises.set(download.url, createObjectUrl(download));
+  findSource: async url => {
+    if (sourcesByUrl.has(url)) {
+      return sourcesByUrl.get(url);
     }
-    try {
-      return { uri: await objectUrlPromises.get(download.url) };
-    } catch (error) {
-      objectUrlPromises.delete(download.url);
-      throw error;
-    }
+    const response = await caches.match(url, { cacheName: CACHE_NAME });
+    return response ? createSource(url, await response.blob()) : null;
+  },
+  downloadSource: async download => {
+    // Opened first, so that an image that arrives after sign-out goes to the deleted cache.
+    const cache = await caches.open(CACHE_NAME);
+    const blob = await fetchBlob({ ...download, timeout: TIMEOUT_MS });
+    // With the storage quota exceeded, the image is still shown.
+    await cache.put(download.url, new Response(blob)).catch(() => {});
+    evictOldestImages(cache);
+    return createSource(download.url, blob);
   },
 };
 
 export const fileCache = {
   clear: async () => {
-    for (const promise of objectUrlPromises.values()) {
-      promise.then(URL.revokeObjectURL, () => {});
-    }
-    objectUrlPromises.clear();
+    sourcesByUrl.forEach(({ uri }) => URL.revokeObjectURL(uri));
+    sourcesByUrl.clear();
     await caches.delete(CACHE_NAME);
   },
 };

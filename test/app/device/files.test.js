@@ -139,8 +139,8 @@ describe('photos', () => {
 describe('downloads', () => {
   test('an image is downloaded once, with its headers', async () => {
     answerFetch(200, 'pixels');
-    await remoteImages.loadSource(DOWNLOAD);
-    const { uri } = await remoteImages.loadSource(DOWNLOAD);
+    await remoteImages.downloadSource(DOWNLOAD);
+    const { uri } = await remoteImages.findSource(DOWNLOAD.url);
     expect(readUri(uri)).toBe('pixels');
     expect(FileAccess.fetch).toHaveBeenCalledTimes(1);
     expect(FileAccess.fetch.mock.lastCall[2].headers).toEqual(DOWNLOAD.headers);
@@ -149,13 +149,15 @@ describe('downloads', () => {
   test('an adopted photo loads with no signal', async () => {
     const [{ fileKey }] = await pickPhotos({ assets: [createAsset()] });
     await remoteImages.adoptPhoto({ url: DOWNLOAD.url, fileKey });
-    expect(readUri((await remoteImages.loadSource(DOWNLOAD)).uri)).toBe('roof');
+    expect(readUri((await remoteImages.findSource(DOWNLOAD.url)).uri)).toBe(
+      'roof',
+    );
   });
 
   test('clearing the cache removes images and documents', async () => {
     answerFetch(200, 'pixels');
     answerFetch(200, '%PDF');
-    await remoteImages.loadSource(DOWNLOAD);
+    await remoteImages.downloadSource(DOWNLOAD);
     await downloads.saveFile({ ...DOWNLOAD, filename: 'Q-0001.pdf' });
     await fileCache.clear();
     expect(contentsByPath.size).toBe(0);
@@ -172,7 +174,7 @@ describe('downloads', () => {
     'a %i response is reported and not cached',
     async (status, body, expectedMessage) => {
       answerFetch(status, body);
-      await expect(remoteImages.loadSource(DOWNLOAD)).rejects.toThrow(
+      await expect(remoteImages.downloadSource(DOWNLOAD)).rejects.toThrow(
         expectedMessage,
       );
       expect(contentsByPath.size).toBe(0);
@@ -185,7 +187,7 @@ describe('downloads', () => {
       writeFile(path, 'half'),
     );
     const errorPromise = remoteImages
-      .loadSource(DOWNLOAD)
+      .downloadSource(DOWNLOAD)
       .catch(error => error);
     await jest.advanceTimersByTimeAsync(20000);
     expect(await errorPromise).toMatchObject({ code: 'unreachable' });
