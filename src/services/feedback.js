@@ -20,6 +20,7 @@ const openPrompt = (slotName, options) =>
         if (feedbackStore.getState()[slotName] === prompt) {
           feedbackStore.setState({ [slotName]: null });
         }
+        options.onAnswer?.(answer);
         setTimeout(resolve, MODAL_DISMISSAL_MS, answer);
       },
     };
@@ -32,7 +33,8 @@ export const confirmAction = options => openPrompt('confirmation', options);
 
 /**
  * `sheet` is `{ title, selectedValue?, options: [{ value, label, detail?, icon?, isDestructive? }] }`.
- * Resolves to the chosen value, or to undefined when the sheet is dismissed.
+ * Resolves to the chosen value, or to undefined when the sheet is dismissed. `sheet.onAnswer` receives
+ * the same value at once, before the sheet has closed.
  */
 export const chooseOption = sheet => openPrompt('optionSheet', sheet);
 
