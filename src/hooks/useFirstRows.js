@@ -1,4 +1,4 @@
-// Limits a list that is not virtualized to `rowCount` rows in its first frame.
+// Limits a long list to `rowCount` rows in its first frame.
 import { useIsFirstFrame } from './useIsFirstFrame';
 
 export const useFirstRows = (rows, rowCount) =>

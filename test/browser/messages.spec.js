@@ -220,6 +220,20 @@ test('a long thread opens at its newest message and pages back to its first', as
   }).toPass();
 });
 
+test('a message that arrives in a long open thread comes into view', async ({
+  page,
+  owner,
+}) => {
+  const lead = await createLead(owner, { email: null });
+  for (const number of range(1, 13)) {
+    await sendMessage(owner, lead.id, { body: `Update ${number}.` });
+  }
+  await signIn(page, owner, `/threads/${lead.id}`);
+  await expect(getVisibleText(page, 'Update 12.')).toBeInViewport();
+  await sendMessage(owner, lead.id, { body: 'From the office.' });
+  await expect(getVisibleText(page, 'From the office.')).toBeInViewport();
+});
+
 test('the newest message stays in view when a keyboard takes part of the screen', async ({
   page,
   owner,

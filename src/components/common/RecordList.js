@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
-import { DRAW_DISTANCE, NO_SCROLL_ANCHORING } from '../../constants/lists';
+import { FLASH_LIST_PROPS } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useIsOfficeLayout } from '../../hooks/usePane';
@@ -63,8 +63,7 @@ const RecordList = ({
       onRefresh={refresh}
       refreshing={isRefreshing}
       {...KEYBOARD_SCROLL_PROPS}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
+      {...FLASH_LIST_PROPS}
       contentContainerStyle={[
         hasTopPadding && styles.topPadding,
         { paddingBottom: bottom },

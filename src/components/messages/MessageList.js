@@ -1,10 +1,11 @@
 // A thread's messages, opening at the newest, with earlier ones paged in at the top.
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DRAW_DISTANCE } from '../../constants/lists';
+import { FLASH_LIST_PROPS } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
+import { buildMessageItems } from './buildMessageItems';
 import MessageHistoryStatus from './MessageHistoryStatus';
 import MessageRow from './MessageRow';
 
@@ -12,6 +13,10 @@ const CHAT_SCROLLING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
 };
+
+// The scroll view clamps this offset, so a last item taller than the screen opens at its end.
+const INITIAL_SCROLL_PARAMS = { viewOffset: 100000 };
+const MESSAGES_PER_SCREEN = 8;
 
 const MessageList = ({ thread, history }) => {
   const { messages, error, loadEarlierMessages } = history;
@@ -21,6 +26,13 @@ const MessageList = ({ thread, history }) => {
   // Rows get only these fields, so that a new message does not render them all again.
   const { id, phone, email } = thread;
   const contact = useMemo(() => ({ id, phone, email }), [id, phone, email]);
+  const [firstSequence] = useState(
+    thread.lastSequence - MESSAGES_PER_SCREEN + 1,
+  );
+  const items = useMemo(
+    () => buildMessageItems(messages, firstSequence),
+    [messages, firstSequence],
+  );
   const lastMessage = messages.at(-1);
   const lastQueuedId = lastMessage.sequence ? null : lastMessage.id;
 
@@ -44,26 +56,32 @@ const MessageList = ({ thread, history }) => {
     }
   };
 
+  // A recycled item must keep its row's key, or the row would mount again.
+  const renderItem = ({ item: { type, rows } }) =>
+    rows.map(row => (
+      <MessageRow
+        key={type === 'latest' ? row.message.id : type}
+        {...row}
+        contact={contact}
+        now={now}
+      />
+    ));
+
   return (
     <FlashList
       ref={listRef}
+      {...FLASH_LIST_PROPS}
       tabIndex={0}
-      data={messages}
-      keyExtractor={message => message.id}
-      getItemType={message => (message.internal ? 'note' : message.sender)}
-      renderItem={({ item, index }) => (
-        <MessageRow
-          message={item}
-          previousCreatedAt={messages[index - 1]?.createdAt}
-          contact={contact}
-          now={now}
-        />
-      )}
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      initialScrollIndex={items.length - 1}
+      initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
       onLayout={keepBottomEdgeInView}
       onStartReached={error ? undefined : loadEarlierMessages}
       onStartReachedThreshold={1}
       maintainVisibleContentPosition={CHAT_SCROLLING}
-      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<MessageHistoryStatus history={history} />}

@@ -2,15 +2,19 @@
 // `onPressPhoto` must be stable, or every tile renders again on each change.
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { DRAW_DISTANCE, NO_SCROLL_ANCHORING } from '../../constants/lists';
+import { FLASH_LIST_PROPS } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
+import { useFirstRows } from '../../hooks/useFirstRows';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import SitePhotoCell, { CELL_PADDING } from './SitePhotoCell';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 180;
+const TILES_PER_SCREEN = 18;
 
 const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
+  // FlashList positions every item on each of its layout passes.
+  const listedPhotos = useFirstRows(photos, TILES_PER_SCREEN);
   const [size, onLayout] = useLayoutSize();
 
   const renderTile = ({ item, index }) => (
@@ -25,15 +29,14 @@ const SitePhotoList = ({ photos, selectedIds, onPressPhoto }) => {
   return (
     <View onLayout={onLayout} style={styles.container}>
       <FlashList
-        data={photos}
+        data={listedPhotos}
         numColumns={Math.max(
           MIN_COLUMN_COUNT,
           Math.ceil((size?.width ?? 0) / MAX_TILE_WIDTH),
         )}
         keyExtractor={photo => photo.id}
         renderItem={renderTile}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        drawDistance={DRAW_DISTANCE}
+        {...FLASH_LIST_PROPS}
         contentContainerStyle={styles.content}
       />
     </View>

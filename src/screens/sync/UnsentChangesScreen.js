@@ -7,6 +7,7 @@ import EmptyState from '../../components/common/EmptyState';
 import StackScreen from '../../components/layout/StackScreen';
 import RetryAllButton from '../../components/sync/RetryAllButton';
 import UnsentChangeCard from '../../components/sync/UnsentChangeCard';
+import { FLASH_LIST_PROPS } from '../../constants/lists';
 import { spacing } from '../../constants/theme';
 import { useUnsentEntries } from '../../hooks/useUnsentEntries';
 import { listSendableEntries } from '../../services/outbox/outboxRules';
@@ -22,6 +23,7 @@ const UnsentChangesScreen = ({ navigation }) => {
       isScrollable={false}
     >
       <FlashList
+        {...FLASH_LIST_PROPS}
         data={sortBy(entries, entry => entry.state !== 'failed')}
         keyExtractor={entry => entry.id}
         renderItem={({ item }) => (
