@@ -5,12 +5,18 @@ import { useMemo } from 'react';
 import { fetchPage } from '../services/recordService';
 import { useAccount } from './useAccount';
 
+// React runs a new screen's effects before it draws the screen, and starting a request takes time.
+const waitForNextTask = () => new Promise(resolve => setTimeout(resolve));
+
 export const useServerQuery = ({ fetchData, dependsOn = [], ...options }) => {
   const { api, queryClient } = useAccount();
   return useQuery(
     {
       ...options,
-      queryFn: () => fetchData(api),
+      queryFn: async () => {
+        await waitForNextTask();
+        return fetchData(api);
+      },
       meta: { dependsOn },
     },
     queryClient,
@@ -31,6 +37,7 @@ export const usePagedQuery = ({
       ...options,
       queryKey: ['pages', path, params],
       queryFn: async ({ pageParam }) => {
+        await waitForNextTask();
         const page = await fetchPage(api, path, {
           ...params,
           cursor: pageParam,

@@ -1,5 +1,5 @@
 // Fills its parent with the header gradient.
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../constants/theme';
@@ -26,4 +26,4 @@ const HeaderGradient = () => {
   );
 };
 
-export default HeaderGradient;
+export default memo(HeaderGradient);

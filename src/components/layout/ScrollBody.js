@@ -1,6 +1,6 @@
 // A scrolling stack of cards with the standard padding and gaps.
 import { useImperativeHandle } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from '../../constants/keyboard';
 import { spacing } from '../../constants/theme';
 import { useRevealFocusedField } from '../../hooks/useRevealFocusedField';
@@ -23,8 +23,8 @@ const ScrollBody = ({ ref, bottomInset = 0, style, ...scrollProps }) => {
 };
 
 const styles = StyleSheet.create({
-  // With the default basis, the content would be laid out twice: once only to measure it.
-  body: { flexBasis: 0 },
+  // With the default basis, or in a browser's flex container, every change lays the content out twice.
+  body: { flexBasis: 0, display: Platform.select({ web: 'block' }) },
   content: { padding: spacing.lg, gap: spacing.md },
 });
 

@@ -1,4 +1,5 @@
 // A gable drawn at the typed pitch, to compare with the roof in front of you.
+import { memo } from 'react';
 import Svg, { Polygon } from 'react-native-svg';
 import { colors, tones } from '../../constants/theme';
 
@@ -24,4 +25,4 @@ const PitchDiagram = ({ pitchRise }) => {
   );
 };
 
-export default PitchDiagram;
+export default memo(PitchDiagram);

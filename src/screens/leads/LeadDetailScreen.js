@@ -87,7 +87,9 @@ const LeadDetail = ({ lead, navigation }) => {
           suggestedCustomers={suggestedCustomers}
           onLink={linkCustomer}
         />
-        <OtherOpenLeadsNotice lead={lead} />
+        <BelowFold>
+          <OtherOpenLeadsNotice lead={lead} />
+        </BelowFold>
       </ContactCard>
       <BelowFold>
         <LeadProjectCard lead={lead} />
