@@ -25,6 +25,9 @@ import { listRecordPageAsJson, whereSearchMatches } from '../access/paging.js';
 import { queueRows, updateRow } from '../database/rows.js';
 import leadCollection from './leadCollection.js';
 
+// A longer query seldom matches enough leads for PostgreSQL to find them in list order.
+const MAX_COMMON_QUERY_LENGTH = 3;
+
 const leadFilterSchema = object({
   q: textField('Search', { maxLength: 200 }),
   status: enumField('Status', [...LEAD_STATUSES, 'open', 'all']),
@@ -89,6 +92,7 @@ export const listLeads = (context, query) => {
     isPrepared: isOwner(context.user) && filters.length === 0,
     // Skips colleagues' leads, and those that a search misses, in the index, without reading their rows.
     selectsIdsFirst:
-      (q || !isOwner(context.user)) && !(assigneeId || customerId || unread),
+      (q?.length <= MAX_COMMON_QUERY_LENGTH || !isOwner(context.user)) &&
+      !(assigneeId || customerId || unread),
   });
 };

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
+import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import Papa from 'papaparse';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { getLogoPath } from '../../domain/company.js';
 import { hashToken } from '../../server/auth/tokens.js';
+import {
+  generateTableCsv,
+  listExportedTables,
+} from '../../server/export/exportTables.js';
 import { createOwner, TEST_PASSWORD } from '../support/accounts.js';
 import { createBusyCompany } from '../support/busyCompany.js';
 import { createLead } from '../support/leads.js';
@@ -150,4 +155,26 @@ test('a table of several batches is exported with each row once', async () => {
   );
   assert.equal(names.length, 1000);
   assert.equal(new Set(names).size, 1000);
+});
+
+test('an export batch does not read the index entries of earlier batches', async () => {
+  const { company } = await createOwner(server);
+  await server.db.execute(sql`
+    INSERT INTO activities (company_id, entity_type, entity_id, kind, summary, at)
+    SELECT ${company.id}, 'lead', gen_random_uuid(), 'call', 'Called', now() FROM generate_series(1, 4000)`);
+  await server.db.execute(sql`ANALYZE activities`);
+  await server.db.runSnapshot(async db => {
+    const countIndexPasses = async () =>
+      (
+        await db.queryRow(sql`
+          SELECT pg_stat_get_xact_blocks_fetched(oid)::float / relpages AS pass_count
+          FROM pg_class WHERE relname = 'activities_pkey'`)
+      ).passCount;
+    const tables = await listExportedTables({ db });
+    const table = tables.find(({ name }) => name === 'activities');
+    const initialPassCount = await countIndexPasses();
+    await readText(generateTableCsv({ db, company }, table));
+    const passCount = (await countIndexPasses()) - initialPassCount;
+    assert.ok(passCount > 0.9 && passCount < 4, `passCount is ${passCount}`);
+  });
 });
