@@ -83,6 +83,8 @@ export const buildJobFields = (
     soldById: witnessId ?? assigneeId ?? quote.createdById,
     address: quote.address,
     contractTotal: price.total,
+    // Reports date a sale by its job, and an offline sale can arrive in the next month.
+    createdAt: quote.acceptedAt,
     scope: {
       quoteNumber: quote.number,
       kind: quote.kind,

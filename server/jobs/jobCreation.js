@@ -10,7 +10,16 @@ import { reloadJob } from './jobQueries.js';
 /** Resolves to the quote's job, creating it on the first call. The caller holds the quote's lock. */
 export const createJobFromQuote = async (
   context,
-  { quoteId, leadId, customerId, soldById, address, scope, contractTotal },
+  {
+    quoteId,
+    leadId,
+    customerId,
+    soldById,
+    address,
+    scope,
+    contractTotal,
+    createdAt,
+  },
 ) => {
   const { db, company, now } = context;
   const existingJob = await db.queryRow(
@@ -29,12 +38,13 @@ export const createJobFromQuote = async (
     ...(await buildAddressColumns(context, { customerId, address, scope })),
     scope,
     contractTotal,
-    createdAt: now,
+    createdAt,
     updatedAt: now,
   });
   await recordJobActivity(context, job.id, {
     kind: 'created',
     summary: `Sold on quote ${scope.quoteNumber} for ${formatMoney(contractTotal)}`,
+    at: createdAt,
   });
   return reloadJob(context, job.id);
 };

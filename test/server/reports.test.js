@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { MINUTE_MS } from '../../domain/time.js';
 import { createMember, createOwner } from '../support/accounts.js';
 import { createLead } from '../support/leads.js';
-import { createJob } from '../support/quotes.js';
+import { acceptQuote, createJob, createQuote } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -176,4 +176,19 @@ test('months with no sales are listed up to the current month', async () => {
     'Feb 2027: 2, 18449.75',
     'Mar 2027: 0, 0.00',
   ]);
+});
+
+test('a sale made offline counts in the month in which it was made', async () => {
+  server.clock.setTime('2027-01-31T15:00Z');
+  const seller = await createOwner(server);
+  const quote = await createQuote(seller);
+  server.clock.setTime('2027-02-01T15:00Z');
+  await acceptQuote(seller, quote, { at: '2027-01-31T22:00:00Z' });
+  const { rows } = await seller.api.get(
+    '/reports/sold?from=2027-01-01&to=2027-01-31',
+  );
+  assert.deepEqual(
+    rows.map(row => row.amount),
+    ['9840.00'],
+  );
 });
