@@ -21,6 +21,7 @@ export const buildAccountRequests = ({ owner, ids, inviteToken, jpeg }) => {
     'POST /auth/sign-in': {
       fields: { email, password, twoStepCode: null, deviceName: null },
     },
+    'POST /auth/end-session': { fields: { sessionId: owner.sessionId } },
     'POST /auth/password-reset': { fields: { email } },
     'POST /auth/password-reset/confirm': {
       fields: { email, code, newPassword },

@@ -10,7 +10,11 @@ import {
   createCustomerLink,
   sendMessage,
 } from '../../test/support/messages.js';
-import { createJpeg, uploadSharedPhoto } from '../../test/support/photos.js';
+import {
+  createJpeg,
+  uploadPhoto,
+  uploadSharedPhoto,
+} from '../../test/support/photos.js';
 import {
   createJob,
   createSentQuote,
@@ -50,7 +54,13 @@ export const createRecords = async server => {
   await post(`/change-orders/${changeOrder.id}/send`);
   const install = await bookInstall(owner, job.id);
   const invite = await post('/invites', { email: generateEmail() });
-  const { invoices, payments } = await getJob(owner, job);
+  await post('/forwarded/payments', {
+    id: randomUUID(),
+    jobId: job.id,
+    amount: '10',
+    method: 'cash',
+  });
+  const { invoices, payments, heldEntries } = await getJob(owner, job);
   const { url: calendarUrl } = await post('/calendar-feed');
 
   return {
@@ -63,6 +73,7 @@ export const createRecords = async server => {
       content: await createJpeg({ width: 64, height: 48 }),
     },
     completedJob,
+    unsharedPhoto: await uploadPhoto(owner, { leadId }),
     company: await get('/company'),
     intakeKey: (await post('/company/intake-key')).intakeKey,
     /** The value of a path parameter, by the segment that precedes it. */
@@ -75,6 +86,7 @@ export const createRecords = async server => {
       customers: job.customerId,
       estimate: (await get('/company/website')).formKey,
       'follow-ups': followUp.id,
+      'held-entries': heldEntries[0].id,
       imports: (await uploadImport(owner, CONTACTS_CSV)).id,
       installs: install.id,
       'insurance-claims': leadId,

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_PREFIX } from '../../test/support/apiRoutes.js';
 import { buildAccountRequests } from './accountRequests.js';
+import { buildForwardedRequests } from './forwardedRequests.js';
 import { buildJobRequests } from './jobRequests.js';
 import { buildListRequests } from './listRequests.js';
 import { buildPageRequests } from './pageRequests.js';
@@ -22,6 +23,7 @@ export const buildValidRequests = (routes, records) => {
     ...buildAccountRequests(records),
     ...buildSalesRequests(records),
     ...buildJobRequests(records),
+    ...buildForwardedRequests(records),
     ...buildListRequests(records),
   };
   const pageEntries = buildPageRequests(records);

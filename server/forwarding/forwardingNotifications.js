@@ -46,7 +46,7 @@ export const reportRefusal = async (context, input) => {
     userIds: await listOwnerIds(context),
     kind: 'write_refused',
     title: `A change from ${context.user.name} wasn’t saved`,
-    body: `${description}. They no longer have access. Give it back and they can send the change again.`,
+    body: `“${description}” arrived after they lost access. Give it back, and they can send the change again.`,
     path,
   };
   if (!(await wasSentRecently(context, notification))) {

@@ -63,7 +63,7 @@ const holdEntry = async (context, input, buildFields) => {
   });
   await notifySender(context, {
     title: `Passed on: ${description}`,
-    body: 'You’re no longer on that job. The people who are have been asked to confirm it.',
+    body: 'You’re no longer on that job, so the owner has been asked to confirm it.',
     path: '/jobs',
   });
 };

@@ -82,5 +82,5 @@ test('a sign-out with no signal ends the token at the next start', async () => {
   await advanceTime();
   app.setFaults({ isUnreachable: false });
   await app.restart();
-  await expect(app.owner.api.get('/leads')).rejects.toThrow(/401/);
+  await expect(app.owner.api.get('/leads')).rejects.toThrow(/sign in again/);
 });

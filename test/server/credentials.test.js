@@ -224,7 +224,7 @@ test('a session’s id ends it without its token', async () => {
 test('with two-step sign-in on, 11 minutes after signing in', async testContext => {
   const owner = await createOwner(server);
   const { generateCode } = await enableTwoStep(server, owner);
-  server.clock.advance(11 * MINUTE_MS);
+  testContext.beforeEach(() => server.clock.advance(11 * MINUTE_MS));
   const fields = {
     password: TEST_PASSWORD,
     newPassword: NEW_PASSWORD,
