@@ -1,9 +1,6 @@
 // Queues a payment or a refund, asking first when it looks like a repeat or exceeds the balance.
-import {
-  assertPaymentAllowed,
-  findPaymentWarning,
-} from '../../domain/payments';
-import { confirmAction } from '../services/feedback';
+import { assertPaymentAllowed } from '../../domain/payments';
+import { confirmUnusualPayment } from '../services/paymentWarning';
 import { buildPaymentPayload } from '../services/writes/paymentWrites';
 import { useToday } from './useToday';
 import { useSubmitWrite } from './useWrites';
@@ -15,17 +12,10 @@ export const useRecordPayment = () => {
 
   return async (job, payment) => {
     assertPaymentAllowed(job, payment, today);
-    const warning = findPaymentWarning(job, payment);
-    const isConfirmed =
-      !warning ||
-      (await confirmAction({
-        title: `Record this ${payment.kind}?`,
-        message: warning,
-        confirmLabel: 'Record it',
-      }));
+    const isConfirmed = await confirmUnusualPayment(job, payment);
     if (isConfirmed) {
       await submitWrite('payment.record', buildPaymentPayload(job, payment));
     }
-    return Boolean(isConfirmed);
+    return isConfirmed;
   };
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createMember } from '../support/accounts.js';
 import { bookInstall } from '../support/appointments.js';
 import {
@@ -255,6 +256,37 @@ test('a payment and a signature taken offline by a removed crew member reach the
   await expect
     .poll(() => getJob(owner, job))
     .toMatchObject({ contractTotal: '10180.00', paidTotal: '500.00' });
+});
+
+const holdCheck = (account, job) =>
+  account.api.post('/forwarded/payments', {
+    id: randomUUID(),
+    jobId: job.id,
+    amount: '500',
+    method: 'check',
+    reference: '2217',
+  });
+
+test('confirming a held check that the office has already recorded asks first', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await recordPayment(owner, job, '500', { reference: '2217' });
+  await holdCheck(owner, job);
+  await signIn(page, owner, `/jobs/${job.id}`);
+  await getButton(page, 'Confirm payment').click();
+  await expect(getVisibleText(page, /already has a payment/)).toBeVisible();
+  expect((await getJob(owner, job)).paidTotal).toBe('500.00');
+});
+
+test('the job list marks a job with a held payment', async ({
+  page,
+  owner,
+}) => {
+  await holdCheck(owner, await createJob(owner));
+  await signIn(page, owner, '/jobs');
+  await expect(getVisibleText(page, '1 to confirm')).toBeVisible();
 });
 
 test('editing a won lead’s address offers to change its job’s', async ({

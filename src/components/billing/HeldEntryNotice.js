@@ -10,6 +10,7 @@ import {
   dismissHeldEntry,
 } from '../../services/billingService';
 import { confirmAction } from '../../services/feedback';
+import { confirmUnusualPayment } from '../../services/paymentWarning';
 import ChangeOrderContent from '../changeOrders/ChangeOrderContent';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -21,9 +22,12 @@ const HeldEntryNotice = ({ job, entry }) => {
   const isOwner = useIsOwner();
   const senderName = useCachedRecord('users', senderId)?.name;
   const callOnline = useOnlineCall();
-  const [confirmEntry, isConfirming] = useAction(() =>
-    callOnline(confirmHeldEntry, job.id, id),
-  );
+  const [confirmEntry, isConfirming] = useAction(async () => {
+    // The office may have recorded the same check by hand while this one was on the sender's device.
+    if (!payment || (await confirmUnusualPayment(job, payment))) {
+      await callOnline(confirmHeldEntry, job.id, id);
+    }
+  });
   const [dismissEntry] = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Set the ${payment ? 'payment' : 'change order'} aside?`,

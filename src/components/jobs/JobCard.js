@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { spacing } from '../../constants/theme';
 import BalanceBadge from '../billing/BalanceBadge';
+import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Row from '../common/Row';
 import Text from '../common/Text';
@@ -30,6 +31,9 @@ const JobCard = ({
       <Row wraps gap="xs" style={styles.badges}>
         <JobStatusBadge status={job.status} />
         {badge}
+        {job.heldEntries?.length > 0 && (
+          <Badge tone="amber" label={`${job.heldEntries.length} to confirm`} />
+        )}
         <SyncBadge record={job} />
       </Row>
     </Card>
