@@ -1,7 +1,7 @@
 // Recording and voiding payments and refunds.
 import Big from 'big.js';
 import { isOwner } from '../../domain/access.js';
-import { findEntry } from '../../domain/entryLists.js';
+import { findEntry, removeEntry } from '../../domain/entryLists.js';
 import { isRefund } from '../../domain/jobLedger.js';
 import { reasonSchema } from '../../domain/jobs.js';
 import {
@@ -51,6 +51,12 @@ export const recordPayment = async (
       createdAt: now,
     },
   ]);
+  // A device that missed the response to its forwarded payment sends it here once its user is back on the crew.
+  if (findEntry(job.heldEntries, id)) {
+    await updateRow(context, 'jobs', job.id, {
+      heldEntries: removeEntry(job.heldEntries, id),
+    });
+  }
   const summary = `${describePayment(payment)} by ${payment.method}`;
   await recordJobActivity(context, job.id, { kind: payment.kind, summary });
   await notifyOfJob(context, job, {

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createMember, createOwner } from '../support/accounts.js';
-import { createChangeOrder, DECKING_ITEM, getJob } from '../support/jobs.js';
+import {
+  createChangeOrder,
+  DECKING_ITEM,
+  getJob,
+  recordPayment,
+} from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import { listNotifications } from '../support/notifications.js';
 import { buildPhotoForm, createJpeg, uploadPhoto } from '../support/photos.js';
@@ -117,6 +122,16 @@ test('a confirmed payment counts, under the name of whoever took it', async () =
     [balance, payments[0].recordedById, heldEntries],
     ['9340.00', sender.user.id, []],
   );
+});
+
+test('a held payment that is sent again with access restored stops waiting', async () => {
+  const job = await createLeftJob();
+  const id = randomUUID();
+  await forwardPayment(sender, job, id);
+  await owner.api.patch(`/jobs/${job.id}`, { crewIds: [sender.user.id] });
+  await recordPayment(sender, job, '500', { id });
+  const { paidTotal, heldEntries } = await getJob(owner, job);
+  assert.deepEqual([paidTotal, heldEntries], ['500.00', []]);
 });
 
 test('a confirmed change order joins the contract', async () => {
