@@ -3,13 +3,15 @@
 import DataLoader from 'dataloader';
 import memoize from 'lodash-es/memoize.js';
 import { isConnectionError } from '../http/connectionErrors.js';
-import { combineInserts } from './rows.js';
+import { combineInserts, listWrittenFields } from './rows.js';
 
 // One statement runs on one core, so a burst is spread over several connections.
 const MAX_GROUP_SIZE = 8;
 
 const describeColumns = inserts =>
-  inserts.map(({ table, rows }) => `${table}(${Object.keys(rows[0])})`).join();
+  inserts
+    .map(({ table, rows }) => `${table}(${listWrittenFields(rows[0])})`)
+    .join();
 
 /** Returns `commitInserts(inserts)`, which takes `[{ table, rows }]` and resolves to the transaction's id. */
 export const createGroupCommit = pool => {

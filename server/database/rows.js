@@ -25,10 +25,13 @@ const toColumnValues = row => {
   return columnValues;
 };
 
+/** An undefined field is not written. */
+export const listWrittenFields = row =>
+  Object.keys(row).filter(key => row[key] !== undefined);
+
 const listColumns = row =>
   raw(
-    Object.keys(row)
-      .filter(key => row[key] !== undefined)
+    listWrittenFields(row)
       .map(key => toColumnName(key))
       .join(', '),
   );

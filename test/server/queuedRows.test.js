@@ -136,6 +136,16 @@ test('transactions that end together keep their own columns', async () => {
   assert.deepEqual((await listDebits(server.db, accountId)).sort(), [1, null]);
 });
 
+test('an undefined field does not drop that column from the rest of a shared commit', async () => {
+  const accountId = randomUUID();
+  await Promise.all(
+    [undefined, 1].map(amount =>
+      queueRows(server.db, 'debits', [{ accountId, amount }]),
+    ),
+  );
+  assert.deepEqual((await listDebits(server.db, accountId)).sort(), [1, null]);
+});
+
 test('a shared commit that loses its connection is not sent again', async () => {
   const results = await server.db.runTransaction(async db => {
     await db.execute(sql`LOCK TABLE debits`);
