@@ -138,8 +138,11 @@ export const createSession = device => {
 
     signOut: async ({ shouldKeepUnsentWork = false } = {}) => {
       const { account } = store.getState();
-      await closeAccount(account, { shouldKeepUnsentWork });
-      await pendingSignOuts.add(account.sessionId);
+      // Together, so that the session ends even when erasing the device fails or is interrupted.
+      await Promise.all([
+        closeAccount(account, { shouldKeepUnsentWork }),
+        pendingSignOuts.add(account.sessionId),
+      ]);
     },
   };
 };

@@ -84,3 +84,12 @@ test('a sign-out with no signal ends the token at the next start', async () => {
   await app.restart();
   await expect(app.owner.api.get('/leads')).rejects.toThrow(/sign in again/);
 });
+
+test('a sign-out ends the token even when the keychain cannot erase it', async () => {
+  jest
+    .spyOn(app.device.tokenStore, 'clearToken')
+    .mockRejectedValueOnce(new Error('Keychain is unavailable'));
+  await expect(app.session.signOut()).rejects.toThrow(/Keychain/);
+  await advanceTime(0);
+  await expect(app.owner.api.get('/leads')).rejects.toThrow(/sign in again/);
+});
