@@ -16,7 +16,7 @@ import {
   revokeCodes,
   sendCode,
 } from './mailedCodes.js';
-import { hashNewPassword } from './passwords.js';
+import { assertStrongPassword, hashNewPassword } from './passwords.js';
 import { confirmIdentity } from './reauthentication.js';
 import { endOtherSessions } from './signedInDevices.js';
 import { listEmailSignInLimits } from './signIn.js';
@@ -39,11 +39,14 @@ export const changePassword = async (requestContext, input) => {
     passwordChangeSchema,
     input,
   );
-  await confirmIdentity(requestContext, identity);
-  const passwordHash = await hashNewPassword(newPassword, {
+  const passwordOptions = {
     email: requestContext.user.email,
     fieldName: 'newPassword',
-  });
+  };
+  // Checked first, because confirmIdentity uses up the two-step code, which may be a recovery code.
+  assertStrongPassword(newPassword, passwordOptions);
+  await confirmIdentity(requestContext, identity);
+  const passwordHash = await hashNewPassword(newPassword, passwordOptions);
   await runInTransaction(requestContext, context =>
     savePassword(context, passwordHash),
   );

@@ -15,7 +15,7 @@ export const verifySecret = (storedHash, secret) =>
   verify(storedHash ?? decoyHash, secret);
 
 /** Throws an InputError on `fieldName` when `password` is easy to guess. */
-export const hashNewPassword = (password, { email, fieldName }) => {
+export const assertStrongPassword = (password, { email, fieldName }) => {
   const lowerCasePassword = password.toLowerCase();
   if (
     COMMON_PASSWORDS.has(lowerCasePassword) ||
@@ -26,5 +26,10 @@ export const hashNewPassword = (password, { email, fieldName }) => {
       [fieldName]: 'That password is too common. Try a few unrelated words.',
     });
   }
+};
+
+/** Throws as assertStrongPassword does. */
+export const hashNewPassword = (password, options) => {
+  assertStrongPassword(password, options);
   return hash(password);
 };

@@ -255,3 +255,18 @@ test('with two-step sign-in on, 11 minutes after signing in', async testContext 
     assert.equal(await getSignInStatus(owner), 200);
   });
 });
+
+test('a refused new password does not use up a recovery code', async () => {
+  const owner = await createOwner(server);
+  const { recoveryCodes } = await enableTwoStep(server, owner);
+  server.clock.advance(11 * MINUTE_MS);
+  const attemptChange = newPassword =>
+    owner.api.request('POST', '/account/password', {
+      password: TEST_PASSWORD,
+      twoStepCode: recoveryCodes[0],
+      newPassword,
+    });
+  const { body } = await attemptChange('roofing123456789');
+  assert.match(body.fields.newPassword, /too common/);
+  assert.equal((await attemptChange(NEW_PASSWORD)).status, 200);
+});

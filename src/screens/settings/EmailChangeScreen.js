@@ -1,7 +1,4 @@
 // Changes the sign-in e-mail: first the new address and the password, then the code sent to that address.
-import IdentityFields, {
-  BLANK_IDENTITY,
-} from '../../components/settings/IdentityFields';
 import { useState } from 'react';
 import {
   emailChangeSchema,
@@ -14,6 +11,9 @@ import Card from '../../components/common/Card';
 import Text from '../../components/common/Text';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
+import IdentityFields, {
+  BLANK_IDENTITY,
+} from '../../components/settings/IdentityFields';
 import { useCurrentUser } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useOnlineCall } from '../../hooks/useWrites';
