@@ -74,6 +74,7 @@ export const signInPerson = async (context, id, input) => {
     const draft = await createChangeOrder(context, jobId, {
       ...input.content,
       id,
+      at: input.signedAt,
     });
     if (draft.jobId !== jobId) {
       throw createNotFoundError();

@@ -8,7 +8,8 @@ import {
   MAX_CHANGE_ORDER_COUNT,
   priceChangeOrder,
 } from '../../domain/changeOrders.js';
-import { versionField } from '../../domain/fields.js';
+import { instantField, versionField } from '../../domain/fields.js';
+import { clampToPast } from '../../domain/time.js';
 import { InputError, validateInput } from '../../domain/validation.js';
 import { createRecordOnce } from '../access/records.js';
 import { allocateDocumentNumber } from '../database/documentNumbers.js';
@@ -25,6 +26,7 @@ import {
   lockChangeOrder,
 } from './changeOrderQueries.js';
 
+const draftTimeSchema = object({ at: instantField('Time') });
 const versionSchema = object({ version: versionField() });
 
 /** Resolves to the validated and priced columns for `input`. */
@@ -69,7 +71,9 @@ export const createChangeOrder = (context, jobId, input) =>
       },
     ]);
     const changeOrder = await getChangeOrder(context, id);
-    await recordChangeOrderActivity(context, changeOrder, 'drafted');
+    await recordChangeOrderActivity(context, changeOrder, 'drafted', {
+      at: clampToPast(validateInput(draftTimeSchema, input).at, now),
+    });
     return changeOrder;
   });
 

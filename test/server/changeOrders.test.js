@@ -227,3 +227,17 @@ test('the customer is mailed the signed PDF, which stays the same afterwards', a
     ),
   );
 });
+
+test('a change order made offline is drafted before it is signed on the timeline', async () => {
+  const job = await createJob(owner);
+  const signedAt = addMilliseconds(job.createdAt, -HOUR_MS);
+  const changeOrder = await createChangeOrder(owner, job, {
+    at: addMilliseconds(signedAt, -HOUR_MS),
+  });
+  await signChangeOrder(owner, changeOrder, { signedAt });
+  const { items } = await owner.api.get(`/jobs/${job.id}/activity`);
+  assert.deepEqual(items.map(({ kind }) => kind).slice(-2), [
+    'change_order_signed',
+    'change_order_drafted',
+  ]);
+});

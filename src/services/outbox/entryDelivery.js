@@ -47,7 +47,10 @@ export const deliverEntry = async (
     );
 
   try {
-    await sendRequest(await writeType.buildRequest(payload, { device }), id);
+    await sendRequest(
+      await writeType.buildRequest(payload, { device, at: entry.createdAt }),
+      id,
+    );
   } catch (error) {
     if (!isAccessError(error) || entry.isSilent || isSuperseded) {
       throw error;

@@ -40,10 +40,10 @@ export const changeOrderWrites = {
     getLinkPath,
     describe: ({ title }) => `New change order: ${title}`,
     listDependencyIds: ({ jobId, photoIds }) => [jobId, ...photoIds],
-    buildRequest: ({ jobId, taxPct, ...changeOrder }) => ({
+    buildRequest: ({ jobId, taxPct, ...changeOrder }, { at }) => ({
       method: 'POST',
       url: `/jobs/${jobId}/change-orders`,
-      data: changeOrder,
+      data: { ...changeOrder, at },
     }),
     applyLocally: (draft, fields, { userId, at }) =>
       draft.insert('changeOrders', {
