@@ -85,3 +85,12 @@ test('a message’s photo is uploaded before earlier site photos', () => {
     'messagePhoto',
   );
 });
+
+test('a refusal for lack of access does not hold up a write that can be forwarded', () => {
+  const entries = [
+    { recordId: 'lead', state: 'failed', error: { status: 404 } },
+    { recordId: 'quote', dependencyIds: ['lead'] },
+    { recordId: 'note', dependencyIds: ['lead'], isForwardable: true },
+  ].map(buildEntry);
+  expect(findNextEntry(entries, { isBulk: false }).recordId).toBe('note');
+});
