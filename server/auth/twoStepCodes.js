@@ -8,7 +8,7 @@ import { HttpError } from '../http/errors.js';
 import { getLimit, limitFailures } from '../limits/limitPolicies.js';
 
 export const MISSING_CODE_MESSAGE =
-  'Enter the code from your authenticator app.';
+  'Enter the code from your authenticator app, or a recovery code.';
 export const WRONG_CODE_MESSAGE =
   'That code is wrong or was already used. Try the next one.';
 

@@ -13,7 +13,7 @@ import { getThread, lockThread, touchThreads } from './threads.js';
 const ACTION_LABELS = {
   quote: 'View your quote',
   invoice: 'View your invoice',
-  changeOrder: 'Review the change order',
+  changeOrder: 'View the change order',
   certificate: 'View your certificate',
 };
 

@@ -98,7 +98,7 @@ textarea {
   flex: 1;
   max-width: 100%;
   margin: 0;
-  font-size: 1.375rem;
+  font-size: clamp(1.0625rem, 5.2vw, 1.375rem);
   font-weight: 700;
   line-height: 1.25;
   /* The row wraps before a word of the name is broken. */

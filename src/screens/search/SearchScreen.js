@@ -11,7 +11,7 @@ const SearchScreen = () => {
       <SearchInput
         autoFocus
         label="Search everything"
-        placeholder="Name, phone, address or number"
+        placeholder="Name, address or number"
         value={text}
         onChangeText={setText}
       />
