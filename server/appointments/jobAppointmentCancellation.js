@@ -7,12 +7,17 @@ import {
   OPEN_APPOINTMENT_STATUSES,
 } from '../../domain/appointments.js';
 import { formatAppointmentTitle } from '../../domain/appointmentText.js';
+import { instantField } from '../../domain/fields.js';
 import { clampToPast, formatInstant } from '../../domain/time.js';
 import { validateInput } from '../../domain/validation.js';
 import { recordJobActivity } from '../jobs/jobEvents.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { recordOnAppointments } from './appointmentEvents.js';
 import { lockInstall, selectInstall } from './installQueries.js';
+
+const installCancellationSchema = appointmentStatusSchema
+  .pick(['at'])
+  .shape({ startsAfter: instantField('Starts after') });
 
 const cancelAppointments = async (context, condition, at) => {
   const { db, company } = context;
@@ -50,11 +55,11 @@ export const cancelJobAppointments = (context, jobId) =>
 
 export const cancelInstall = async (context, { jobId, installId }, input) => {
   await lockInstall(context, jobId, installId);
-  const command = validateInput(appointmentStatusSchema.pick(['at']), input);
+  const command = validateInput(installCancellationSchema, input);
   const at = clampToPast(command.at, context.now);
   await cancelAppointments(
     context,
-    sql`job_id = ${jobId} AND install_id = ${installId}`,
+    sql`job_id = ${jobId} AND install_id = ${installId} AND start_at > ${command.startsAfter ?? '-infinity'}`,
     at,
   );
   await recordJobActivity(context, jobId, {

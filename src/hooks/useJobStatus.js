@@ -2,10 +2,12 @@
 import { JOB_STATUS_LABELS } from '../../domain/jobs';
 import { confirmAction, showToast } from '../services/feedback';
 import { useAction } from './useAction';
+import { useOfferInstallCancellation } from './useOfferInstallCancellation';
 import { useSubmitWrite } from './useWrites';
 
 export const useJobStatus = job => {
   const submitWrite = useSubmitWrite();
+  const offerInstallCancellation = useOfferInstallCancellation();
   const submitStatus = ({ status, completedAt }) =>
     submitWrite('job.changeStatus', {
       id: job.id,
@@ -17,6 +19,9 @@ export const useJobStatus = job => {
 
   const [changeStatus] = useAction(async status => {
     await submitStatus({ status });
+    if (status === 'completed') {
+      await offerInstallCancellation(job.id);
+    }
     showToast(`Moved to ${JOB_STATUS_LABELS[status]}`, {
       label: 'Undo',
       onPress: () => restoreStatus(job),

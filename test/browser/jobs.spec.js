@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from '../support/accounts.js';
-import { bookInstall } from '../support/appointments.js';
+import { bookInstall, getRelativeDate } from '../support/appointments.js';
 import {
   createChangeOrder,
   getJob,
@@ -58,6 +58,29 @@ test('undoing a mis-tapped status restores the completion date', async ({
   await getButton(page, 'Undo').click();
   await expect(getVisibleText(page, 'Moved to Completed')).toHaveCount(2);
   expect(await owner.api.get(path)).toMatchObject({ completedAt });
+});
+
+test('completing a job early frees only the install days that have not started', async ({
+  page,
+  owner,
+}) => {
+  const job = await createJob(owner);
+  await bookInstall(owner, job.id, {
+    date: getRelativeDate(0),
+    startTime: '00:00',
+    endTime: '08:00',
+  });
+  await signIn(page, owner, `/jobs/${job.id}`);
+  await expect(getButton(page, 'Cancel days')).toBeVisible();
+  await getButton(page, 'Status: Scheduled').click();
+  await page.getByRole('radio', { name: 'Completed' }).click();
+  await getButton(page, 'Free them').click();
+  await expect
+    .poll(async () => {
+      const { items } = await owner.api.get(`/appointments?jobId=${job.id}`);
+      return items.map(appointment => appointment.status);
+    })
+    .toEqual(['scheduled', 'cancelled', 'cancelled']);
 });
 
 test('a change order signed and paid with no signal arrives whole', async ({

@@ -59,10 +59,10 @@ export const installWrites = {
       `Cancel the install days of ${describeJob(jobId, records)}`,
     getLinkPath,
     listDependencyIds: ({ appointmentIds }) => appointmentIds,
-    buildRequest: ({ id, jobId, at }) => ({
+    buildRequest: ({ id, jobId, at, startsAfter }) => ({
       method: 'POST',
       url: `/jobs/${jobId}/installs/${id}/cancel`,
-      data: { at },
+      data: { at, startsAfter },
     }),
     applyLocally: (draft, { appointmentIds }) =>
       appointmentIds.forEach(id =>
