@@ -40,6 +40,14 @@ test('a closed account wipes the device', async () => {
   expect(await app.device.storage.getAllKeys()).toEqual([]);
 });
 
+test('a session that ended while the socket was down signs out at the reconnect', async () => {
+  await app.owner.api.post('/deletion-request', { password: TEST_PASSWORD });
+  app.socket.active = false;
+  app.socket.emit('connect_error');
+  await advanceTime(0);
+  expect(await app.device.tokenStore.readToken()).toBeNull();
+});
+
 test('a keychain token that survived a reinstall is cleared', async () => {
   app.device.storage.values.clear();
   await app.restart();

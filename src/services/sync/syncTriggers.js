@@ -1,5 +1,8 @@
 // Connects socket events, connectivity and the app's foreground state to the feed and the outbox.
+import throttle from 'lodash-es/throttle.js';
 import { AppState } from 'react-native';
+
+const REFUSAL_SYNC_INTERVAL_MS = 10000;
 
 /** Returns a function that removes every listener. */
 export const startSyncTriggers = ({
@@ -20,6 +23,16 @@ export const startSyncTriggers = ({
   socket.on('changes', synchronizer.sync);
   // The feed's answer tells a revoked session from a lost connection.
   socket.on('disconnect', synchronizer.sync);
+  // Throttled, because a successful sync connects again.
+  const syncAfterRefusal = throttle(
+    synchronizer.sync,
+    REFUSAL_SYNC_INTERVAL_MS,
+  );
+  socket.on('connect_error', () => {
+    if (!socket.active) {
+      syncAfterRefusal();
+    }
+  });
 
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'active') {
@@ -47,6 +60,7 @@ export const startSyncTriggers = ({
   return () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
     appStateSubscription.remove();
+    syncAfterRefusal.cancel();
     socket.off();
     socket.disconnect();
   };
