@@ -11,7 +11,7 @@ import {
   orderThreadMessages,
 } from '../../domain/messages.js';
 import { formatThreadTime } from '../../domain/messageTimes.js';
-import { getFirstName } from '../../domain/names.js';
+import { getFirstName, getInitials } from '../../domain/names.js';
 import {
   DEFAULT_QUICK_REPLIES,
   fillQuickReply,
@@ -137,6 +137,19 @@ describe('formatThreadTime', () => {
         formatThreadTime(instant, '2027-03-15T05:30:00Z', 'America/Chicago'),
         expected,
       );
+    });
+  }
+});
+
+describe('getInitials', () => {
+  for (const [name, expected] of [
+    ['Dr. Theo Brandt III', 'TB'],
+    ['Walter Ames, Jr.', 'WA'],
+    ['ines', 'I'],
+    ['JR', 'J'],
+  ]) {
+    it(`gives ${expected} for ${name}`, () => {
+      assert.equal(getInitials(name), expected);
     });
   }
 });

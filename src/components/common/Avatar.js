@@ -1,16 +1,8 @@
 // A circle with a person's initials.
-import words from 'lodash-es/words.js';
 import { StyleSheet, View } from 'react-native';
+import { getInitials } from '../../../domain/names';
 import { radii, tones } from '../../constants/theme';
 import Text from './Text';
-
-const getInitials = name => {
-  const [firstWord = '', ...otherWords] = words(name, /[^\s&+/()"“”]+/g);
-  return [firstWord, ...otherWords.slice(-1)]
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
-};
 
 const Avatar = ({ name, size = 44 }) => (
   <View aria-hidden style={[styles.circle, { width: size, height: size }]}>

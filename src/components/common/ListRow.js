@@ -1,4 +1,4 @@
-// An icon, a title and a detail line. With `onPress` it is a button, with a chevron unless `trailing` is given.
+// An icon, a title, a detail line and a badge. With `onPress` it is a button, with a chevron unless `trailing` is given.
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { fonts, spacing, TOUCH_TARGET } from '../../constants/theme';
 import Icon from './Icon';
@@ -10,6 +10,8 @@ const ListRow = ({
   leading,
   title,
   detail,
+  detailLineCount,
+  badge,
   trailing,
   isDestructive = false,
   ...containerProps
@@ -28,7 +30,12 @@ const ListRow = ({
         <Text color={isDestructive ? 'danger' : 'title'} style={styles.title}>
           {title}
         </Text>
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="secondary" numberOfLines={detailLineCount}>
+            {detail}
+          </Text>
+        ) : null}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
       {hasChevron ? <Icon name="chevron-right" /> : trailing}
     </Container>
@@ -52,6 +59,7 @@ const styles = StyleSheet.create({
     flexBasis: 92 * Math.min(PixelRatio.getFontScale(), 2),
     paddingVertical: 2,
   },
+  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
   title: { fontFamily: fonts.medium },
 });
 

@@ -3,9 +3,7 @@ import { isOwner } from '../../../domain/access';
 import { ROLE_LABELS } from '../../../domain/team';
 import Avatar from '../common/Avatar';
 import Badge from '../common/Badge';
-import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import Row from '../common/Row';
 
 const TeamMemberRow = ({ user, onPress }) => (
   <ListRow
@@ -13,13 +11,10 @@ const TeamMemberRow = ({ user, onPress }) => (
     title={user.name}
     detail={user.email}
     onPress={onPress}
-    trailing={
-      <Row gap="xs">
-        {user.active && isOwner(user) && (
-          <Badge label={ROLE_LABELS.owner} tone="purple" />
-        )}
-        {onPress && <Icon name="chevron-right" />}
-      </Row>
+    detailLineCount={onPress && 1}
+    badge={
+      user.active &&
+      isOwner(user) && <Badge label={ROLE_LABELS.owner} tone="purple" />
     }
   />
 );

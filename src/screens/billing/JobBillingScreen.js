@@ -23,7 +23,7 @@ const JobBillingScreen = ({ job, navigation }) => {
       title="Invoices and payments"
       subtitle={job.customerName}
       footer={
-        <Columns>
+        <Columns minColumnWidth={156}>
           {isOwner && isPositive(job.paidTotal) && (
             <Button
               variant={isRefundOwed ? 'primary' : 'secondary'}

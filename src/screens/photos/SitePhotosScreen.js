@@ -80,7 +80,7 @@ const SitePhotosScreen = ({ navigation, route }) => {
       />
     ),
     footer: (
-      <Columns>
+      <Columns minColumnWidth={156}>
         <Button
           label="Library"
           icon="image-multiple-outline"
