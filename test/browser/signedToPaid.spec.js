@@ -75,6 +75,7 @@ test('a job goes from signature to a balance of zero', async ({
 
   await test.step('final invoice and payment', async () => {
     await getButton(page, 'Mark completed').click();
+    await getButton(page, 'Free them').click();
     await getButton(page, 'Create final invoice').click();
     await getButton(page, 'Issue invoice').click();
     await expect(page.getByRole('heading', { name: 'INV-0001' })).toBeVisible();
