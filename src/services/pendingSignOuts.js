@@ -25,7 +25,12 @@ export const createPendingSignOuts = ({ storage, network }, publicApi) => {
 
   return {
     flush,
-    add: async sessionId => {
+    add: async ({ sessionId, api }) => {
+      // Storage format 1 does not require the id.
+      if (!sessionId) {
+        api.post('/auth/sign-out').catch(() => {});
+        return;
+      }
       await storage.setItem(STORAGE_PREFIX + sessionId, 'true');
       flush();
     },

@@ -141,7 +141,7 @@ export const createSession = device => {
       // Together, so that the session ends even when erasing the device fails or is interrupted.
       await Promise.all([
         closeAccount(account, { shouldKeepUnsentWork }),
-        pendingSignOuts.add(account.sessionId),
+        pendingSignOuts.add(account),
       ]);
     },
   };

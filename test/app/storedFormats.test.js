@@ -53,3 +53,10 @@ test('format 1 opens with its message draft', () => {
     Object.values(app.getAccount().messageDrafts.store.getState()),
   ).toMatchObject([{ body: 'One more thing' }]);
 });
+
+test('signing out of a format 1 account ends its token', async () => {
+  app.setFaults({ isUnreachable: false });
+  await app.session.signOut();
+  await advanceTime(0);
+  await expect(app.owner.api.get('/leads')).rejects.toThrow(/sign in again/);
+});
