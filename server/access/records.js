@@ -6,6 +6,7 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 import { object } from 'yup';
 import { idField, isUuid } from '../../domain/fields.js';
 import { validateInput } from '../../domain/validation.js';
+import { prepareStatement } from '../database/preparedStatements.js';
 import { acquireLock, hasRow, toColumnName } from '../database/rows.js';
 import { createNotFoundError } from '../http/errors.js';
 import { ALL_ROWS } from './visibility.js';
@@ -63,10 +64,13 @@ export const selectRecords = (context, collection, selection) =>
   context.db.queryRows(buildRecordQuery(context, collection, selection));
 
 export const findRecord = async (context, collection, id) => {
-  const records = isUuid(id)
-    ? await selectRecords(context, collection, { where: sql`t.id = ${id}` })
-    : [];
-  return records[0] ?? null;
+  if (!isUuid(id)) {
+    return null;
+  }
+  const query = buildRecordQuery(context, collection, {
+    where: sql`t.id = ${id}`,
+  });
+  return context.db.queryRow(prepareStatement(query));
 };
 
 /** Throws a 404 both for a missing record and for one that the user may not see. */

@@ -5,6 +5,13 @@ import { Socket } from 'node:net';
 export class BatchingSocket extends Socket {
   #isBatching = false;
 
+  connect(...args) {
+    super.connect(...args);
+    // Socket.connect assigns its own `write` to the instance, which hides the one below.
+    delete this.write;
+    return this;
+  }
+
   write(...args) {
     if (!this.#isBatching) {
       this.#isBatching = true;

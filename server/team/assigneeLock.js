@@ -1,5 +1,6 @@
 // Keeps new work from being assigned to a user whose open work is being handed over.
 import sql from 'sql-template-tag';
+import { prepareStatement } from '../database/preparedStatements.js';
 
 const toLockKey = ({ company }, userId) =>
   sql`hashtextextended(${`assignee:${company.id}:${userId}`}, 0)`;
@@ -16,7 +17,9 @@ export const blockAssignments = (context, userId) =>
  */
 export const tryLockAssignee = async (context, userId) => {
   const { isLocked } = await context.db.queryRow(
-    sql`SELECT pg_try_advisory_xact_lock_shared(${toLockKey(context, userId)}) AS is_locked`,
+    prepareStatement(
+      sql`SELECT pg_try_advisory_xact_lock_shared(${toLockKey(context, userId)}) AS is_locked`,
+    ),
   );
   return isLocked;
 };

@@ -5,6 +5,8 @@ import { selectRecordsAsJson } from '../../server/access/recordJson.js';
 import { selectRecords } from '../../server/access/records.js';
 import { authenticateToken } from '../../server/auth/sessions.js';
 import { createContext } from '../../server/context.js';
+import { BatchingSocket } from '../../server/database/batchingSocket.js';
+import { createPool } from '../../server/database/pool.js';
 import { acquireLock } from '../../server/database/rows.js';
 import { createBusyCompany } from '../support/busyCompany.js';
 import { createLead } from '../support/leads.js';
@@ -58,4 +60,18 @@ test('a transaction that loses a deadlock runs again', async () => {
     });
   await Promise.all([acquireLocks('a', 'b'), acquireLocks('b', 'a')]);
   assert.equal(attemptCount, 3);
+});
+
+test('statements that are issued together leave in one socket write', async context => {
+  const socket = new BatchingSocket();
+  const pool = createPool(server.database.url, { stream: () => socket });
+  context.after(() => pool.end());
+  const client = await pool.connect();
+  const { mock: batchWrites } = context.mock.method(socket, '_writev');
+  await Promise.all([client.query('SELECT 1'), client.query('SELECT 2')]);
+  client.release();
+  assert.deepEqual(
+    batchWrites.calls.map(({ arguments: [chunks] }) => chunks.length),
+    [2],
+  );
 });
