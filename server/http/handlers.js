@@ -53,6 +53,7 @@ export const handleOptimisticCreate = (collection, handler) => {
     createRecord(request, reply).catch(async error => {
       const existingRecord =
         !isConnectionError(error) &&
+        !error.fields?.idempotencyKey &&
         (await findRecord(
           createRequestContext(request),
           collection,

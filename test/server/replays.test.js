@@ -85,6 +85,17 @@ test('an Idempotency-Key from a different request is refused, with no effect', a
   assert.deepEqual((await owner.api.get('/leads')).items, []);
 });
 
+test('an Idempotency-Key from a different request is refused for a known id too', async () => {
+  const owner = await createOwner(server);
+  const headers = createKeyHeader();
+  const { id } = await createLead(owner);
+  await owner.api.post('/customers', { name: 'Ines' }, headers);
+  await assert.rejects(
+    owner.api.post('/leads', { id, name: 'Ines' }, headers),
+    /used for a different request/,
+  );
+});
+
 test('a refused request does not use up its Idempotency-Key', async () => {
   const owner = await createOwner(server);
   const headers = createKeyHeader();
