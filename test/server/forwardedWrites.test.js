@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createMember, createOwner } from '../support/accounts.js';
 import {
-  createChangeOrder,
-  DECKING_ITEM,
-  getJob,
-  recordPayment,
-} from '../support/jobs.js';
+  forwardChangeOrder,
+  forwardMessage,
+  forwardPayment,
+  forwardPhoto,
+} from '../support/forwarding.js';
+import { createChangeOrder, getJob, recordPayment } from '../support/jobs.js';
 import { createLead } from '../support/leads.js';
 import { listNotifications } from '../support/notifications.js';
-import { buildPhotoForm, createJpeg, uploadPhoto } from '../support/photos.js';
+import { uploadPhoto } from '../support/photos.js';
 import { createJob } from '../support/quotes.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -27,37 +28,6 @@ const createLeftJob = async () => {
   await owner.api.patch(`/jobs/${id}`, { crewIds: [sender.user.id] });
   return owner.api.patch(`/jobs/${id}`, { crewIds: [] });
 };
-
-const forwardPayment = ({ api }, job, id = randomUUID()) =>
-  api.post('/forwarded/payments', {
-    id,
-    jobId: job.id,
-    amount: '500',
-    method: 'check',
-    reference: '2217',
-  });
-
-const forwardChangeOrder = ({ api }, job, id = randomUUID()) =>
-  api.post('/forwarded/change-orders', {
-    id,
-    jobId: job.id,
-    signerName: 'Theo Brandt',
-    consent: true,
-    content: { title: 'Rotten decking', lineItems: [DECKING_ITEM] },
-  });
-
-const forwardMessage = ({ api }, job, id = randomUUID()) =>
-  api.post('/forwarded/messages', {
-    id,
-    threadId: job.leadId,
-    body: 'Back at 7',
-  });
-
-const forwardPhoto = async ({ api }, job, id = randomUUID()) =>
-  api.post(
-    '/forwarded/photos',
-    buildPhotoForm({ id, leadId: job.leadId }, [await createJpeg()]),
-  );
 
 const decideOnEntry = async (job, decision) => {
   const [entry] = (await getJob(owner, job)).heldEntries;
